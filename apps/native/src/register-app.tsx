@@ -1,0 +1,21 @@
+import "@expo/metro-runtime";
+import "@/global.css";
+import "@/lib/i18n";
+import { registerRootComponent } from "expo";
+import { ExpoRoot } from "expo-router";
+import type { ReactElement } from "react";
+
+import { loadFonts } from "@/lib/fonts";
+import { type Services, ServicesContext } from "@/lib/services";
+import { routes } from "@/routes";
+
+export function registerApp(services: Services): void {
+  loadFonts();
+  registerRootComponent(function App(): ReactElement {
+    return (
+      <ServicesContext value={services}>
+        <ExpoRoot context={routes} />
+      </ServicesContext>
+    );
+  });
+}

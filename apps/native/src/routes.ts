@@ -1,0 +1,2 @@
+// Fast Refresh re-evaluates this module when a route is added, so it must have no side effects.
+export const routes = require.context("./app");
