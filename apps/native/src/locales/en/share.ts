@@ -1,1 +1,34 @@
-export default {};
+export default {
+  title: "Share link",
+  description:
+    "Anyone with the link can view and play the storyboard in a browser, without signing in.",
+  included: "Shows frames, shot details, dialogue and status, always up to date",
+  excluded: "Hides dropped shots, notes, comments, members and call sheets",
+  create: "Create link",
+  copy: "Copy link",
+  copied: "Link copied",
+  share: "Share",
+  revoke: "Revoke link",
+  revoked: "Link revoked",
+  revokeTitle: "Revoke this link?",
+  revokeMessage: "It stops working for everyone who has it. You can create a new link afterwards.",
+  offline: "Share links need a connection.",
+  forbidden: "Only the owner and editors can share this project.",
+  row: {
+    on: "Share link is on",
+    off: "Share with a client",
+    subtitle: "Read-only storyboard, no sign-in",
+  },
+  page: {
+    readOnly: "Read-only storyboard",
+    sharedBy: "Shared by {{name}}",
+    scenes: "Scenes",
+    shots: "Shots",
+    format: "Format",
+    loading: "Loading storyboard",
+    emptyTitle: "No shots yet",
+    emptyMessage: "The storyboard appears here as the team adds shots.",
+    unavailableTitle: "This link is no longer available",
+    unavailableMessage: "Ask the person who shared it for a new link.",
+  },
+};
