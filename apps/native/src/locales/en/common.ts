@@ -1,1 +1,65 @@
-export default {};
+export default {
+  "add": "Add",
+  "back": "Back",
+  "cancel": "Cancel",
+  "close": "Close",
+  "continue": "Continue",
+  "copy": "Copy",
+  "copied": "Copied",
+  "delete": "Delete",
+  "discard": "Discard",
+  "done": "Done",
+  "edit": "Edit",
+  "loading": "Loading",
+  "more": "More",
+  "none": "None",
+  "openSettings": "Open Settings",
+  "remove": "Remove",
+  "retry": "Try again",
+  "save": "Save",
+  "share": "Share",
+  "undo": "Undo",
+  "moveUp": "Move up",
+  "moveDown": "Move down",
+  "loadFailed": "That didn’t load",
+  "tooLong": "Use {{max}} characters or fewer.",
+  "discardTitle": "Discard your changes?",
+  "discardMessage": "What you typed has not been saved.",
+  "keepEditing": "Keep editing",
+  "time": {
+    "now": "Now",
+    "minutes": "{{minutes}} min",
+    "hours": "{{hours}} h",
+    "today": "Today",
+    "tomorrow": "Tomorrow",
+    "yesterday": "Yesterday"
+  },
+  "navigation": {
+    "projects": "Projects",
+    "inbox": "Inbox",
+    "me": "Me",
+    "shotList": "Shot List",
+    "board": "Board",
+    "plan": "Plan",
+    "callSheets": "Call Sheets",
+    "members": "Members",
+    "scenes": "Scenes",
+    "onSet": "On set",
+    "projectMenu": "Project menu",
+    "comments": "Comments",
+    "import": "Import",
+    "export": "Export",
+    "shareLink": "Share link",
+    "shotNumbers": "Shot numbers",
+    "settings": "Settings"
+  },
+  "notFound": {
+    "title": "This page isn’t here",
+    "message": "The link may be mistyped or out of date.",
+    "action": "Open Takeboard"
+  },
+  "crash": {
+    "title": "Something went wrong",
+    "message": "Your saved edits are still on this device. Try again to carry on."
+  }
+};

@@ -1,1 +1,65 @@
-export default {};
+export default {
+  "add": "添加",
+  "back": "返回",
+  "cancel": "取消",
+  "close": "关闭",
+  "continue": "继续",
+  "copy": "复制",
+  "copied": "已复制",
+  "delete": "删除",
+  "discard": "放弃",
+  "done": "完成",
+  "edit": "编辑",
+  "loading": "加载中",
+  "more": "更多",
+  "none": "无",
+  "openSettings": "打开设置",
+  "remove": "移除",
+  "retry": "重试",
+  "save": "保存",
+  "share": "分享",
+  "undo": "撤销",
+  "moveUp": "上移",
+  "moveDown": "下移",
+  "loadFailed": "加载失败",
+  "tooLong": "最多 {{max}} 个字符。",
+  "discardTitle": "放弃修改？",
+  "discardMessage": "你输入的内容尚未保存。",
+  "keepEditing": "继续编辑",
+  "time": {
+    "now": "刚刚",
+    "minutes": "{{minutes}} 分钟前",
+    "hours": "{{hours}} 小时前",
+    "today": "今天",
+    "tomorrow": "明天",
+    "yesterday": "昨天"
+  },
+  "navigation": {
+    "projects": "项目",
+    "inbox": "消息",
+    "me": "我的",
+    "shotList": "分镜表",
+    "board": "故事板",
+    "plan": "拍摄计划",
+    "callSheets": "通告单",
+    "members": "成员",
+    "scenes": "场次",
+    "onSet": "现场模式",
+    "projectMenu": "项目菜单",
+    "comments": "评论",
+    "import": "导入",
+    "export": "导出",
+    "shareLink": "分享链接",
+    "shotNumbers": "镜号",
+    "settings": "设置"
+  },
+  "notFound": {
+    "title": "找不到这个页面",
+    "message": "链接可能有误或已失效。",
+    "action": "打开 Takeboard"
+  },
+  "crash": {
+    "title": "出了点问题",
+    "message": "已保存的修改仍在这台设备上，重试即可继续。"
+  }
+};

@@ -1,1 +1,65 @@
-export default {};
+export default {
+  "add": "新增",
+  "back": "返回",
+  "cancel": "取消",
+  "close": "關閉",
+  "continue": "繼續",
+  "copy": "複製",
+  "copied": "已複製",
+  "delete": "刪除",
+  "discard": "捨棄",
+  "done": "完成",
+  "edit": "編輯",
+  "loading": "載入中",
+  "more": "更多",
+  "none": "無",
+  "openSettings": "開啟設定",
+  "remove": "移除",
+  "retry": "再試一次",
+  "save": "儲存",
+  "share": "分享",
+  "undo": "復原",
+  "moveUp": "上移",
+  "moveDown": "下移",
+  "loadFailed": "載入失敗",
+  "tooLong": "最多 {{max}} 個字元。",
+  "discardTitle": "捨棄變更？",
+  "discardMessage": "你輸入的內容尚未儲存。",
+  "keepEditing": "繼續編輯",
+  "time": {
+    "now": "剛剛",
+    "minutes": "{{minutes}} 分鐘前",
+    "hours": "{{hours}} 小時前",
+    "today": "今天",
+    "tomorrow": "明天",
+    "yesterday": "昨天"
+  },
+  "navigation": {
+    "projects": "專案",
+    "inbox": "收件匣",
+    "me": "我的",
+    "shotList": "分鏡表",
+    "board": "分鏡圖",
+    "plan": "拍攝計畫",
+    "callSheets": "通告單",
+    "members": "成員",
+    "scenes": "場次",
+    "onSet": "現場模式",
+    "projectMenu": "專案選單",
+    "comments": "留言",
+    "import": "匯入",
+    "export": "匯出",
+    "shareLink": "分享連結",
+    "shotNumbers": "鏡號",
+    "settings": "設定"
+  },
+  "notFound": {
+    "title": "找不到這個頁面",
+    "message": "連結可能有誤或已失效。",
+    "action": "開啟 Takeboard"
+  },
+  "crash": {
+    "title": "發生了問題",
+    "message": "已儲存的變更仍在這台裝置上，再試一次即可繼續。"
+  }
+};

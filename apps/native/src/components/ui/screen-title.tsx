@@ -1,0 +1,1 @@
+export { LargeTitle as ScreenTitle } from "@/components/ui/large-title";

@@ -1,0 +1,31 @@
+import { Text as NativeText, type TextProps as NativeTextProps } from "react-native";
+
+import { cn } from "@/utils/cn";
+
+export const MAX_FONT_SCALE = 1.6;
+
+const VARIANT_CLASSES = {
+  largeTitle: "font-display text-foreground text-[34px] leading-[40px]",
+  title: "font-display text-foreground text-[26px] leading-[32px]",
+  heading: "font-display text-foreground text-[20px] leading-[26px]",
+  input: "font-sans text-foreground text-[17px] leading-[22px]",
+  body: "font-sans text-foreground text-[15px] leading-[20px]",
+  secondary: "font-sans text-muted text-[13px] leading-[18px]",
+  caption: "font-sans text-muted text-[12px] leading-[16px]",
+  label: "font-sans-semibold text-muted text-[11px] leading-[14px] tracking-[0.8px] uppercase",
+  mono: "font-mono text-foreground text-[12px] leading-[16px]",
+  // A span inside another Text, which inherits the parent's style.
+  span: "",
+};
+
+export type TextProps = NativeTextProps & { variant?: keyof typeof VARIANT_CLASSES };
+
+export function Text({ variant = "body", className, ...props }: TextProps) {
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      className={cn(VARIANT_CLASSES[variant], className)}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,26 @@
+import { usePreventRemove } from "expo-router";
+import { useTranslation } from "react-i18next";
+
+import { confirm } from "@/lib/confirm";
+
+/**
+ * Asks before the screen is left while `hasUnsavedInput` is true. Returns a function that lifts
+ * the guard, to call before navigating away after a save.
+ */
+export function useDiscardGuard(hasUnsavedInput: boolean): () => void {
+  const { t } = useTranslation("common");
+
+  const allowRemoval: () => void = usePreventRemove(hasUnsavedInput, async ({ repeat }) => {
+    const isConfirmed = await confirm({
+      title: t("discardTitle"),
+      message: t("discardMessage"),
+      confirmLabel: t("discard"),
+      cancelLabel: t("keepEditing"),
+      destructive: true,
+    });
+    if (!isConfirmed) return;
+    allowRemoval();
+    repeat();
+  });
+  return allowRemoval;
+}

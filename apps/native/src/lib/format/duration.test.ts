@@ -1,0 +1,15 @@
+import { formatDuration, formatRuntime } from "@/lib/format/duration";
+
+test("a duration keeps one decimal place", () => {
+  expect(formatDuration(3)).toBe("3.0s");
+});
+
+test.each([
+  [0, "0:00.0"],
+  [4.5, "0:04.5"],
+  [59.96, "1:00.0"],
+  [62, "1:02.0"],
+  [3602, "1:00:02.0"],
+])("a runtime of %d seconds is %s", (durationSec, expected) => {
+  expect(formatRuntime(durationSec)).toBe(expected);
+});
