@@ -1,4 +1,5 @@
 import { usePreventRemove } from "expo-router";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { confirm } from "@/lib/confirm";
@@ -9,8 +10,9 @@ import { confirm } from "@/lib/confirm";
  */
 export function useDiscardGuard(hasUnsavedInput: boolean): () => void {
   const { t } = useTranslation("common");
+  const [isLifted, setIsLifted] = useState(false);
 
-  const allowRemoval: () => void = usePreventRemove(hasUnsavedInput, async ({ repeat }) => {
+  const disablePrevention = usePreventRemove(hasUnsavedInput && !isLifted, async ({ repeat }) => {
     const isConfirmed = await confirm({
       title: t("discardTitle"),
       message: t("discardMessage"),
@@ -19,8 +21,12 @@ export function useDiscardGuard(hasUnsavedInput: boolean): () => void {
       destructive: true,
     });
     if (!isConfirmed) return;
-    allowRemoval();
+    setIsLifted(true);
     repeat();
   });
-  return allowRemoval;
+
+  return () => {
+    setIsLifted(true);
+    disablePrevention();
+  };
 }

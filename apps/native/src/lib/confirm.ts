@@ -1,6 +1,6 @@
-import { i18n } from "@/lib/i18n";
 import { Alert } from "react-native";
 
+import { i18n } from "@/lib/i18n";
 import type { ConfirmOptions } from "@/lib/overlays";
 
 /** Shows the system alert and resolves to whether the user confirmed. */

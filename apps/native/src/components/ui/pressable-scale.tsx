@@ -1,4 +1,4 @@
-import type { Ref } from "react";
+import type { ComponentRef, Ref } from "react";
 import {
   Pressable,
   type PressableProps,
@@ -20,7 +20,7 @@ const PRESS_TIMING = { duration: 100, reduceMotion: ReduceMotion.Never };
 
 export type PressableScaleProps = Omit<PressableProps, "style"> & {
   style?: StyleProp<ViewStyle>;
-  ref?: Ref<View>;
+  ref?: Ref<ComponentRef<typeof View>>;
 };
 
 export function PressableScale({ style, onPressIn, onPressOut, ...props }: PressableScaleProps) {

@@ -71,9 +71,7 @@ function Snackbar({ message, onUndo }: UndoSnackbar) {
           }}
         >
           <IconArrowBackUp size={18} color={colors.snackbarAction} />
-          <Text className="font-sans-semibold text-snackbar-action">
-            {t("undo")}
-          </Text>
+          <Text className="font-sans-semibold text-snackbar-action">{t("undo")}</Text>
         </PressableScale>
       </View>
       <Animated.View style={[{ height: 3, backgroundColor: colors.primary }, countdownStyle]} />

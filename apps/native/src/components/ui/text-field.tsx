@@ -1,4 +1,4 @@
-import { type Ref, useState } from "react";
+import { type ComponentRef, type Ref, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { TextInput, type TextInputProps, View } from "react-native";
 
@@ -18,7 +18,7 @@ export type TextFieldProps = TextInputProps & {
   /** Shows a counter near the limit and an error past it. Input is never truncated. */
   maxCodePoints?: number;
   inputClassName?: string;
-  ref?: Ref<TextInput>;
+  ref?: Ref<ComponentRef<typeof TextInput>>;
 };
 
 export function TextField({
