@@ -52,6 +52,11 @@ export const PRINT_STYLES = `
   .mono { font-family: var(--mono); }
   .muted { color: var(--muted); }
   .multiline { white-space: pre-wrap; }
-  .icon { width: 1.15em; height: 1.15em; flex: none; vertical-align: -0.2em; }
+  .icon {
+    width: 1.15em; height: 1.15em; flex: none; vertical-align: -0.2em;
+    fill: none; stroke: currentColor; stroke-width: 2; stroke-linecap: round; stroke-linejoin: round;
+  }
+  .frame { position: relative; overflow: hidden; border-radius: 4px; }
+  .frame > * { position: absolute; width: 100%; height: 100%; object-fit: cover; }
   .issue-note { margin-top: 16px; font-size: 10px; color: var(--muted); text-align: right; }
 `;
