@@ -6,6 +6,9 @@ const BACKGROUND_COLOR = "#0B0C10";
 const PRIMARY_COLOR = "#FF8A4C";
 const APPLICATION_ID = "app.takeboard";
 
+const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_ANDROID_KEY;
+const iosGoogleMapsApiKey = process.env.GOOGLE_MAPS_IOS_KEY;
+
 // Absolute paths let `dev/app.config.ts` reuse this configuration from its own project root.
 const getImagePath = (fileName: string): string => path.join(__dirname, "assets/images", fileName);
 const getFontPath = (filePath: string): string =>
@@ -81,7 +84,15 @@ const config: ExpoConfig = {
         imageWidth: 120,
       },
     ],
+    "expo-localization",
+    ["expo-secure-store", { faceIDPermission: false }],
+    ["expo-notifications", { color: PRIMARY_COLOR, icon: getImagePath("notification-icon.png"), defaultChannel: "mentions" }],
+    ["expo-image-picker", { microphonePermission: false }],
+    ["expo-location", { locationAlwaysAndWhenInUsePermission: false, locationAlwaysPermission: false, motionUsagePermission: false }],
+    ["react-native-maps", { androidGoogleMapsApiKey, iosGoogleMapsApiKey }],
+    "@react-native-community/datetimepicker",
   ],
+  extra: { hasGoogleMapsKey: { android: Boolean(androidGoogleMapsApiKey), ios: Boolean(iosGoogleMapsApiKey) } },
   experiments: { typedRoutes: true, reactCompiler: true },
 };
 

@@ -5,7 +5,7 @@ const TRANSFORMED_PACKAGES = [
   "jotai",
   "@formatjs",
   "@tabler",
-  "@shopify/flash-list",
+  "@shopify/flash-list", "fast-check", "pure-rand",
 ];
 
 function createProject({ displayName, platform, testMatch, setupFiles }) {
