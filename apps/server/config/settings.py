@@ -1,0 +1,146 @@
+"""Production settings. A variable without a default is required, and start-up fails when it is missing."""
+
+from pathlib import Path
+
+import environ
+import orjson
+from corsheaders.defaults import default_headers
+
+from config.openapi import SPECTACULAR_SETTINGS as SPECTACULAR_SETTINGS
+
+env = environ.Env()
+BASE_DIR = Path(__file__).resolve().parent.parent
+
+SECRET_KEY: str = env.str("SECRET_KEY")
+DEBUG = False
+ALLOWED_HOSTS: list[str] = env.list("ALLOWED_HOSTS")
+APP_URL: str = env.str("APP_URL").rstrip("/")
+
+INSTALLED_APPS = [
+    "django.contrib.postgres",
+    "corsheaders",
+    "drf_spectacular",
+    "drf_standardized_errors",
+    "pgtrigger",
+    "rest_framework",
+    "takeboard.core",
+    "takeboard.accounts",
+    "takeboard.billing",
+    "takeboard.projects",
+    "takeboard.schedule",
+    "takeboard.shots",
+    "takeboard.comments",
+    "takeboard.sharing",
+    "takeboard.imports",
+    "takeboard.profiles",
+]
+
+MIDDLEWARE = [
+    "django.middleware.security.SecurityMiddleware",
+    "django.middleware.clickjacking.XFrameOptionsMiddleware",
+    "corsheaders.middleware.CorsMiddleware",
+    "whitenoise.middleware.WhiteNoiseMiddleware",
+    "takeboard.api.middleware.compress_json",
+    "takeboard.api.middleware.enforce_row_security",
+]
+
+ROOT_URLCONF = "config.urls"
+TIME_ZONE = "UTC"
+USE_I18N = False
+
+DATABASES = {"default": env.db_url("DATABASE_URL")}
+DATABASES["default"]["CONN_HEALTH_CHECKS"] = True
+DATABASES["default"].setdefault("OPTIONS", {}).update(
+    pool={"min_size": 1, "max_size": env.int("DATABASE_POOL_SIZE", default=10), "timeout": 10},
+    # Prepared statements save planning the row-level policies on every query.
+    server_side_binding=True,
+    prepare_threshold=2,
+)
+
+SECURE_SSL_REDIRECT: bool = env.bool("HTTPS_ONLY", default=True)
+SECURE_HSTS_SECONDS = 365 * 24 * 60 * 60
+SECURE_REFERRER_POLICY = "strict-origin"
+CORS_ALLOWED_ORIGINS: list[str] = env.list("CORS_ALLOWED_ORIGINS", default=[])
+CORS_ALLOW_HEADERS = (*default_headers, "idempotency-key")
+# Each view has its own, lower limit; see takeboard.api.parsers.
+DATA_UPLOAD_MAX_MEMORY_SIZE = 16 * 1024 * 1024
+
+WEB_ROOT: str | None = env.str("WEB_ROOT", default=None)
+WHITENOISE_ROOT = WEB_ROOT
+WHITENOISE_IMMUTABLE_FILE_TEST = r"[.-][0-9a-f]{32}(@\dx)?\.\w+$"
+
+MEDIA_ROOT: str = env.str("MEDIA_ROOT", default=str(BASE_DIR / "media"))
+# django-storages reads the credentials from AWS_ACCESS_KEY_ID and AWS_SECRET_ACCESS_KEY.
+AWS_STORAGE_BUCKET_NAME: str | None = env.str("S3_BUCKET", default=None)
+AWS_S3_ENDPOINT_URL: str | None = env.str("S3_ENDPOINT_URL", default=None)
+STORAGES = {
+    "default": {
+        "BACKEND": "storages.backends.s3.S3Storage"
+        if AWS_STORAGE_BUCKET_NAME
+        else "django.core.files.storage.FileSystemStorage"
+    },
+    "staticfiles": {"BACKEND": "django.contrib.staticfiles.storage.StaticFilesStorage"},
+}
+
+_smtp = env.email_url("EMAIL_URL")
+DEFAULT_FROM_EMAIL: str = env.str("EMAIL_FROM")
+MAILERS = {
+    "default": {
+        "BACKEND": "django.core.mail.backends.smtp.EmailBackend",
+        "OPTIONS": {
+            "host": _smtp["EMAIL_HOST"],
+            "port": _smtp["EMAIL_PORT"],
+            "username": _smtp["EMAIL_HOST_USER"],
+            "password": _smtp["EMAIL_HOST_PASSWORD"],
+            "use_tls": _smtp.get("EMAIL_USE_TLS", False),
+            "use_ssl": _smtp.get("EMAIL_USE_SSL", False),
+            "timeout": 10,
+        },
+    }
+}
+
+SIGN_IN_CODES_PER_HOUR_BY_EMAIL = 8
+SIGN_IN_CODES_PER_HOUR_BY_IP = 100
+APPLE_CLIENT_ID: str | None = env.str("APPLE_CLIENT_ID", default=None)
+
+# Dotted class paths. Without one, the feature reports that it is unavailable.
+PUSH_BACKEND: str | None = env.str("PUSH_BACKEND", default=None)
+WEATHER_BACKEND: str | None = env.str("WEATHER_BACKEND", default=None)
+PURCHASE_VERIFIER: str | None = env.str("PURCHASE_VERIFIER", default=None)
+
+CELERY_BROKER_URL: str = env.str("REDIS_URL")
+CELERY_TASK_IGNORE_RESULT = True
+# A request must not wait for an unreachable broker. Beat resends what could not be published.
+CELERY_TASK_PUBLISH_RETRY = False
+CELERY_BROKER_TRANSPORT_OPTIONS = {"max_retries": 0, "socket_connect_timeout": 1}
+CELERY_BEAT_SCHEDULE = {
+    "resend-pending-pushes": {"task": "takeboard.comments.tasks.resend_pending_pushes", "schedule": 30},
+}
+
+REST_FRAMEWORK = {
+    "DEFAULT_AUTHENTICATION_CLASSES": ["takeboard.api.authentication.BearerAuthentication"],
+    "DEFAULT_PERMISSION_CLASSES": ["rest_framework.permissions.IsAuthenticated"],
+    "DEFAULT_PARSER_CLASSES": ["takeboard.api.parsers.JSONParser"],
+    "DEFAULT_RENDERER_CLASSES": ["takeboard.api.renderers.JSONRenderer"],
+    "DEFAULT_CONTENT_NEGOTIATION_CLASS": "takeboard.api.renderers.IgnoreAcceptNegotiation",
+    "DEFAULT_METADATA_CLASS": None,
+    "DEFAULT_SCHEMA_CLASS": "takeboard.api.schema.ApiSchema",
+    "EXCEPTION_HANDLER": "drf_standardized_errors.handler.exception_handler",
+    "UNAUTHENTICATED_USER": None,
+    "COERCE_DECIMAL_TO_STRING": False,
+    "TIME_FORMAT": "%H:%M",
+    "ORJSON_RENDERER_OPTIONS": [orjson.OPT_UTC_Z],
+    "TEST_REQUEST_DEFAULT_FORMAT": "json",
+}
+DRF_STANDARDIZED_ERRORS = {
+    "EXCEPTION_HANDLER_CLASS": "takeboard.api.exceptions.ApiExceptionHandler",
+    "ENABLE_IN_DEBUG_FOR_UNHANDLED_EXCEPTIONS": True,
+}
+
+LOGGING = {
+    "version": 1,
+    "disable_existing_loggers": False,
+    "handlers": {"console": {"class": "logging.StreamHandler"}},
+    "root": {"handlers": ["console"], "level": "WARNING"},
+    "loggers": {"django": {"handlers": [], "level": "ERROR"}},
+}

@@ -1,0 +1,1874 @@
+openapi: 3.0.3
+info:
+  title: Takeboard API
+  version: '1'
+paths:
+  /auth/request-code:
+    post:
+      operationId: authRequestCodeCreate
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RequestCodeRequest'
+        required: true
+      responses:
+        '204':
+          description: No response body
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: Error
+  /auth/sign-out:
+    post:
+      operationId: authSignOutCreate
+      tags:
+      - auth
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: Error
+  /auth/verify-code:
+    post:
+      operationId: authVerifyCodeCreate
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/VerifyCodeRequest'
+        required: true
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SignIn'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: Error
+  /me:
+    get:
+      operationId: meRetrieve
+      tags:
+      - me
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/User'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: Error
+    patch:
+      operationId: mePartialUpdate
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedUserUpdateRequest'
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/User'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: Error
+  /projects:
+    get:
+      operationId: projectsList
+      tags:
+      - projects
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/ProjectSummary'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: Error
+    post:
+      operationId: projectsCreate
+      tags:
+      - projects
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ProjectCreateRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ProjectSummary'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: Error
+  /projects/{projectId}:
+    patch:
+      operationId: projectsPartialUpdate
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+      - in: path
+        name: projectId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: updatedAfter
+        schema:
+          type: string
+          format: date-time
+      tags:
+      - projects
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedProjectUpdateRequest'
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ChangeSet'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: Error
+    delete:
+      operationId: projectsDestroy
+      parameters:
+      - in: path
+        name: projectId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - projects
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: Error
+  /projects/{projectId}/changes:
+    get:
+      operationId: projectsChangesRetrieve
+      parameters:
+      - in: path
+        name: projectId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: updatedAfter
+        schema:
+          type: string
+          format: date-time
+      tags:
+      - projects
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ChangeSet'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: Error
+  /projects/{projectId}/images/{id}:
+    delete:
+      operationId: projectsImagesDestroy
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: projectId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: updatedAfter
+        schema:
+          type: string
+          format: date-time
+      tags:
+      - projects
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ChangeSet'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: Error
+  /projects/{projectId}/images/{id}/{size}:
+    get:
+      operationId: projectsImagesRetrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: projectId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: size
+        schema:
+          type: string
+          enum:
+          - full
+          - thumbnail
+        required: true
+      tags:
+      - projects
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            image/jpeg:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: Error
+  /projects/{projectId}/images/{id}/move:
+    post:
+      operationId: projectsImagesMoveCreate
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: projectId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: updatedAfter
+        schema:
+          type: string
+          format: date-time
+      tags:
+      - projects
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MoveRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ChangeSet'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: Error
+  /projects/{projectId}/scenes:
+    post:
+      operationId: projectsScenesCreate
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+      - in: path
+        name: projectId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: updatedAfter
+        schema:
+          type: string
+          format: date-time
+      tags:
+      - projects
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SceneCreateRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ChangeSet'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: Error
+  /projects/{projectId}/scenes/{id}:
+    patch:
+      operationId: projectsScenesPartialUpdate
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: projectId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: updatedAfter
+        schema:
+          type: string
+          format: date-time
+      tags:
+      - projects
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedSceneUpdateRequest'
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ChangeSet'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: Error
+    delete:
+      operationId: projectsScenesDestroy
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: projectId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: updatedAfter
+        schema:
+          type: string
+          format: date-time
+      tags:
+      - projects
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ChangeSet'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: Error
+  /projects/{projectId}/scenes/{id}/move:
+    post:
+      operationId: projectsScenesMoveCreate
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: projectId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: updatedAfter
+        schema:
+          type: string
+          format: date-time
+      tags:
+      - projects
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MoveRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ChangeSet'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: Error
+  /projects/{projectId}/shot-numbers:
+    post:
+      operationId: projectsShotNumbersCreate
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+      - in: path
+        name: projectId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: updatedAfter
+        schema:
+          type: string
+          format: date-time
+      tags:
+      - projects
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ShotNumbersRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ChangeSet'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: Error
+  /projects/{projectId}/shots:
+    post:
+      operationId: projectsShotsCreate
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+      - in: path
+        name: projectId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: updatedAfter
+        schema:
+          type: string
+          format: date-time
+      tags:
+      - projects
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ShotCreateRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ChangeSet'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: Error
+  /projects/{projectId}/shots/{id}:
+    patch:
+      operationId: projectsShotsPartialUpdate
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: projectId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: updatedAfter
+        schema:
+          type: string
+          format: date-time
+      tags:
+      - projects
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedShotUpdateRequest'
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ChangeSet'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: Error
+    delete:
+      operationId: projectsShotsDestroy
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: projectId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: updatedAfter
+        schema:
+          type: string
+          format: date-time
+      tags:
+      - projects
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ChangeSet'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: Error
+  /projects/{projectId}/shots/{id}/images:
+    post:
+      operationId: projectsShotsImagesCreate
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: projectId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: updatedAfter
+        schema:
+          type: string
+          format: date-time
+      tags:
+      - projects
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/ImageUploadRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ChangeSet'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: Error
+  /projects/{projectId}/shots/{id}/move:
+    post:
+      operationId: projectsShotsMoveCreate
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: projectId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: updatedAfter
+        schema:
+          type: string
+          format: date-time
+      tags:
+      - projects
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ShotMoveRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ChangeSet'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: Error
+  /projects/{projectId}/shots/{id}/restore:
+    post:
+      operationId: projectsShotsRestoreCreate
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: projectId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: updatedAfter
+        schema:
+          type: string
+          format: date-time
+      tags:
+      - projects
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ChangeSet'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: Error
+  /projects/{projectId}/shots/{id}/takes:
+    post:
+      operationId: projectsShotsTakesCreate
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: projectId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: updatedAfter
+        schema:
+          type: string
+          format: date-time
+      tags:
+      - projects
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TakesRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ChangeSet'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: Error
+components:
+  schemas:
+    Action:
+      enum:
+      - lock
+      - renumber
+      - unlock
+      type: string
+    AspectRatio:
+      enum:
+      - '16:9'
+      - '9:16'
+      - '1:1'
+      - '4:3'
+      - '4:5'
+      - 2.39:1
+      type: string
+    CallSheet:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        updatedAt:
+          type: string
+          format: date-time
+        deletedAt:
+          type: string
+          format: date-time
+          nullable: true
+        fieldEditedAt:
+          type: object
+          additionalProperties:
+            type: integer
+        shootDayId:
+          type: string
+          format: uuid
+        placeName:
+          type: string
+          maxLength: 200
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+          nullable: true
+        lng:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+          nullable: true
+        timeZone:
+          type: string
+          maxLength: 64
+        generalCall:
+          type: string
+          format: time
+        weatherSummary:
+          type: string
+          maxLength: 200
+        tempMinC:
+          type: number
+          format: double
+          nullable: true
+        tempMaxC:
+          type: number
+          format: double
+          nullable: true
+        isWeatherManual:
+          type: boolean
+        weatherFetchedAt:
+          type: string
+          format: date-time
+          nullable: true
+        weatherKey:
+          type: string
+          maxLength: 160
+        sunKey:
+          type: string
+          maxLength: 160
+        sunrise:
+          type: string
+          format: time
+          nullable: true
+        sunset:
+          type: string
+          format: time
+          nullable: true
+        dayType:
+          allOf:
+          - $ref: '#/components/schemas/DayType'
+          nullable: true
+        notes:
+          type: string
+          maxLength: 2000
+      required:
+      - dayType
+      - deletedAt
+      - fieldEditedAt
+      - generalCall
+      - id
+      - isWeatherManual
+      - lat
+      - lng
+      - notes
+      - placeName
+      - shootDayId
+      - sunKey
+      - sunrise
+      - sunset
+      - tempMaxC
+      - tempMinC
+      - timeZone
+      - updatedAt
+      - weatherFetchedAt
+      - weatherKey
+      - weatherSummary
+    ChangeSet:
+      type: object
+      properties:
+        projectId:
+          type: string
+          format: uuid
+        epoch:
+          type: string
+          format: uuid
+        updatedAfter:
+          type: string
+          format: date-time
+          nullable: true
+        updatedAt:
+          type: string
+          format: date-time
+        serverTime:
+          type: string
+          format: date-time
+        projects:
+          type: array
+          items:
+            $ref: '#/components/schemas/Project'
+        memberships:
+          type: array
+          items:
+            $ref: '#/components/schemas/Membership'
+        scenes:
+          type: array
+          items:
+            $ref: '#/components/schemas/Scene'
+        shots:
+          type: array
+          items:
+            $ref: '#/components/schemas/Shot'
+        images:
+          type: array
+          items:
+            $ref: '#/components/schemas/ReferenceImage'
+        comments:
+          type: array
+          items:
+            $ref: '#/components/schemas/Comment'
+        shootDays:
+          type: array
+          items:
+            $ref: '#/components/schemas/ShootDay'
+        callSheets:
+          type: array
+          items:
+            $ref: '#/components/schemas/CallSheet'
+        crewCalls:
+          type: array
+          items:
+            $ref: '#/components/schemas/CrewCall'
+      required:
+      - callSheets
+      - comments
+      - crewCalls
+      - epoch
+      - images
+      - memberships
+      - projectId
+      - projects
+      - scenes
+      - serverTime
+      - shootDays
+      - shots
+      - updatedAfter
+      - updatedAt
+    Comment:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        updatedAt:
+          type: string
+          format: date-time
+        deletedAt:
+          type: string
+          format: date-time
+          nullable: true
+        shotId:
+          type: string
+          format: uuid
+          nullable: true
+        authorId:
+          type: string
+          format: uuid
+          nullable: true
+        body:
+          type: string
+          maxLength: 2000
+        mentions:
+          type: array
+          items:
+            type: string
+            format: uuid
+        mentionRanges:
+          type: array
+          items:
+            $ref: '#/components/schemas/MentionRange'
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - authorId
+      - body
+      - createdAt
+      - deletedAt
+      - id
+      - mentionRanges
+      - mentions
+      - shotId
+      - updatedAt
+    CrewCall:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        updatedAt:
+          type: string
+          format: date-time
+        deletedAt:
+          type: string
+          format: date-time
+          nullable: true
+        fieldEditedAt:
+          type: object
+          additionalProperties:
+            type: integer
+        callSheetId:
+          type: string
+          format: uuid
+        name:
+          type: string
+          maxLength: 80
+        role:
+          type: string
+          maxLength: 80
+        phone:
+          type: string
+          maxLength: 40
+        callTime:
+          type: string
+          format: time
+        sortIndex:
+          type: number
+          format: double
+      required:
+      - callSheetId
+      - callTime
+      - deletedAt
+      - fieldEditedAt
+      - id
+      - name
+      - phone
+      - role
+      - sortIndex
+      - updatedAt
+    DayType:
+      enum:
+      - normal
+      - polarDay
+      - polarNight
+      type: string
+    ErrorDetail:
+      type: object
+      properties:
+        code:
+          type: string
+        detail:
+          type: string
+        attr:
+          type: string
+          nullable: true
+      required:
+      - attr
+      - code
+      - detail
+    ErrorResponse:
+      type: object
+      properties:
+        type:
+          type: string
+        errors:
+          type: array
+          items:
+            $ref: '#/components/schemas/ErrorDetail'
+      required:
+      - errors
+      - type
+    ImageUploadRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        file:
+          type: string
+          format: binary
+      required:
+      - file
+      - id
+    Locale:
+      enum:
+      - system
+      - en
+      - zh-Hans
+      - zh-Hant
+      type: string
+    Membership:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        updatedAt:
+          type: string
+          format: date-time
+        deletedAt:
+          type: string
+          format: date-time
+          nullable: true
+        userId:
+          type: string
+          format: uuid
+        role:
+          $ref: '#/components/schemas/Role'
+        displayName:
+          type: string
+          maxLength: 40
+        email:
+          type: string
+      required:
+      - deletedAt
+      - displayName
+      - email
+      - id
+      - role
+      - updatedAt
+      - userId
+    MentionRange:
+      type: object
+      properties:
+        userId:
+          type: string
+          format: uuid
+        start:
+          type: integer
+        end:
+          type: integer
+      required:
+      - end
+      - start
+      - userId
+    MoveRequest:
+      type: object
+      properties:
+        afterId:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - afterId
+    Movement:
+      enum:
+      - static
+      - pan
+      - tilt
+      - dolly
+      - truck
+      - zoom
+      - handheld
+      - gimbal
+      - crane
+      - other
+      type: string
+    PatchedProjectUpdateRequest:
+      type: object
+      properties:
+        editedAt:
+          type: integer
+          minimum: 0
+          description: Epoch milliseconds
+        title:
+          type: string
+          minLength: 1
+          maxLength: 80
+        aspectRatio:
+          $ref: '#/components/schemas/AspectRatio'
+    PatchedSceneUpdateRequest:
+      type: object
+      properties:
+        editedAt:
+          type: integer
+          minimum: 0
+          description: Epoch milliseconds
+        number:
+          type: string
+          maxLength: 12
+        name:
+          type: string
+          maxLength: 80
+        locationNote:
+          type: string
+          maxLength: 200
+        timeOfDay:
+          $ref: '#/components/schemas/TimeOfDay'
+        shootDayId:
+          type: string
+          format: uuid
+          nullable: true
+    PatchedShotUpdateRequest:
+      type: object
+      properties:
+        editedAt:
+          type: integer
+          minimum: 0
+          description: Epoch milliseconds
+        number:
+          type: string
+          minLength: 1
+          maxLength: 12
+        sceneId:
+          type: string
+          format: uuid
+          nullable: true
+        content:
+          type: string
+          maxLength: 500
+        shotSize:
+          $ref: '#/components/schemas/ShotSize'
+        movement:
+          $ref: '#/components/schemas/Movement'
+        focalLengthMm:
+          type: integer
+          maximum: 800
+          minimum: 8
+          nullable: true
+        dialogue:
+          type: string
+          maxLength: 1000
+        durationSec:
+          type: number
+          format: double
+          maximum: 600
+          minimum: 0.5
+        notes:
+          type: string
+          maxLength: 2000
+        status:
+          $ref: '#/components/schemas/ShotStatus'
+    PatchedUserUpdateRequest:
+      type: object
+      properties:
+        displayName:
+          type: string
+          minLength: 1
+          maxLength: 40
+        locale:
+          $ref: '#/components/schemas/Locale'
+    Project:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        updatedAt:
+          type: string
+          format: date-time
+        deletedAt:
+          type: string
+          format: date-time
+          nullable: true
+        fieldEditedAt:
+          type: object
+          additionalProperties:
+            type: integer
+        ownerId:
+          type: string
+          format: uuid
+        title:
+          type: string
+          maxLength: 80
+        aspectRatio:
+          $ref: '#/components/schemas/AspectRatio'
+        numbersLockedAt:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - aspectRatio
+      - deletedAt
+      - fieldEditedAt
+      - id
+      - numbersLockedAt
+      - ownerId
+      - title
+      - updatedAt
+    ProjectCreateRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+          minLength: 1
+          maxLength: 80
+        aspectRatio:
+          allOf:
+          - $ref: '#/components/schemas/AspectRatio'
+          default: '16:9'
+      required:
+      - id
+      - title
+    ProjectSummary:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+        aspectRatio:
+          $ref: '#/components/schemas/AspectRatio'
+        role:
+          $ref: '#/components/schemas/Role'
+        updatedAt:
+          type: string
+          format: date-time
+        shotCount:
+          type: integer
+          description: Shots that are not dropped
+        completedShotCount:
+          type: integer
+        durationSec:
+          type: number
+          format: double
+        coverImageIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+      required:
+      - aspectRatio
+      - completedShotCount
+      - coverImageIds
+      - durationSec
+      - id
+      - role
+      - shotCount
+      - title
+      - updatedAt
+    ReferenceImage:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        updatedAt:
+          type: string
+          format: date-time
+        deletedAt:
+          type: string
+          format: date-time
+          nullable: true
+        shotId:
+          type: string
+          format: uuid
+        width:
+          type: integer
+          maximum: 32767
+          minimum: 0
+        height:
+          type: integer
+          maximum: 32767
+          minimum: 0
+        sortIndex:
+          type: number
+          format: double
+      required:
+      - deletedAt
+      - height
+      - id
+      - shotId
+      - sortIndex
+      - updatedAt
+      - width
+    RequestCodeRequest:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+      required:
+      - email
+    Role:
+      enum:
+      - owner
+      - editor
+      - status
+      - viewer
+      type: string
+    Scene:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        updatedAt:
+          type: string
+          format: date-time
+        deletedAt:
+          type: string
+          format: date-time
+          nullable: true
+        fieldEditedAt:
+          type: object
+          additionalProperties:
+            type: integer
+        number:
+          type: string
+          maxLength: 12
+        name:
+          type: string
+          maxLength: 80
+        locationNote:
+          type: string
+          maxLength: 200
+        timeOfDay:
+          $ref: '#/components/schemas/TimeOfDay'
+        shootDayId:
+          type: string
+          format: uuid
+          nullable: true
+        sortIndex:
+          type: number
+          format: double
+      required:
+      - deletedAt
+      - fieldEditedAt
+      - id
+      - locationNote
+      - name
+      - number
+      - shootDayId
+      - sortIndex
+      - timeOfDay
+      - updatedAt
+    SceneCreateRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        number:
+          type: string
+          maxLength: 12
+        name:
+          type: string
+          maxLength: 80
+        locationNote:
+          type: string
+          maxLength: 200
+        timeOfDay:
+          $ref: '#/components/schemas/TimeOfDay'
+        shootDayId:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - id
+    ShootDay:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        updatedAt:
+          type: string
+          format: date-time
+        deletedAt:
+          type: string
+          format: date-time
+          nullable: true
+        fieldEditedAt:
+          type: object
+          additionalProperties:
+            type: integer
+        date:
+          type: string
+          format: date
+          nullable: true
+        label:
+          type: string
+          maxLength: 80
+        sortIndex:
+          type: number
+          format: double
+      required:
+      - date
+      - deletedAt
+      - fieldEditedAt
+      - id
+      - label
+      - sortIndex
+      - updatedAt
+    Shot:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        updatedAt:
+          type: string
+          format: date-time
+        deletedAt:
+          type: string
+          format: date-time
+          nullable: true
+        fieldEditedAt:
+          type: object
+          additionalProperties:
+            type: integer
+        sceneId:
+          type: string
+          format: uuid
+          nullable: true
+        content:
+          type: string
+          maxLength: 500
+        shotSize:
+          $ref: '#/components/schemas/ShotSize'
+        movement:
+          $ref: '#/components/schemas/Movement'
+        focalLengthMm:
+          type: integer
+          maximum: 800
+          minimum: 8
+          nullable: true
+        dialogue:
+          type: string
+          maxLength: 1000
+        durationSec:
+          type: number
+          format: double
+          maximum: 600
+          minimum: 0.5
+        notes:
+          type: string
+          maxLength: 2000
+        status:
+          $ref: '#/components/schemas/ShotStatus'
+        sortIndex:
+          type: number
+          format: double
+        number:
+          type: string
+          nullable: true
+          maxLength: 12
+        takes:
+          type: integer
+          maximum: 99
+          minimum: 0
+        updatedBy:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - content
+      - deletedAt
+      - dialogue
+      - durationSec
+      - fieldEditedAt
+      - focalLengthMm
+      - id
+      - movement
+      - notes
+      - number
+      - sceneId
+      - shotSize
+      - sortIndex
+      - status
+      - takes
+      - updatedAt
+      - updatedBy
+    ShotCreateRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        afterShotId:
+          type: string
+          format: uuid
+          nullable: true
+          description: Absent appends; null is first
+        sceneId:
+          type: string
+          format: uuid
+          nullable: true
+        content:
+          type: string
+          maxLength: 500
+        shotSize:
+          $ref: '#/components/schemas/ShotSize'
+        movement:
+          $ref: '#/components/schemas/Movement'
+        focalLengthMm:
+          type: integer
+          maximum: 800
+          minimum: 8
+          nullable: true
+        dialogue:
+          type: string
+          maxLength: 1000
+        durationSec:
+          type: number
+          format: double
+          maximum: 600
+          minimum: 0.5
+        notes:
+          type: string
+          maxLength: 2000
+        status:
+          $ref: '#/components/schemas/ShotStatus'
+      required:
+      - id
+    ShotMoveRequest:
+      type: object
+      properties:
+        afterShotId:
+          type: string
+          format: uuid
+          nullable: true
+        sceneId:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - afterShotId
+    ShotNumbersRequest:
+      type: object
+      properties:
+        action:
+          $ref: '#/components/schemas/Action'
+      required:
+      - action
+    ShotSize:
+      enum:
+      - ECU
+      - CU
+      - MCU
+      - MS
+      - MLS
+      - LS
+      - ELS
+      - INSERT
+      type: string
+    ShotStatus:
+      enum:
+      - draft
+      - ready
+      - shot
+      - dropped
+      type: string
+    SignIn:
+      type: object
+      properties:
+        token:
+          type: string
+        user:
+          $ref: '#/components/schemas/User'
+      required:
+      - token
+      - user
+    TakesRequest:
+      type: object
+      properties:
+        delta:
+          type: integer
+          maximum: 99
+          minimum: -99
+      required:
+      - delta
+    TimeOfDay:
+      enum:
+      - day
+      - night
+      - dawn
+      - dusk
+      type: string
+    User:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        email:
+          type: string
+          format: email
+        displayName:
+          type: string
+        locale:
+          $ref: '#/components/schemas/Locale'
+      required:
+      - displayName
+      - email
+      - id
+      - locale
+    VerifyCodeRequest:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        code:
+          type: string
+          minLength: 1
+          pattern: ^[0-9]{6}$
+      required:
+      - code
+      - email
+  securitySchemes:
+    sessionToken:
+      type: http
+      scheme: bearer
+servers:
+- url: /api/v1

@@ -1,0 +1,34 @@
+import logging
+
+from django.core.mail import send_mail
+
+from takeboard.accounts.models import Language
+from takeboard.core.errors import UnavailableError
+
+logger = logging.getLogger(__name__)
+
+SIGN_IN_TEMPLATES = {
+    Language.ENGLISH: (
+        "{code} is your Takeboard code",
+        "Enter this code to sign in to Takeboard:\n\n{code}\n\n"
+        "It expires in 10 minutes. If you didn't ask for it, you can ignore this e-mail.",
+    ),
+    Language.SIMPLIFIED_CHINESE: (
+        "{code} 是你的 Takeboard 验证码",
+        "输入以下验证码即可登录 Takeboard：\n\n{code}\n\n验证码 10 分钟内有效。如果不是你本人操作，请忽略这封邮件。",
+    ),
+    Language.TRADITIONAL_CHINESE: (
+        "{code} 是你的 Takeboard 驗證碼",
+        "輸入以下驗證碼即可登入 Takeboard：\n\n{code}\n\n驗證碼 10 分鐘內有效。如果不是你本人操作，請忽略這封郵件。",
+    ),
+}
+
+
+def send_sign_in_email(*, email: str, code: str, language: Language) -> None:
+    """Send within the request, so that the code never enters the broker and the user learns of a failure."""
+    subject, body = (template.format(code=code) for template in SIGN_IN_TEMPLATES[language])
+    try:
+        send_mail(subject, body, None, [email])
+    except OSError as error:
+        logger.exception("Sending a sign-in code failed")
+        raise UnavailableError("email_unavailable", "The mail server did not accept the message.") from error

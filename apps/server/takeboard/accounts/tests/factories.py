@@ -1,0 +1,11 @@
+import factory
+
+from takeboard.accounts.models import User
+
+
+class UserFactory(factory.django.DjangoModelFactory):
+    class Meta:
+        model = User
+
+    email = factory.Sequence(lambda index: f"user{index}@example.test")
+    display_name = factory.Sequence(lambda index: f"User {index}")

@@ -1,0 +1,47 @@
+import gzip
+from collections.abc import Callable
+
+from django.db import transaction
+from django.http import HttpRequest, HttpResponse
+from django.utils.cache import patch_vary_headers
+
+from takeboard.core.row_security import run_as_user
+
+type Handler = Callable[[HttpRequest], HttpResponse]
+
+# A smaller body fits in one packet anyway.
+MIN_COMPRESSED_BYTES = 1400
+
+
+def enforce_row_security(get_response: Handler) -> Handler:
+    """Run each API request, including its rendering, in one transaction under the policies.
+
+    A GET request reads one snapshot and therefore should not write. An error response rolls back.
+    """
+
+    def handle_request(request: HttpRequest) -> HttpResponse:
+        if not request.path_info.startswith("/api/"):
+            return get_response(request)
+        with run_as_user(None, snapshot=request.method in ("GET", "HEAD")):
+            response = get_response(request)
+            if response.status_code >= 400 and not getattr(response, "keeps_writes", False):
+                transaction.set_rollback(True)
+        return response
+
+    return handle_request
+
+
+def compress_json(get_response: Handler) -> Handler:
+    """Gzip JSON at the fastest level. Django's GZipMiddleware has a fixed, slower level and also compresses JPEG."""
+
+    def handle_request(request: HttpRequest) -> HttpResponse:
+        response = get_response(request)
+        if response.get("Content-Type") != "application/json" or len(response.content) < MIN_COMPRESSED_BYTES:
+            return response
+        patch_vary_headers(response, ["Accept-Encoding"])
+        if "gzip" in request.headers.get("Accept-Encoding", ""):
+            response.content = gzip.compress(response.content, compresslevel=1)
+            response["Content-Encoding"] = "gzip"
+        return response
+
+    return handle_request

@@ -1,0 +1,36 @@
+from concurrent.futures import ThreadPoolExecutor
+
+from django.db import connection
+from rest_framework.test import APIClient
+
+from takeboard.accounts.sessions import create_session
+
+
+def create_client(user):
+    """Return a client with a real session token. It has the attributes `user` and `token`."""
+    client = APIClient()
+    client.user = user
+    client.token = create_session(user)
+    client.credentials(HTTP_AUTHORIZATION=f"Bearer {client.token}")
+    return client
+
+
+def get_project_url(project, path=""):
+    return f"/api/v1/projects/{project.id}{path}"
+
+
+def get_error_code(response):
+    return response.json()["errors"][0]["code"]
+
+
+def run_concurrently(function, arguments, thread_count=8):
+    """Map `function` over `arguments` on separate connections. The test needs `django_db(transaction=True)`."""
+
+    def run(argument):
+        try:
+            return function(argument)
+        finally:
+            connection.close()
+
+    with ThreadPoolExecutor(thread_count) as executor:
+        return list(executor.map(run, arguments))

@@ -1,0 +1,5 @@
+from uuid import UUID
+
+
+def has_pro(user_id: UUID) -> bool:
+    return False

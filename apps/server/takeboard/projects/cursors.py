@@ -1,0 +1,12 @@
+from datetime import datetime
+from typing import Any
+from uuid import UUID
+
+
+def format_cursor(utc_time: datetime) -> str:
+    """Format like JavaScript's `Date.toISOString`, so that cursors compare as strings on every client."""
+    return utc_time.isoformat(timespec="milliseconds").replace("+00:00", "Z")
+
+
+def build_cursor_payload(*, project_id: UUID, epoch: UUID, updated_at: datetime) -> dict[str, Any]:
+    return {"projectId": str(project_id), "epoch": str(epoch), "updatedAt": format_cursor(updated_at)}
