@@ -919,12 +919,6 @@ paths:
           description: Error
 components:
   schemas:
-    Action:
-      enum:
-      - lock
-      - renumber
-      - unlock
-      type: string
     AspectRatio:
       enum:
       - '16:9'
@@ -1782,11 +1776,17 @@ components:
           nullable: true
       required:
       - afterShotId
+    ShotNumbersAction:
+      enum:
+      - lock
+      - renumber
+      - unlock
+      type: string
     ShotNumbersRequest:
       type: object
       properties:
         action:
-          $ref: '#/components/schemas/Action'
+          $ref: '#/components/schemas/ShotNumbersAction'
       required:
       - action
     ShotSize:
