@@ -1,0 +1,14 @@
+import { ProjectHeader } from "@/components/navigation/project-header";
+import { TabNavigator } from "@/components/navigation/tab-navigator";
+import { useProjectTabs } from "@/components/navigation/use-project-tabs";
+
+export default function ProjectTabsLayout() {
+  const tabs = useProjectTabs();
+
+  return (
+    <>
+      <ProjectHeader />
+      <TabNavigator tabs={tabs} />
+    </>
+  );
+}
