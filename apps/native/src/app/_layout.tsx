@@ -5,6 +5,7 @@ import { KeyboardProvider } from "react-native-keyboard-controller";
 
 import { RootStack } from "@/components/navigation/root-stack";
 import { NAVIGATION_THEME } from "@/components/navigation/screen-options";
+import { SessionEffects } from "@/components/navigation/session-effects";
 import { DataProvider } from "@/components/sync/data-provider";
 import { Overlays } from "@/components/ui/overlays";
 import { useLanguageSync } from "@/hooks/use-language-sync";
@@ -24,6 +25,7 @@ export default function RootLayout() {
           <StatusBar style="light" />
           <DataProvider>
             <RootStack />
+<SessionEffects />
           </DataProvider>
           <Overlays />
         </ThemeProvider>

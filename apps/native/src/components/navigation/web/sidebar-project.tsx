@@ -42,7 +42,7 @@ function ProjectProgressCard() {
 
   return (
     <Card className="my-2.5 hidden xl:flex">
-      {summary && <ProjectCover project={summary} />}
+      <View className="h-22">{summary && <ProjectCover project={summary} />}</View>
       <View className="gap-1 p-2.5">
         <Text variant="heading" numberOfLines={2} className="text-[17px]">
           {project.title}

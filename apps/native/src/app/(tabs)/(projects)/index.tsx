@@ -1,0 +1,26 @@
+import { useTranslation } from "react-i18next";
+
+import { NewProjectButton } from "@/components/projects/new-project-button";
+import { ProjectList } from "@/components/projects/project-list";
+import { HeaderActions } from "@/components/ui/header-actions";
+import { Screen } from "@/components/ui/screen";
+import { ScreenTitle } from "@/components/ui/screen-title";
+import { useProjects } from "@/hooks/use-projects";
+
+export default function ProjectsScreen() {
+  const { t } = useTranslation("common");
+  const isEmpty = useProjects().data?.length === 0;
+
+  return (
+    <Screen edges={[]}>
+      <HeaderActions>{!isEmpty && <NewProjectButton size="sm" />}</HeaderActions>
+      <ProjectList
+        header={
+          <>
+            <ScreenTitle title={t("navigation.projects")} />
+          </>
+        }
+      />
+    </Screen>
+  );
+}

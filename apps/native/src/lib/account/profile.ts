@@ -1,0 +1,45 @@
+import { api, unwrapResponse } from "@/lib/api/client";
+import type { User } from "@/lib/api/types";
+import type { LanguagePreference } from "@/lib/i18n/language";
+import { queryClient } from "@/lib/query-client";
+import { updateSessionUser } from "@/lib/session";
+import { getSession } from "@/lib/session-state";
+import { getAccountStorage } from "@/lib/storage";
+
+export const PROFILE_QUERY_KEY = ["profile"];
+const PENDING_LOCALE_KEY = "pendingLocale";
+
+function getPendingLocale(): LanguagePreference | undefined {
+  return getAccountStorage().getString(PENDING_LOCALE_KEY) as LanguagePreference | undefined;
+}
+
+/** Stores `user` in the session, unless the account changed while the request was in flight. */
+function applyUser(user: User): void {
+  if (user.id !== getSession()?.user.id) return;
+  if (user.locale === getPendingLocale()) getAccountStorage().remove(PENDING_LOCALE_KEY);
+  updateSessionUser({ ...user, locale: getPendingLocale() ?? user.locale });
+}
+
+/** Sends a language that was chosen offline, and adopts the changes of other devices. */
+export async function syncProfile({ signal }: { signal: AbortSignal }): Promise<User> {
+  const locale = getPendingLocale();
+  const user = await unwrapResponse(
+    locale ? api.PATCH("/me", { body: { locale } }) : api.GET("/me"),
+  );
+  if (!signal.aborted) applyUser(user);
+  return user;
+}
+
+/** Takes effect at once on this device, and reaches the account when there is a connection. */
+export function setLanguagePreference(user: User, locale: LanguagePreference): void {
+  getAccountStorage().set(PENDING_LOCALE_KEY, locale);
+  updateSessionUser({ ...user, locale });
+  void queryClient.resetQueries({ queryKey: PROFILE_QUERY_KEY });
+}
+
+export async function saveDisplayName(displayName: string): Promise<void> {
+  const user = await unwrapResponse(api.PATCH("/me", { body: { displayName } }));
+  // A read that started before the write would restore the previous name.
+  await queryClient.cancelQueries({ queryKey: PROFILE_QUERY_KEY });
+  applyUser(user);
+}
