@@ -25,7 +25,7 @@ export default function RootLayout() {
           <StatusBar style="light" />
           <DataProvider>
             <RootStack />
-<SessionEffects />
+            <SessionEffects />
           </DataProvider>
           <Overlays />
         </ThemeProvider>

@@ -17,7 +17,9 @@ export function useDeleteAccount() {
       const titleLines = projects
         .filter(({ role }) => role === "owner")
         .map(({ title }) => `• ${title}`);
-      const projectLines = titleLines.length ? [t("delete.confirmProjects"), ...titleLines, ""] : [];
+      const projectLines = titleLines.length
+        ? [t("delete.confirmProjects"), ...titleLines, ""]
+        : [];
 
       const isConfirmed = await confirm({
         title: t("delete.confirmTitle"),

@@ -25,7 +25,11 @@ export function AspectRatioPicker({ value, onChange }: AspectRatioPickerProps) {
   return (
     <View className="gap-2">
       <Text variant="label">{t("aspectRatio.label")}</Text>
-      <View role="radiogroup" aria-label={t("aspectRatio.label")} className="flex-row flex-wrap gap-2">
+      <View
+        role="radiogroup"
+        aria-label={t("aspectRatio.label")}
+        className="flex-row flex-wrap gap-2"
+      >
         {ASPECT_RATIOS.map((ratio) => {
           const isSelected = ratio === value;
           const name = t(`aspectRatio.${PREVIEWS[ratio].nameKey}`);

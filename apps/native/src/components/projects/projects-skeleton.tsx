@@ -11,7 +11,12 @@ export function ProjectsSkeleton() {
   const { t } = useTranslation("projects");
 
   return (
-    <View accessible role="progressbar" aria-label={t("loading")} className="gap-3 p-1.5 md:flex-row">
+    <View
+      accessible
+      role="progressbar"
+      aria-label={t("loading")}
+      className="gap-3 p-1.5 md:flex-row"
+    >
       {CARD_OPACITIES.map((opacity) => (
         <Card key={opacity} className="md:flex-1" style={{ opacity }}>
           <Skeleton className={`${COVER_CLASS_NAME} rounded-none`} />

@@ -7,9 +7,9 @@ import { cn } from "@/utils/cn";
 
 const FRAME_ROWS: number[][] = [
   [
-    require("../../../assets/frames/frame-06.jpg"),
     require("../../../assets/frames/frame-09.jpg"),
     require("../../../assets/frames/frame-07.jpg"),
+    require("../../../assets/frames/frame-06.jpg"),
   ],
   [
     require("../../../assets/frames/frame-03.jpg"),

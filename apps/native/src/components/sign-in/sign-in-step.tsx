@@ -16,7 +16,11 @@ type SignInStepProps = {
 /** The layout of the steps that follow the e-mail form. */
 export function SignInStep({ title, message, illustration, edges, children }: SignInStepProps) {
   return (
-    <ScrollScreen maxWidth={440} edges={edges} className="gap-6 px-6 pt-4 md:justify-center md:pb-40">
+    <ScrollScreen
+      maxWidth={440}
+      edges={edges}
+      className="gap-6 px-6 pt-4 md:justify-center md:pb-40"
+    >
       {illustration}
       <View className="gap-2">
         <Text variant="largeTitle" role="heading">

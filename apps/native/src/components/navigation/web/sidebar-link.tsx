@@ -47,7 +47,9 @@ export function SidebarTab({ tab, count }: { tab: Tab; count?: string | number }
   return (
     <SidebarLink href={tab.href} label={tab.label}>
       <tab.icon size={20} color={color ?? colors.muted} strokeWidth={1.75} />
-      {tab.badge && <View className="bg-primary absolute top-2 right-2 size-2 rounded-full xl:hidden" />}
+      {tab.badge && (
+        <View className="bg-primary absolute top-2 right-2 size-2 rounded-full xl:hidden" />
+      )}
       <View className="hidden flex-1 flex-row items-center gap-2 xl:flex">
         <Text numberOfLines={1} className="flex-1" style={{ color }}>
           {tab.label}

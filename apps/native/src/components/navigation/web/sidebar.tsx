@@ -35,7 +35,11 @@ export function Sidebar({ children }: { children: ReactNode }) {
         <SidebarLink href={meTab.href} label={meTab.label} className="mx-3 min-h-13 px-1.5">
           <Avatar name={user.displayName} userId={user.id} size={32} />
           <View className="hidden flex-1 xl:flex">
-            <Text variant="secondary" numberOfLines={1} className="font-sans-medium text-foreground">
+            <Text
+              variant="secondary"
+              numberOfLines={1}
+              className="font-sans-medium text-foreground"
+            >
               {user.displayName}
             </Text>
           </View>
