@@ -3,6 +3,7 @@ import { z } from "zod";
 
 import type { User } from "@/lib/api/types";
 import { readStoredSession, writeStoredSession } from "@/lib/session-storage";
+import { isDeepEqual } from "@/utils/is-equal";
 import { parseJson } from "@/utils/parse-json";
 
 export type Session = { token: string; user: User };
@@ -31,5 +32,16 @@ export function setSession(session: Session | null): void {
 
 /** Adopts the stored session after another browser tab has changed it. */
 export function reloadSession(): void {
-  store.set(sessionAtom, loadSession());
+  const session = loadSession();
+  if (!isDeepEqual(session, getSession())) store.set(sessionAtom, session);
+}
+
+/** The account whose token the server last refused. Its queue waits on this device for its next sign-in. */
+export const expiredUserIdAtom = atom<string | null>(null);
+
+export function expireSession(token: string): void {
+  const session = getSession();
+  if (session?.token !== token) return;
+  store.set(expiredUserIdAtom, session.user.id);
+  setSession(null);
 }

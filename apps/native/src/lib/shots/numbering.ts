@@ -1,3 +1,5 @@
+import type { Project, Shot } from "@/lib/api/types";
+
 // I and O are omitted because they read as 1 and 0 on a slate.
 const SUFFIX_LETTERS = "ABCDEFGHJKLMNPQRSTUVWXYZ";
 
@@ -19,6 +21,11 @@ function parseLeadingIntegers(numbers: readonly string[]): number[] {
 /** Returns the number of the shot at the zero-based `index` in story order. */
 export function formatPositionNumber(index: number): string {
   return formatInteger(index + 1);
+}
+
+/** Returns the stored number while the project's numbers are locked, and the position otherwise. */
+export function getDisplayNumber(project: Pick<Project, "numbersLockedAt">, shot: Pick<Shot, "number">, index: number): string {
+  return (project.numbersLockedAt && shot.number) || formatPositionNumber(index);
 }
 
 export type NumberNeighbors = {

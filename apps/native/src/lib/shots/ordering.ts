@@ -2,10 +2,6 @@ const MIN_SORT_GAP = 1e-6;
 
 export type OrderedRow = { id: string; sortIndex: number };
 
-export function compareBySortIndex(a: OrderedRow, b: OrderedRow): number {
-  return a.sortIndex - b.sortIndex || (a.id < b.id ? -1 : Number(a.id > b.id));
-}
-
 /**
  * Returns the `sortIndex` values, by row id, that position row `id` after row `afterId`.
  * `sortedRows` includes tombstones. A null `afterId` prepends; an absent or unknown one appends.

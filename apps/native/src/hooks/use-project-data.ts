@@ -1,0 +1,15 @@
+import { type Atom, useAtomValue } from "jotai";
+import { use } from "react";
+
+import type { ProjectAtoms } from "@/lib/sync/project-atoms";
+import { ProjectContext, type ProjectData } from "@/lib/sync/project-context";
+
+export function useProjectData(): ProjectData {
+  const data = use(ProjectContext);
+  if (!data) throw new Error("Project hooks must be called inside <ProjectProvider>.");
+  return data;
+}
+
+export function useProjectAtom<T>(getAtom: (atoms: ProjectAtoms) => Atom<T>): T {
+  return useAtomValue(getAtom(useProjectData().atoms));
+}

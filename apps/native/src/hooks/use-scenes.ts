@@ -1,0 +1,16 @@
+import { useProjectAtom } from "@/hooks/use-project-data";
+import type { Scene } from "@/lib/api/types";
+import type { Totals } from "@/lib/shots/totals";
+
+export function useScenes(): Scene[] {
+  return useProjectAtom((atoms) => atoms.tables.scenes.list);
+}
+
+export function useScene(id: string | null | undefined): Scene | undefined {
+  return useProjectAtom((atoms) => atoms.tables.scenes.getRow(id ?? ""));
+}
+
+/** A null `id` gives the totals of the shots without a scene. */
+export function useSceneTotals(id: string | null): Totals {
+  return useProjectAtom((atoms) => atoms.getSceneTotals(id));
+}

@@ -1,0 +1,31 @@
+import { useProjectAtom } from "@/hooks/use-project-data";
+import type { Shot } from "@/lib/api/types";
+import type { Totals } from "@/lib/shots/totals";
+
+/** In story order. Changes only when a shot is added, moved or deleted. */
+export function useShotIds(): string[] {
+  return useProjectAtom((atoms) => atoms.shotIds);
+}
+
+/** Returns undefined for a deleted or unknown shot. */
+export function useShot(id: string): Shot | undefined {
+  return useProjectAtom((atoms) => atoms.tables.shots.getRow(id));
+}
+
+/** In story order. Changes with every edit of any shot, so a list should use `useShotIds`. */
+export function useShots(): Shot[] {
+  return useProjectAtom((atoms) => atoms.tables.shots.list);
+}
+
+/** Returns "" for a deleted or unknown shot. */
+export function useShotNumber(id: string): string {
+  return useProjectAtom((atoms) => atoms.getShotNumber(id));
+}
+
+export function useNextShotNumber(): string {
+  return useProjectAtom((atoms) => atoms.nextShotNumber);
+}
+
+export function useTotals(): Totals {
+  return useProjectAtom((atoms) => atoms.totals);
+}

@@ -1,0 +1,35 @@
+import { ApiError, NetworkError } from "@/lib/api/api-error";
+import { i18n } from "@/lib/i18n";
+import type errors from "@/locales/en/errors";
+
+type ErrorKey = keyof typeof errors;
+
+const KEYS_BY_CODE: Record<string, ErrorKey> = {
+  project_not_found: "projectNotFound",
+  shot_limit_reached: "shotLimitReached",
+  scene_limit_reached: "sceneLimitReached",
+  image_limit_reached: "imageLimitReached",
+  image_too_large: "imageTooLarge",
+  invalid_image: "invalidImage",
+  unexpected_response: "unreachable",
+};
+
+const KEYS_BY_STATUS: Record<number, ErrorKey> = {
+  400: "invalid",
+  401: "sessionExpired",
+  403: "notPermitted",
+  404: "notFound",
+  413: "tooLarge",
+  429: "tooManyRequests",
+};
+
+export function getApiErrorMessage({ status, code }: Pick<ApiError, "status" | "code">): string {
+  const key = KEYS_BY_CODE[code] ?? KEYS_BY_STATUS[status] ?? (status >= 500 ? "server" : "unknown");
+  return i18n.t(key, { ns: "errors" });
+}
+
+/** Returns a localized sentence. A feature maps its own error codes before it calls this. */
+export function getErrorMessage(error: unknown): string {
+  if (error instanceof ApiError) return getApiErrorMessage(error);
+  return i18n.t(error instanceof NetworkError ? "unreachable" : "unknown", { ns: "errors" });
+}

@@ -1,0 +1,7 @@
+import { getStorage } from "@/lib/storage";
+import type { RowCache } from "@/lib/sync/dependencies";
+import { createKeyValueRowCache } from "@/lib/sync/key-value-row-cache";
+
+export function createRowCache(userId: string): RowCache {
+  return createKeyValueRowCache((projectId) => getStorage(`rows.${userId}.${projectId}`));
+}

@@ -1,0 +1,40 @@
+import { atom, type Atom } from "jotai";
+import { selectAtom } from "jotai/utils";
+
+import type { Project, Shot } from "@/lib/api/types";
+import { formatPositionNumber, getDisplayNumber, getInsertedNumber } from "@/lib/shots/numbering";
+import { calculateTotals } from "@/lib/shots/totals";
+import { getShotNumbers } from "@/lib/sync/apply-numbering";
+import { createGroupAtoms, stabilizeList } from "@/lib/sync/group-atoms";
+import type { RowTable } from "@/lib/sync/row-table";
+import type { TableAtoms } from "@/lib/sync/table-atoms";
+import { isDeepEqual } from "@/utils/is-equal";
+import { memoize } from "@/utils/memoize";
+
+export function createShotAtoms(shots: TableAtoms<Shot>, projectAtom: Atom<Project>, shotTable: RowTable<Shot>) {
+  const shotIds = stabilizeList(atom((get) => get(shots.list).map(({ id }) => id)));
+  const indexesById = atom((get) => new Map(get(shotIds).map((id, index) => [id, index])));
+  const getSceneShots = createGroupAtoms(shots.list, (shot) => shot.sceneId);
+
+  return {
+    shotIds,
+    totals: selectAtom(shots.list, calculateTotals, isDeepEqual),
+    getSceneTotals: memoize((sceneId: string | null) => selectAtom(getSceneShots(sceneId), calculateTotals, isDeepEqual)),
+    getShotNumber: memoize((id: string) =>
+      atom((get) => {
+        const index = get(indexesById).get(id);
+        const shot = get(shots.getRow(id));
+        return shot && index !== undefined ? getDisplayNumber(get(projectAtom), shot, index) : "";
+      }),
+    ),
+    nextShotNumber: atom((get) => {
+      const liveShots = get(shots.list);
+      if (!get(projectAtom).numbersLockedAt) return formatPositionNumber(liveShots.length);
+      return getInsertedNumber({
+        before: getShotNumbers(liveShots, { isDeleted: false }),
+        after: [],
+        deleted: getShotNumbers(shotTable.getAll(), { isDeleted: true }),
+      });
+    }),
+  };
+}
