@@ -12,16 +12,26 @@ type DraftFieldOptions = {
   shouldCommitOnPause?: boolean;
 };
 
-export type DraftField = { value: string; onChangeText: (text: string) => void; onBlur: () => void };
+export type DraftField = {
+  value: string;
+  onChangeText: (text: string) => void;
+  onBlur: () => void;
+};
 
 /**
  * Returns TextInput props for a synced field. From the first keystroke until blur, the field shows the
  * user's text whatever arrives. It commits after a pause, on blur, on unmount and on leaving the app.
  */
-export function useDraftField({ value, onCommit, shouldCommitOnPause = true }: DraftFieldOptions): DraftField {
+export function useDraftField({
+  value,
+  onCommit,
+  shouldCommitOnPause = true,
+}: DraftFieldOptions): DraftField {
   const [draft, setDraft] = useState<string | null>(null);
   // Holds the handler of the render in which the text was typed, so the text goes to the row it was typed in.
-  const uncommittedEdit = useRef<{ text: string; onCommit: DraftFieldOptions["onCommit"] } | null>(null);
+  const uncommittedEdit = useRef<{ text: string; onCommit: DraftFieldOptions["onCommit"] } | null>(
+    null,
+  );
 
   function commit(): boolean {
     const edit = uncommittedEdit.current;

@@ -10,11 +10,15 @@ export function useImagePrefetch({ projectId, atoms }: ProjectData): void {
     const store = getDefaultStore();
     const imagesAtom = atoms.tables.images.list;
     const prefetcher = new ImagePrefetcher(projectId);
-    const updateImageIds = (): void => prefetcher.setImageIds(store.get(imagesAtom).map(({ id }) => id));
+    const updateImageIds = (): void =>
+      prefetcher.setImageIds(store.get(imagesAtom).map(({ id }) => id));
 
     updateImageIds();
     const unsubscribeFromImages = store.sub(imagesAtom, updateImageIds);
-    const unsubscribeFromConnection = store.sub(isOnlineAtom, () => getIsOnline() && prefetcher.resume());
+    const unsubscribeFromConnection = store.sub(
+      isOnlineAtom,
+      () => getIsOnline() && prefetcher.resume(),
+    );
     return () => {
       unsubscribeFromImages();
       unsubscribeFromConnection();

@@ -8,7 +8,11 @@ import type { ShotImage } from "@/lib/sync/project-atoms";
 
 export type { ShotImage, UploadState } from "@/lib/sync/project-atoms";
 
-type ImageSourceOptions = { projectId: string; imageId: string | null | undefined; size: ImageSize };
+type ImageSourceOptions = {
+  projectId: string;
+  imageId: string | null | undefined;
+  size: ImageSize;
+};
 
 /** Uploaded images in their order, then this device's pending and failed ones. */
 export function useShotImages(shotId: string): ShotImage[] {
@@ -16,7 +20,11 @@ export function useShotImages(shotId: string): ShotImage[] {
 }
 
 /** Returns an expo-image source from the device's cache, or null until the image is there. */
-export function useImageSource({ projectId, imageId, size }: ImageSourceOptions): { uri: string } | null {
+export function useImageSource({
+  projectId,
+  imageId,
+  size,
+}: ImageSourceOptions): { uri: string } | null {
   const isOnline = useIsOnline();
   const [loadedImage, setLoadedImage] = useState<{ imageId: string; uri: string } | null>(null);
 
@@ -27,7 +35,8 @@ export function useImageSource({ projectId, imageId, size }: ImageSourceOptions)
 
     const showStoredImage = async (): Promise<boolean> => {
       // The other size stands in for a thumbnail that is not uploaded yet, or for an unfinished download.
-      const uri = (await loadImageUri(image)) ?? (await loadImageUri({ ...image, size: getOtherSize(size) }));
+      const uri =
+        (await loadImageUri(image)) ?? (await loadImageUri({ ...image, size: getOtherSize(size) }));
       if (uri && isCurrent) setLoadedImage({ imageId, uri });
       return getLoadedImageUri(image) !== null || (uri !== null && size === "thumbnail");
     };

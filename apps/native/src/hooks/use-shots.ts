@@ -8,8 +8,8 @@ export function useShotIds(): string[] {
 }
 
 /** Returns undefined for a deleted or unknown shot. */
-export function useShot(id: string): Shot | undefined {
-  return useProjectAtom((atoms) => atoms.tables.shots.getRow(id));
+export function useShot(id: string | undefined): Shot | undefined {
+  return useProjectAtom((atoms) => atoms.tables.shots.getRow(id ?? ""));
 }
 
 /** In story order. Changes with every edit of any shot, so a list should use `useShotIds`. */
@@ -22,8 +22,9 @@ export function useShotNumber(id: string): string {
   return useProjectAtom((atoms) => atoms.getShotNumber(id));
 }
 
-export function useNextShotNumber(): string {
-  return useProjectAtom((atoms) => atoms.nextShotNumber);
+/** Returns the number that a shot gets when it is appended, or inserted after `afterShotId`. */
+export function useNextShotNumber(afterShotId?: string): string {
+  return useProjectAtom((atoms) => atoms.getNextShotNumber(afterShotId));
 }
 
 export function useTotals(): Totals {

@@ -5,6 +5,9 @@ import type errors from "@/locales/en/errors";
 type ErrorKey = keyof typeof errors;
 
 const KEYS_BY_CODE: Record<string, ErrorKey> = {
+  invalid_code: "invalidCode",
+  code_expired: "codeExpired",
+  too_many_attempts: "tooManyAttempts",
   project_not_found: "projectNotFound",
   shot_limit_reached: "shotLimitReached",
   scene_limit_reached: "sceneLimitReached",
@@ -24,7 +27,8 @@ const KEYS_BY_STATUS: Record<number, ErrorKey> = {
 };
 
 export function getApiErrorMessage({ status, code }: Pick<ApiError, "status" | "code">): string {
-  const key = KEYS_BY_CODE[code] ?? KEYS_BY_STATUS[status] ?? (status >= 500 ? "server" : "unknown");
+  const key =
+    KEYS_BY_CODE[code] ?? KEYS_BY_STATUS[status] ?? (status >= 500 ? "server" : "unknown");
   return i18n.t(key, { ns: "errors" });
 }
 

@@ -38,7 +38,9 @@ export async function signOut(): Promise<void> {
   setSession(null);
   if (session) {
     // Not awaited: the token is already gone from this device.
-    api.POST("/auth/sign-out", { headers: { Authorization: `Bearer ${session.token}` } }).catch(() => {});
+    api
+      .POST("/auth/sign-out", { headers: { Authorization: `Bearer ${session.token}` } })
+      .catch(() => {});
   }
   if (userId) await clearAccountData(userId);
 }

@@ -33,12 +33,20 @@ export function OfflineBanner({ className }: { className?: string }) {
         className="bg-selected min-h-8 flex-row items-center justify-center gap-2 rounded-[10px] px-3 py-1"
       >
         <Icon size={16} color={kind === "failed" ? colors.destructive : colors.foreground} />
-        <Text variant="secondary" maxFontSizeMultiplier={1.5} className="font-sans-semibold text-foreground shrink">
+        <Text
+          variant="secondary"
+          maxFontSizeMultiplier={1.5}
+          className="font-sans-semibold text-foreground shrink"
+        >
           {label}
         </Text>
         {count > 0 && (
           <View className="bg-background min-w-5 items-center rounded-full px-1.5 py-0.5">
-            <Text variant="caption" maxFontSizeMultiplier={1.5} className="font-mono-semibold text-foreground">
+            <Text
+              variant="caption"
+              maxFontSizeMultiplier={1.5}
+              className="font-mono-semibold text-foreground"
+            >
               {count}
             </Text>
           </View>

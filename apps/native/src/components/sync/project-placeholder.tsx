@@ -31,7 +31,9 @@ export function ProjectPlaceholder({ status }: { status: Exclude<ProjectStatus, 
         <IconButton icon={IconChevronLeft} label={t("project.back")} onPress={openProjectList} />
       </View>
       {status === "loading" && <ProjectSkeleton />}
-      {status === "failed" && <ErrorState title={t("project.loadFailed")} error={error} onRetry={refresh} />}
+      {status === "failed" && (
+        <ErrorState title={t("project.loadFailed")} error={error} onRetry={refresh} />
+      )}
       {status === "removed" && (
         <EmptyState
           icon={IconLock}
@@ -47,7 +49,12 @@ export function ProjectPlaceholder({ status }: { status: Exclude<ProjectStatus, 
 function ProjectSkeleton() {
   const { t } = useTranslation("sync");
   return (
-    <View accessible role="progressbar" aria-label={t("project.loading")} className="gap-4 overflow-hidden px-4 pt-2">
+    <View
+      accessible
+      role="progressbar"
+      aria-label={t("project.loading")}
+      className="gap-4 overflow-hidden px-4 pt-2"
+    >
       <Skeleton className="mb-2 h-9 w-40" />
       {Array.from({ length: SKELETON_ROW_COUNT }, (_, index) => (
         <View key={index} className="flex-row items-center gap-3">

@@ -13,10 +13,18 @@ type ProjectProviderProps = { projectId: string; children: ReactNode };
 /** Renders `children` once the project is loaded, from the cache or the server. */
 export function ProjectProvider(props: ProjectProviderProps) {
   const account = useAtomValue(accountDataAtom);
-  return account && <OpenProject key={`${account.userId}/${props.projectId}`} account={account} {...props} />;
+  return (
+    account && (
+      <OpenProject key={`${account.userId}/${props.projectId}`} account={account} {...props} />
+    )
+  );
 }
 
-function OpenProject({ account, projectId, children }: ProjectProviderProps & { account: AccountData }) {
+function OpenProject({
+  account,
+  projectId,
+  children,
+}: ProjectProviderProps & { account: AccountData }) {
   const data = useMemo(() => createProjectData(account, projectId), [account, projectId]);
   const status = useAtomValue(data.atoms.status);
 
@@ -27,5 +35,9 @@ function OpenProject({ account, projectId, children }: ProjectProviderProps & { 
   }, [account, projectId, data]);
   useImagePrefetch(data);
 
-  return <ProjectContext value={data}>{status === "ready" ? children : <ProjectPlaceholder status={status} />}</ProjectContext>;
+  return (
+    <ProjectContext value={data}>
+      {status === "ready" ? children : <ProjectPlaceholder status={status} />}
+    </ProjectContext>
+  );
 }

@@ -1,7 +1,9 @@
 import { z } from "zod";
 
 const errorBodySchema = z.object({
-  errors: z.array(z.object({ code: z.string(), detail: z.string(), attr: z.string().nullish() })).min(1),
+  errors: z
+    .array(z.object({ code: z.string(), detail: z.string(), attr: z.string().nullish() }))
+    .min(1),
 });
 
 /** The code of an error response that the API did not produce, such as a proxy's or a captive portal's. */
@@ -13,7 +15,17 @@ export class ApiError extends Error {
   /** The request field that the error is about. */
   readonly attr: string | null;
 
-  constructor({ status, code, detail = code, attr = null }: { status: number; code: string; detail?: string; attr?: string | null }) {
+  constructor({
+    status,
+    code,
+    detail = code,
+    attr = null,
+  }: {
+    status: number;
+    code: string;
+    detail?: string;
+    attr?: string | null;
+  }) {
     super(`HTTP ${status}: ${detail}`);
     this.name = "ApiError";
     this.status = status;
@@ -43,5 +55,7 @@ export function isRejection(error: unknown): error is ApiError {
 }
 
 export function isUnauthorized(error: unknown): boolean {
-  return error instanceof ApiError && error.status === 401 && error.code !== UNEXPECTED_RESPONSE_CODE;
+  return (
+    error instanceof ApiError && error.status === 401 && error.code !== UNEXPECTED_RESPONSE_CODE
+  );
 }

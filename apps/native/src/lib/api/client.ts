@@ -3,6 +3,7 @@ import createClient, { type Client } from "openapi-fetch";
 import { NetworkError, parseApiError } from "@/lib/api/api-error";
 import type { paths } from "@/lib/api/schema";
 import { setIsOnline } from "@/lib/connection-state";
+import { getLanguage } from "@/lib/i18n";
 import { expireSession, getSession } from "@/lib/session-state";
 
 export { ApiError, NetworkError } from "@/lib/api/api-error";
@@ -14,10 +15,15 @@ async function sendRequest(request: Request): Promise<Response> {
   const hasSessionToken = token !== undefined && !request.headers.has("Authorization");
   if (hasSessionToken) request.headers.set("Authorization", `Bearer ${token}`);
 
+  // The server writes e-mails and pushes in this language when the account's locale is "system".
+  request.headers.set("Accept-Language", getLanguage());
+
   let response: Response;
   try {
     // The signal also aborts a response body that stalls.
-    response = await fetch(request, { signal: AbortSignal.any([request.signal, AbortSignal.timeout(REQUEST_TIMEOUT_MS)]) });
+    response = await fetch(request, {
+      signal: AbortSignal.any([request.signal, AbortSignal.timeout(REQUEST_TIMEOUT_MS)]),
+    });
   } catch (error) {
     if (!request.signal.aborted) setIsOnline(false);
     throw new NetworkError(error);
@@ -49,7 +55,9 @@ export function getApiUrl(): string {
 }
 
 /** Returns the body of a successful response. Rejects with `ApiError` or `NetworkError`. */
-export async function unwrapResponse<T>(request: Promise<{ data?: T; error?: unknown; response: Response }>): Promise<T> {
+export async function unwrapResponse<T>(
+  request: Promise<{ data?: T; error?: unknown; response: Response }>,
+): Promise<T> {
   const { data, error, response } = await request.catch((cause: unknown) => {
     throw cause instanceof NetworkError ? cause : new NetworkError(cause);
   });

@@ -23,17 +23,25 @@ export function removeImage(account: AccountData, projectId: string, imageId: st
   if (!hasFailed && !enqueueOperation(account.engine.getProject(projectId), operation)) return;
 
   account.uploads.remove(imageId);
-  for (const size of IMAGE_SIZES) void deleteFile(getImagePath(account.userId, { projectId, imageId, size }));
+  for (const size of IMAGE_SIZES)
+    void deleteFile(getImagePath(account.userId, { projectId, imageId, size }));
 }
 
-export function createImageActions(account: AccountData, { projectId }: ProjectSync, atoms: ProjectAtoms) {
+export function createImageActions(
+  account: AccountData,
+  { projectId }: ProjectSync,
+  atoms: ProjectAtoms,
+) {
   async function addImage(shotId: string, uri: string): Promise<void> {
     const image = await resizeImage(uri).catch(() => null);
     if (!image) return showError("invalidImage");
 
     try {
       const id = randomUUID();
-      await importFile(getImagePath(account.userId, { projectId, imageId: id, size: "full" }), image.uri);
+      await importFile(
+        getImagePath(account.userId, { projectId, imageId: id, size: "full" }),
+        image.uri,
+      );
       account.uploads.add({ id, projectId, shotId, width: image.width, height: image.height });
     } catch {
       showError("localWriteFailed");
@@ -45,7 +53,8 @@ export function createImageActions(account: AccountData, { projectId }: ProjectS
     async addImages(shotId: string, assets: readonly { uri: string }[]): Promise<void> {
       // One at a time, because each decoded photo takes tens of megabytes.
       for (const { uri } of assets) {
-        if (getDefaultStore().get(atoms.getShotImages(shotId)).length >= MAX_IMAGES_PER_SHOT) return showError("imageLimitReached");
+        if (getDefaultStore().get(atoms.getShotImages(shotId)).length >= MAX_IMAGES_PER_SHOT)
+          return showError("imageLimitReached");
         await addImage(shotId, uri);
       }
     },

@@ -14,11 +14,17 @@ async function downloadImage(image: ImageReference): Promise<void> {
   const path = getPath(image);
   if (await hasFile(path)) return;
 
-  const request = api.GET("/projects/{projectId}/images/{imageId}/{size}", { params: { path: image }, parseAs: "arrayBuffer" });
+  const request = api.GET("/projects/{projectId}/images/{id}/{size}", {
+    params: { path: { projectId: image.projectId, id: image.imageId, size: image.size } },
+    // A copy in the browser's HTTP cache would outlive a sign-out.
+    cache: "no-store",
+    parseAs: "arrayBuffer",
+  });
   const bytes = await unwrapResponse(request);
   const contentType = (await request).response.headers.get("Content-Type");
   // A captive portal answers 200 too, and its page must not be cached as the image.
-  if (!contentType?.startsWith("image/")) throw new Error(`Image ${image.imageId} has Content-Type ${contentType}.`);
+  if (!contentType?.startsWith("image/"))
+    throw new Error(`Image ${image.imageId} has Content-Type ${contentType}.`);
   // The path changes if the user signs out during the download.
   if (path === getPath(image)) await writeFile(path, bytes);
 }
@@ -26,7 +32,8 @@ async function downloadImage(image: ImageReference): Promise<void> {
 /** Stores `image` on this device unless it is there already. Concurrent calls share one download. */
 export function cacheImage(image: ImageReference): Promise<void> {
   const path = getPath(image);
-  const download = downloadsByPath.get(path) ?? downloadImage(image).finally(() => downloadsByPath.delete(path));
+  const download =
+    downloadsByPath.get(path) ?? downloadImage(image).finally(() => downloadsByPath.delete(path));
   downloadsByPath.set(path, download);
   return download;
 }

@@ -14,12 +14,18 @@ function getKey({ imageId, size }: ImageReference): string {
 export class ImagePrefetcher {
   private remainingImages: ImageReference[] = [];
   private readonly finishedKeys = new Set<string>();
-  private readonly loop = new RetryLoop({ runStep: () => this.downloadBatch(), onSettled: () => {}, clock: systemClock });
+  private readonly loop = new RetryLoop({
+    runStep: () => this.downloadBatch(),
+    onSettled: () => {},
+    clock: systemClock,
+  });
 
   constructor(private readonly projectId: string) {}
 
   setImageIds(imageIds: string[]): void {
-    const images = IMAGE_SIZES.flatMap((size) => imageIds.map((imageId) => ({ projectId: this.projectId, imageId, size })));
+    const images = IMAGE_SIZES.flatMap((size) =>
+      imageIds.map((imageId) => ({ projectId: this.projectId, imageId, size })),
+    );
     this.remainingImages = images.filter((image) => !this.finishedKeys.has(getKey(image)));
     void this.loop.wake();
   }

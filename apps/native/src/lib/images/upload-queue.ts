@@ -51,7 +51,11 @@ export class UploadQueue {
 
   /** Throws and changes nothing if storage fails. */
   add(image: Omit<Upload, "sequence" | "failure">): void {
-    this.put({ ...image, sequence: this.queue.getNextSequence(this.dependencies.clock.now()), failure: null });
+    this.put({
+      ...image,
+      sequence: this.queue.getNextSequence(this.dependencies.clock.now()),
+      failure: null,
+    });
     this.wake();
   }
 
@@ -92,7 +96,9 @@ export class UploadQueue {
 
   private isSendable({ id, projectId, shotId, failure }: Upload): boolean {
     if (failure || this.sentIds.has(id)) return false;
-    return !this.engine.getProject(projectId).queue.items.some(({ kind, rowId }) => kind === "create" && rowId === shotId);
+    return !this.engine
+      .getProject(projectId)
+      .queue.items.some(({ kind, rowId }) => kind === "create" && rowId === shotId);
   }
 
   private async runStep(): Promise<boolean> {
@@ -115,10 +121,12 @@ export class UploadQueue {
       this.sentIds.add(upload.id);
       project.receiveEvent(changeSet);
       // The user removed the image while it was in flight.
-      if (!this.queue.get(upload.id)) project.enqueue({ kind: "delete", table: "images", rowId: upload.id });
+      if (!this.queue.get(upload.id))
+        project.enqueue({ kind: "delete", table: "images", rowId: upload.id });
     } catch (error) {
       if (!isRejection(error) || this.loop.isStopped) throw error;
-      if (this.queue.get(upload.id)) this.put({ ...upload, failure: { status: error.status, code: error.code } });
+      if (this.queue.get(upload.id))
+        this.put({ ...upload, failure: { status: error.status, code: error.code } });
     }
   }
 }

@@ -24,7 +24,11 @@ export function formatPositionNumber(index: number): string {
 }
 
 /** Returns the stored number while the project's numbers are locked, and the position otherwise. */
-export function getDisplayNumber(project: Pick<Project, "numbersLockedAt">, shot: Pick<Shot, "number">, index: number): string {
+export function getDisplayNumber(
+  project: Pick<Project, "numbersLockedAt">,
+  shot: Pick<Shot, "number">,
+  index: number,
+): string {
   return (project.numbersLockedAt && shot.number) || formatPositionNumber(index);
 }
 

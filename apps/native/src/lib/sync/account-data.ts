@@ -46,7 +46,11 @@ export class AccountData {
       publishChange();
       this.uploads.wake();
     });
-    this.uploads = new UploadQueue(this.engine, { ...dependencies, sendUpload: (upload) => sendUpload(userId, upload) }, publishChange);
+    this.uploads = new UploadQueue(
+      this.engine,
+      { ...dependencies, sendUpload: (upload) => sendUpload(userId, upload) },
+      publishChange,
+    );
     this.stopPersistingQueries = persistQueries(userId);
   }
 
@@ -67,7 +71,8 @@ export class AccountData {
 
   private handleNotice(notice: SyncNotice): void {
     if (notice.kind === "rejected") toast.error(getApiErrorMessage(notice.rejection));
-    else if (notice.kind === "cache-write-failed") toast.error(i18n.t("cacheWriteFailed", { ns: "errors" }));
+    else if (notice.kind === "cache-write-failed")
+      toast.error(i18n.t("cacheWriteFailed", { ns: "errors" }));
     else this.forgetProject(notice.projectId);
   }
 
@@ -76,7 +81,9 @@ export class AccountData {
       if (upload.projectId === projectId) this.uploads.remove(upload.id);
     }
     void clearProjectImages(this.userId, projectId);
-    queryClient.setQueryData<ProjectSummary[]>(PROJECTS_QUERY_KEY, (projects) => projects?.filter(({ id }) => id !== projectId));
+    queryClient.setQueryData<ProjectSummary[]>(PROJECTS_QUERY_KEY, (projects) =>
+      projects?.filter(({ id }) => id !== projectId),
+    );
   }
 }
 

@@ -28,9 +28,15 @@ function positionRow(table: RowTable<Row>, row: Row, afterId?: string | null): v
 /** The later edit of a field wins, and the later arrival wins a tie. */
 function mergeValues(row: Row, { values, editedAt }: MutationOf<"update">): Row {
   if (!("fieldEditedAt" in row)) return row;
-  const entries = Object.entries(values).filter(([field]) => editedAt >= (row.fieldEditedAt[field] ?? 0));
+  const entries = Object.entries(values).filter(
+    ([field]) => editedAt >= (row.fieldEditedAt[field] ?? 0),
+  );
   const timestamps = Object.fromEntries(entries.map(([field]) => [field, editedAt]));
-  return { ...row, ...Object.fromEntries(entries), fieldEditedAt: { ...row.fieldEditedAt, ...timestamps } };
+  return {
+    ...row,
+    ...Object.fromEntries(entries),
+    fieldEditedAt: { ...row.fieldEditedAt, ...timestamps },
+  };
 }
 
 function getMutatedRow(row: Row | undefined, mutation: Mutation, userId: string): Row | undefined {
@@ -47,7 +53,9 @@ function getMutatedRow(row: Row | undefined, mutation: Mutation, userId: string)
     case "takes":
       return { ...(row as Shot), takes: getTakesAfterDelta(row as Shot, mutation.delta) };
     default:
-      return "sceneId" in mutation && mutation.sceneId !== undefined ? { ...(row as Shot), sceneId: mutation.sceneId } : row;
+      return "sceneId" in mutation && mutation.sceneId !== undefined
+        ? { ...(row as Shot), sceneId: mutation.sceneId }
+        : row;
   }
 }
 

@@ -3,7 +3,10 @@ import { formatPositionNumber, getInsertedNumber } from "@/lib/shots/numbering";
 import type { MutationOf } from "@/lib/sync/mutation";
 import type { RowTables } from "@/lib/sync/row-table";
 
-export function getShotNumbers(shots: readonly Shot[], { isDeleted }: { isDeleted: boolean }): string[] {
+export function getShotNumbers(
+  shots: readonly Shot[],
+  { isDeleted }: { isDeleted: boolean },
+): string[] {
   return shots
     .filter((shot) => shot.number !== null && (shot.deletedAt !== null) === isDeleted)
     .map((shot) => shot.number as string);

@@ -23,7 +23,12 @@ export interface RowCache {
   readCursor(projectId: string): Promise<Cursor | null>;
   read(projectId: string): Promise<CachedProject>;
   /** Stores `rows`, then `cursor`. With `isComplete`, the project's other rows are deleted first. */
-  write(projectId: string, rows: TableRows, cursor: Cursor, options: { isComplete: boolean }): Promise<void>;
+  write(
+    projectId: string,
+    rows: TableRows,
+    cursor: Cursor,
+    options: { isComplete: boolean },
+  ): Promise<void>;
   deleteCursor(projectId: string): Promise<void>;
   clear(projectId: string): Promise<void>;
 }

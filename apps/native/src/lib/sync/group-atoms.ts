@@ -10,7 +10,10 @@ export function stabilizeList<T>(listAtom: Atom<T[]>): Atom<T[]> {
 }
 
 /** Groups the rows once per change, and returns a function that gives one stable atom a group. */
-export function createGroupAtoms<T, K>(rowsAtom: Atom<T[]>, getKey: (row: T) => K): (key: K) => Atom<T[]> {
+export function createGroupAtoms<T, K>(
+  rowsAtom: Atom<T[]>,
+  getKey: (row: T) => K,
+): (key: K) => Atom<T[]> {
   const groupsAtom = atom((get) => {
     const groups = new Map<K, T[]>();
     for (const row of get(rowsAtom)) {

@@ -9,15 +9,39 @@ import type { Upload } from "@/lib/images/upload-queue";
 import type { Transport } from "@/lib/sync/dependencies";
 import { createMutationRequest } from "@/lib/sync/mutation-request";
 
-export const projectEventSchema = z.object({ projectId: z.string(), epoch: z.string(), updatedAt: z.string() });
+export const projectEventSchema = z.object({
+  projectId: z.string(),
+  epoch: z.string(),
+  updatedAt: z.string(),
+});
 
-type RequestOptions = { method: string; path: string; body?: object; updatedAfter?: string; idempotencyKey?: string };
+type RequestOptions = {
+  method: string;
+  path: string;
+  body?: object;
+  updatedAfter?: string;
+  idempotencyKey?: string;
+};
 
 // The queue builds its paths at run time, which the generated path types cannot express.
-type UntypedRequest = (method: string, path: string, options: object) => Parameters<typeof unwrapResponse>[0];
+type UntypedRequest = (
+  method: string,
+  path: string,
+  options: object,
+) => Parameters<typeof unwrapResponse>[0];
 
-async function requestChangeSet({ method, path, body, updatedAfter, idempotencyKey }: RequestOptions): Promise<ChangeSet> {
-  const options = { body, params: { query: { updatedAfter } }, headers: { "Idempotency-Key": idempotencyKey } };
+async function requestChangeSet({
+  method,
+  path,
+  body,
+  updatedAfter,
+  idempotencyKey,
+}: RequestOptions): Promise<ChangeSet> {
+  const options = {
+    body,
+    params: { query: { updatedAfter } },
+    headers: { "Idempotency-Key": idempotencyKey },
+  };
   const changeSet = await unwrapResponse((api.request as UntypedRequest)(method, path, options));
   // Only a real ChangeSet may acknowledge a mutation.
   projectEventSchema.parse(changeSet);
@@ -25,16 +49,35 @@ async function requestChangeSet({ method, path, body, updatedAfter, idempotencyK
 }
 
 export const httpTransport: Transport = {
-  fetchChanges: (projectId, updatedAfter) => requestChangeSet({ method: "get", path: `/projects/${projectId}/changes`, updatedAfter }),
-  sendMutation: (mutation, updatedAfter) => requestChangeSet({ ...createMutationRequest(mutation), updatedAfter, idempotencyKey: mutation.id }),
+  fetchChanges: (projectId, updatedAfter) =>
+    requestChangeSet({ method: "get", path: `/projects/${projectId}/changes`, updatedAfter }),
+  sendMutation: (mutation, updatedAfter) =>
+    requestChangeSet({
+      ...createMutationRequest(mutation),
+      updatedAfter,
+      idempotencyKey: mutation.id,
+    }),
 };
 
-export async function sendUpload(userId: string, { id, projectId, shotId }: Upload): Promise<ChangeSet> {
+export async function sendUpload(
+  userId: string,
+  { id, projectId, shotId }: Upload,
+): Promise<ChangeSet> {
   const file = await readFile(getImagePath(userId, { projectId, imageId: id, size: "full" }));
-  if (!file) throw new ApiError({ status: 400, code: "invalid_image", detail: `Upload ${id} has no stored file.` });
+  if (!file)
+    throw new ApiError({
+      status: 400,
+      code: "invalid_image",
+      detail: `Upload ${id} has no stored file.`,
+    });
 
   const body = new FormData();
   body.append("id", id);
   body.append("file", file);
-  return requestChangeSet({ method: "post", path: `/projects/${projectId}/shots/${shotId}/images`, body, idempotencyKey: id });
+  return requestChangeSet({
+    method: "post",
+    path: `/projects/${projectId}/shots/${shotId}/images`,
+    body,
+    idempotencyKey: id,
+  });
 }

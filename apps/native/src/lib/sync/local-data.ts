@@ -13,7 +13,9 @@ export function markProjectStored(userId: string, projectId: string): void {
 
 export function getStoredProjectIds(userId: string): string[] {
   const keys = getAccountStorage(userId).getAllKeys();
-  return keys.filter((key) => key.startsWith(MARKER_PREFIX)).map((key) => key.slice(MARKER_PREFIX.length));
+  return keys
+    .filter((key) => key.startsWith(MARKER_PREFIX))
+    .map((key) => key.slice(MARKER_PREFIX.length));
 }
 
 export async function clearProjectImages(userId: string, projectId: string): Promise<void> {
@@ -27,5 +29,8 @@ export async function clearAccountData(userId: string): Promise<void> {
   const rowCache = createRowCache(userId);
   getAccountStorage(userId).clearAll();
   forgetImageUris(userId);
-  await Promise.all([deleteDirectory(userId), ...projectIds.map((projectId) => rowCache.clear(projectId))]);
+  await Promise.all([
+    deleteDirectory(userId),
+    ...projectIds.map((projectId) => rowCache.clear(projectId)),
+  ]);
 }

@@ -1,12 +1,21 @@
 import type { ApiError } from "@/lib/api/api-error";
 import type { SyncDependencies } from "@/lib/sync/dependencies";
-import { getDependentMutations, type Mutation, mutationSchema, type Rejection } from "@/lib/sync/mutation";
+import {
+  getDependentMutations,
+  type Mutation,
+  mutationSchema,
+  type Rejection,
+} from "@/lib/sync/mutation";
 import { QUEUE_KEY_PREFIX, StoredQueue } from "@/lib/sync/stored-queue";
 
 /** Returns the ids of the projects that have a stored mutation. */
 export function getQueuedProjectIds(storageKeys: string[]): Set<string> {
   const prefix = `${QUEUE_KEY_PREFIX}mutations.`;
-  return new Set(storageKeys.filter((key) => key.startsWith(prefix)).map((key) => key.slice(prefix.length).split(".")[0]));
+  return new Set(
+    storageKeys
+      .filter((key) => key.startsWith(prefix))
+      .map((key) => key.slice(prefix.length).split(".")[0]),
+  );
 }
 
 /** One project's pending mutations. */

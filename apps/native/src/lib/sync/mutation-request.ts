@@ -10,11 +10,23 @@ export function createMutationRequest(mutation: Mutation): MutationRequest {
 
   switch (mutation.kind) {
     case "create":
-      return { method: "post", path: tablePath, body: { ...mutation.values, id: mutation.rowId, [anchorField]: mutation.afterId } };
+      return {
+        method: "post",
+        path: tablePath,
+        body: { ...mutation.values, id: mutation.rowId, [anchorField]: mutation.afterId },
+      };
     case "update":
-      return { method: "patch", path: rowPath, body: { ...mutation.values, editedAt: mutation.editedAt } };
+      return {
+        method: "patch",
+        path: rowPath,
+        body: { ...mutation.values, editedAt: mutation.editedAt },
+      };
     case "move":
-      return { method: "post", path: `${rowPath}/move`, body: { [anchorField]: mutation.afterId, sceneId: mutation.sceneId } };
+      return {
+        method: "post",
+        path: `${rowPath}/move`,
+        body: { [anchorField]: mutation.afterId, sceneId: mutation.sceneId },
+      };
     case "delete":
       return { method: "delete", path: rowPath };
     case "restore":
@@ -22,6 +34,10 @@ export function createMutationRequest(mutation: Mutation): MutationRequest {
     case "takes":
       return { method: "post", path: `${rowPath}/takes`, body: { delta: mutation.delta } };
     case "numbers":
-      return { method: "post", path: `${projectPath}/shot-numbers`, body: { action: mutation.action } };
+      return {
+        method: "post",
+        path: `${projectPath}/shot-numbers`,
+        body: { action: mutation.action },
+      };
   }
 }

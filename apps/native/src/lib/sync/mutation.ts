@@ -7,13 +7,24 @@ const anchorSchema = z.string().nullable();
 const targetSchema = z.object({ table: z.enum(TABLE_NAMES), rowId: z.string() });
 
 const operationSchema = z.discriminatedUnion("kind", [
-  targetSchema.extend({ kind: z.literal("create"), values: valuesSchema, afterId: anchorSchema.optional() }),
+  targetSchema.extend({
+    kind: z.literal("create"),
+    values: valuesSchema,
+    afterId: anchorSchema.optional(),
+  }),
   targetSchema.extend({ kind: z.literal("update"), values: valuesSchema }),
-  targetSchema.extend({ kind: z.literal("move"), afterId: anchorSchema, sceneId: anchorSchema.optional() }),
+  targetSchema.extend({
+    kind: z.literal("move"),
+    afterId: anchorSchema,
+    sceneId: anchorSchema.optional(),
+  }),
   targetSchema.extend({ kind: z.literal("delete") }),
   targetSchema.extend({ kind: z.literal("restore") }),
   targetSchema.extend({ kind: z.literal("takes"), delta: z.int() }),
-  targetSchema.extend({ kind: z.literal("numbers"), action: z.enum(["lock", "renumber", "unlock"]) }),
+  targetSchema.extend({
+    kind: z.literal("numbers"),
+    action: z.enum(["lock", "renumber", "unlock"]),
+  }),
 ]);
 
 export const mutationSchema = operationSchema.and(

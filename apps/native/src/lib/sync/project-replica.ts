@@ -50,18 +50,34 @@ export class ProjectReplica {
   /** Returns whether `changeSet` is complete, or continues from the cursor without a gap. */
   canApply(changeSet: ChangeSet): boolean {
     if (changeSet.updatedAfter === null) return true;
-    return changeSet.epoch === this.cursor?.epoch && Date.parse(changeSet.updatedAfter) === Date.parse(this.cursor.updatedAt);
+    return (
+      changeSet.epoch === this.cursor?.epoch &&
+      Date.parse(changeSet.updatedAfter) === Date.parse(this.cursor.updatedAt)
+    );
   }
 
   /** `mutationId` names the queued mutation that `changeSet` acknowledges. */
-  async apply(changeSet: ChangeSet, { serverOffsetMs, mutationId }: Pick<Cursor, "serverOffsetMs" | "mutationId">): Promise<void> {
-    const cursor = { epoch: changeSet.epoch, updatedAt: changeSet.updatedAt, serverOffsetMs, mutationId };
+  async apply(
+    changeSet: ChangeSet,
+    { serverOffsetMs, mutationId }: Pick<Cursor, "serverOffsetMs" | "mutationId">,
+  ): Promise<void> {
+    const cursor = {
+      epoch: changeSet.epoch,
+      updatedAt: changeSet.updatedAt,
+      serverOffsetMs,
+      mutationId,
+    };
     const isComplete = changeSet.updatedAfter === null;
     const { rowCache, onNotice } = this.dependencies;
     try {
-      await rowCache.write(this.projectId, isComplete || this.isCacheCurrent ? changeSet : this.mergeRows(changeSet), cursor, {
-        isComplete: isComplete || !this.isCacheCurrent,
-      });
+      await rowCache.write(
+        this.projectId,
+        isComplete || this.isCacheCurrent ? changeSet : this.mergeRows(changeSet),
+        cursor,
+        {
+          isComplete: isComplete || !this.isCacheCurrent,
+        },
+      );
       this.cachedCursor = cursor;
       this.isCacheCurrent = true;
       this.hasWriteFailed = false;
@@ -84,6 +100,9 @@ export class ProjectReplica {
 
   /** Lists the changed rows last, so that they overwrite their previous versions in the cache. */
   private mergeRows(changeSet: ChangeSet): TableRows {
-    return createTableRows((name) => [...this.view.confirmedRows[name].values(), ...changeSet[name]]);
+    return createTableRows((name) => [
+      ...this.view.confirmedRows[name].values(),
+      ...changeSet[name],
+    ]);
   }
 }

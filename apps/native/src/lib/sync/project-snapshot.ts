@@ -1,6 +1,15 @@
 import { getDefaultStore } from "jotai";
 
-import type { CallSheet, Comment, CrewCall, Membership, Project, Scene, ShootDay, Shot } from "@/lib/api/types";
+import type {
+  CallSheet,
+  Comment,
+  CrewCall,
+  Membership,
+  Project,
+  Scene,
+  ShootDay,
+  Shot,
+} from "@/lib/api/types";
 import { getDisplayNumber } from "@/lib/shots/numbering";
 import type { ProjectAtoms, ShotImage } from "@/lib/sync/project-atoms";
 
@@ -26,9 +35,14 @@ export function getProjectSnapshot(atoms: ProjectAtoms): ProjectSnapshot {
     project,
     memberships: get(atoms.members),
     scenes: get(tables.scenes.list),
-    shots: get(tables.shots.list).map((shot, index) => ({ ...shot, number: getDisplayNumber(project, shot, index) })),
+    shots: get(tables.shots.list).map((shot, index) => ({
+      ...shot,
+      number: getDisplayNumber(project, shot, index),
+    })),
     images: get(atoms.images).filter(({ shotId }) => shotIds.has(shotId)),
-    comments: get(tables.comments.list).filter(({ shotId }) => shotId === null || shotIds.has(shotId)),
+    comments: get(tables.comments.list).filter(
+      ({ shotId }) => shotId === null || shotIds.has(shotId),
+    ),
     shootDays: get(tables.shootDays.list),
     callSheets: get(atoms.callSheets),
     crewCalls: get(tables.crewCalls.list),

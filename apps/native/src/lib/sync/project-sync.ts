@@ -101,7 +101,10 @@ export class ProjectSync {
     const serverNow = this.dependencies.clock.now() + (this.replica.cursor?.serverOffsetMs ?? 0);
     const row = this.view.tables[operation.table].get(operation.rowId);
     if (operation.kind !== "update" || !row || !("fieldEditedAt" in row)) return serverNow;
-    return Math.max(serverNow, ...Object.keys(operation.values).map((field) => (row.fieldEditedAt[field] ?? 0) + 1));
+    return Math.max(
+      serverNow,
+      ...Object.keys(operation.values).map((field) => (row.fieldEditedAt[field] ?? 0) + 1),
+    );
   }
 
   private rebase(): void {
@@ -136,7 +139,10 @@ export class ProjectSync {
   private async send(mutation: Mutation): Promise<void> {
     try {
       const updatedAfter = this.replica.cursor?.updatedAt;
-      await this.applyResponse(await this.dependencies.transport.sendMutation(mutation, updatedAfter), mutation.id);
+      await this.applyResponse(
+        await this.dependencies.transport.sendMutation(mutation, updatedAfter),
+        mutation.id,
+      );
     } catch (error) {
       if (!isRejection(error) || this.loop.isStopped) throw error;
       if (error.code === "project_not_found") return this.remove(error);
@@ -149,9 +155,13 @@ export class ProjectSync {
     this.events = [];
     try {
       const updatedAfter = this.replica.cursor?.updatedAt;
-      await this.applyResponse(await this.dependencies.transport.fetchChanges(this.projectId, updatedAfter), null);
+      await this.applyResponse(
+        await this.dependencies.transport.fetchChanges(this.projectId, updatedAfter),
+        null,
+      );
     } catch (error) {
-      if (isRejection(error) && error.status === 404 && !this.loop.isStopped) return this.remove(error);
+      if (isRejection(error) && error.status === 404 && !this.loop.isStopped)
+        return this.remove(error);
       this.needsFetch = true;
       throw error;
     }
@@ -160,11 +170,15 @@ export class ProjectSync {
   private async applyResponse(response: ChangeSet, mutationId: string | null): Promise<void> {
     const { transport, clock } = this.dependencies;
     // After a database restore the epoch differs. Without a cursor, a write returns only its own rows.
-    const isUsable = this.replica.canApply(response) && (mutationId === null || this.replica.cursor !== null);
+    const isUsable =
+      this.replica.canApply(response) && (mutationId === null || this.replica.cursor !== null);
     const changeSet = isUsable ? response : await transport.fetchChanges(this.projectId, undefined);
     if (this.loop.isStopped) return;
 
-    await this.replica.apply(changeSet, { serverOffsetMs: Date.parse(changeSet.serverTime) - clock.now(), mutationId });
+    await this.replica.apply(changeSet, {
+      serverOffsetMs: Date.parse(changeSet.serverTime) - clock.now(),
+      mutationId,
+    });
     this.isRemoved = false;
     if (mutationId) this.queue.remove(mutationId);
   }
@@ -172,7 +186,11 @@ export class ProjectSync {
   private async applyNextEvent(): Promise<void> {
     const event = this.events.shift() as ProjectEvent;
     const { cursor } = this.replica;
-    if (event.epoch === cursor?.epoch && Date.parse(event.updatedAt) <= Date.parse(cursor.updatedAt)) return;
+    if (
+      event.epoch === cursor?.epoch &&
+      Date.parse(event.updatedAt) <= Date.parse(cursor.updatedAt)
+    )
+      return;
 
     if (cursor && "shots" in event && event.updatedAfter !== null && this.replica.canApply(event)) {
       await this.replica.apply(event, { serverOffsetMs: cursor.serverOffsetMs, mutationId: null });

@@ -32,7 +32,8 @@ export class ProjectView {
     for (const mutation of mutations) applyMutation(this.tables, mutation, this.userId);
     for (const name of TABLE_NAMES) {
       for (const id of this.tables[name].getUncommittedIds()) {
-        if (this.tables[name].get(id) !== this.confirmedRows[name].get(id)) this.divergedIds[name].add(id);
+        if (this.tables[name].get(id) !== this.confirmedRows[name].get(id))
+          this.divergedIds[name].add(id);
       }
       this.tables[name].commit();
     }

@@ -38,8 +38,16 @@ export function updateProjectSummary({ projectId, view }: ProjectSync): void {
   const project = view.tables.projects.get(projectId);
   if (!project) return;
 
-  const { shotCount, completedShotCount, durationSec } = calculateTotals(view.tables.shots.getLive());
-  const values = { title: project.title, aspectRatio: project.aspectRatio, shotCount, completedShotCount, durationSec };
+  const { shotCount, completedShotCount, durationSec } = calculateTotals(
+    view.tables.shots.getLive(),
+  );
+  const values = {
+    title: project.title,
+    aspectRatio: project.aspectRatio,
+    shotCount,
+    completedShotCount,
+    durationSec,
+  };
   queryClient.setQueryData(projectsQueryOptions.queryKey, (projects) =>
     projects?.map((summary) => (summary.id === projectId ? { ...summary, ...values } : summary)),
   );

@@ -9,7 +9,11 @@ import { probeServer } from "@/lib/sync/connection-monitor";
 import type { ProjectEvent } from "@/lib/sync/dependencies";
 import { projectEventSchema } from "@/lib/sync/http-transport";
 import { invalidateProjects } from "@/lib/sync/projects-query";
-import { dispatchServerEvent, SERVER_EVENT_NAMES, type ServerEventName } from "@/lib/sync/server-events";
+import {
+  dispatchServerEvent,
+  SERVER_EVENT_NAMES,
+  type ServerEventName,
+} from "@/lib/sync/server-events";
 
 // Every take changes a project's summary, so refetches of the project list are coalesced.
 const PROJECT_LIST_DELAY_MS = 1500;
@@ -31,7 +35,8 @@ export function connectRealtime(account: AccountData, token: string): () => void
     const isProjectEvent = projectEventSchema.safeParse(payload).success;
     if (isProjectEvent) account.engine.receiveEvent(payload as ProjectEvent);
     if (name === "member:change") refetchProjectList();
-    else if (isProjectEvent) projectListTimer ??= setTimeout(refetchProjectList, PROJECT_LIST_DELAY_MS);
+    else if (isProjectEvent)
+      projectListTimer ??= setTimeout(refetchProjectList, PROJECT_LIST_DELAY_MS);
     dispatchServerEvent(name, payload);
   }
 
@@ -43,7 +48,8 @@ export function connectRealtime(account: AccountData, token: string): () => void
     if (!socket.active) reconnectTimer = setTimeout(() => socket.connect(), RECONNECT_DELAY_MS);
   }
 
-  for (const name of SERVER_EVENT_NAMES) socket.on(name, (payload: unknown) => handleEvent(name, payload));
+  for (const name of SERVER_EVENT_NAMES)
+    socket.on(name, (payload: unknown) => handleEvent(name, payload));
   socket.on("disconnect", handleConnectionLoss);
   socket.on("connect_error", handleConnectionLoss);
   socket.on("connect", () => {

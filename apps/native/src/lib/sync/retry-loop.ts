@@ -71,6 +71,9 @@ export class RetryLoop {
   private scheduleRetry(): void {
     const { clock } = this.options;
     const delayMs = Math.min(BASE_DELAY_MS * 2 ** this.failureCount++, MAX_DELAY_MS);
-    this.cancelTimer = clock.setTimer(() => void this.retry(), (delayMs * (1 + clock.random())) / 2);
+    this.cancelTimer = clock.setTimer(
+      () => void this.retry(),
+      (delayMs * (1 + clock.random())) / 2,
+    );
   }
 }

@@ -1,6 +1,12 @@
 import { z } from "zod";
 
-import { createTableRows, type Row, TABLE_NAMES, type TableName, type TableRows } from "@/lib/sync/tables";
+import {
+  createTableRows,
+  type Row,
+  TABLE_NAMES,
+  type TableName,
+  type TableRows,
+} from "@/lib/sync/tables";
 import { parseJson } from "@/utils/parse-json";
 
 // Increment when a row gains a field: a cache of another version is ignored and fetched again.
@@ -44,7 +50,9 @@ export function parseCacheEntries(entries: CacheEntry[]): CachedProject {
   let cursor = parseCursor(entries.find(([key]) => key === CURSOR_KEY)?.[1]);
   const rows = createTableRows((table) => {
     const prefix = getRowKeyPrefix(table);
-    const tableRows = entries.filter(([key]) => key.startsWith(prefix)).map(([, json]) => parseJson(json, rowSchema));
+    const tableRows = entries
+      .filter(([key]) => key.startsWith(prefix))
+      .map(([, json]) => parseJson(json, rowSchema));
     if (tableRows.includes(undefined)) cursor = null;
     return tableRows.filter((row) => row !== undefined) as Row[];
   });

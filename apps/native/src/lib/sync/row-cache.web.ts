@@ -1,7 +1,13 @@
 import { createStore, del, get, promisifyRequest } from "idb-keyval";
 
 import type { RowCache } from "@/lib/sync/dependencies";
-import { type CacheEntry, CURSOR_KEY, parseCacheEntries, parseCursor, serializeCacheEntries } from "@/lib/sync/row-cache-format";
+import {
+  type CacheEntry,
+  CURSOR_KEY,
+  parseCacheEntries,
+  parseCursor,
+  serializeCacheEntries,
+} from "@/lib/sync/row-cache-format";
 import { createPrefixRange } from "@/utils/create-prefix-range";
 
 // MMKV's web backend is localStorage, whose 5 MB cannot hold a few large projects.
@@ -21,13 +27,16 @@ export function createRowCache(userId: string): RowCache {
           promisifyRequest(objectStore.getAllKeys(createPrefixRange(prefix))),
           promisifyRequest<string[]>(objectStore.getAll(createPrefixRange(prefix))),
         ]);
-        return parseCacheEntries(keys.map((key, index): CacheEntry => [String(key).slice(prefix.length), values[index]]));
+        return parseCacheEntries(
+          keys.map((key, index): CacheEntry => [String(key).slice(prefix.length), values[index]]),
+        );
       }),
     write: (projectId, rows, cursor, { isComplete }) =>
       store("readwrite", (objectStore) => {
         const prefix = getPrefix(projectId);
         if (isComplete) objectStore.delete(createPrefixRange(prefix));
-        for (const [key, json] of serializeCacheEntries(rows, cursor)) objectStore.put(json, prefix + key);
+        for (const [key, json] of serializeCacheEntries(rows, cursor))
+          objectStore.put(json, prefix + key);
         return promisifyRequest(objectStore.transaction);
       }),
     deleteCursor: (projectId) => del(getPrefix(projectId) + CURSOR_KEY, store),

@@ -6,7 +6,14 @@ import type { Row, TableName } from "@/lib/sync/tables";
 // These mirror the server's model defaults, and show only until the create is confirmed.
 const DEFAULT_VALUES: { [T in TableName]?: Partial<Row<T>> } = {
   shots: { ...DEFAULT_SHOT_VALUES, sortIndex: 0, number: null, status: "draft", takes: 0 },
-  scenes: { sortIndex: 0, number: "", name: "", locationNote: "", timeOfDay: "day", shootDayId: null },
+  scenes: {
+    sortIndex: 0,
+    number: "",
+    name: "",
+    locationNote: "",
+    timeOfDay: "day",
+    shootDayId: null,
+  },
   comments: { shotId: null, mentionRanges: [] },
   shootDays: { sortIndex: 0, date: null, label: "" },
   callSheets: {
@@ -21,6 +28,7 @@ const DEFAULT_VALUES: { [T in TableName]?: Partial<Row<T>> } = {
     isWeatherManual: false,
     weatherFetchedAt: null,
     weatherKey: "",
+    sunKey: "",
     sunrise: null,
     sunset: null,
     dayType: null,

@@ -16,7 +16,10 @@ type Subscription = { name: ServerEventName; handler: (payload: unknown) => void
 const subscriptions = new Set<Subscription>();
 
 /** Returns a function that unsubscribes. */
-export function subscribeToServerEvent(name: ServerEventName, handler: Subscription["handler"]): () => void {
+export function subscribeToServerEvent(
+  name: ServerEventName,
+  handler: Subscription["handler"],
+): () => void {
   const subscription = { name, handler };
   subscriptions.add(subscription);
   return () => void subscriptions.delete(subscription);

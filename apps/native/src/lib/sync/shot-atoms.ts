@@ -11,7 +11,11 @@ import type { TableAtoms } from "@/lib/sync/table-atoms";
 import { isDeepEqual } from "@/utils/is-equal";
 import { memoize } from "@/utils/memoize";
 
-export function createShotAtoms(shots: TableAtoms<Shot>, projectAtom: Atom<Project>, shotTable: RowTable<Shot>) {
+export function createShotAtoms(
+  shots: TableAtoms<Shot>,
+  projectAtom: Atom<Project>,
+  shotTable: RowTable<Shot>,
+) {
   const shotIds = stabilizeList(atom((get) => get(shots.list).map(({ id }) => id)));
   const indexesById = atom((get) => new Map(get(shotIds).map((id, index) => [id, index])));
   const getSceneShots = createGroupAtoms(shots.list, (shot) => shot.sceneId);
@@ -19,7 +23,9 @@ export function createShotAtoms(shots: TableAtoms<Shot>, projectAtom: Atom<Proje
   return {
     shotIds,
     totals: selectAtom(shots.list, calculateTotals, isDeepEqual),
-    getSceneTotals: memoize((sceneId: string | null) => selectAtom(getSceneShots(sceneId), calculateTotals, isDeepEqual)),
+    getSceneTotals: memoize((sceneId: string | null) =>
+      selectAtom(getSceneShots(sceneId), calculateTotals, isDeepEqual),
+    ),
     getShotNumber: memoize((id: string) =>
       atom((get) => {
         const index = get(indexesById).get(id);
@@ -27,14 +33,17 @@ export function createShotAtoms(shots: TableAtoms<Shot>, projectAtom: Atom<Proje
         return shot && index !== undefined ? getDisplayNumber(get(projectAtom), shot, index) : "";
       }),
     ),
-    nextShotNumber: atom((get) => {
-      const liveShots = get(shots.list);
-      if (!get(projectAtom).numbersLockedAt) return formatPositionNumber(liveShots.length);
-      return getInsertedNumber({
-        before: getShotNumbers(liveShots, { isDeleted: false }),
-        after: [],
-        deleted: getShotNumbers(shotTable.getAll(), { isDeleted: true }),
-      });
-    }),
+    getNextShotNumber: memoize((afterShotId: string | undefined) =>
+      atom((get) => {
+        const liveShots = get(shots.list);
+        const index = (afterShotId === undefined ? undefined : get(indexesById).get(afterShotId)) ?? liveShots.length - 1;
+        if (!get(projectAtom).numbersLockedAt) return formatPositionNumber(index + 1);
+        return getInsertedNumber({
+          before: getShotNumbers(liveShots.slice(0, index + 1), { isDeleted: false }),
+          after: getShotNumbers(liveShots.slice(index + 1), { isDeleted: false }),
+          deleted: getShotNumbers(shotTable.getAll(), { isDeleted: true }),
+        });
+      }),
+    ),
   };
 }

@@ -48,7 +48,8 @@ export class StoredQueue<T extends QueueItem> {
 
   remove(id: string): void {
     this.storage.remove(this.keyPrefix + id);
-    if (this.entries.delete(this.keyPrefix + id)) this.items = this.items.filter((item) => item.id !== id);
+    if (this.entries.delete(this.keyPrefix + id))
+      this.items = this.items.filter((item) => item.id !== id);
   }
 
   /** Adopts other tabs' changes. Returns whether there were any. */

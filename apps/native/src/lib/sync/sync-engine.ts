@@ -67,7 +67,8 @@ export class SyncEngine {
   }
 
   private addQueuedProjects(): void {
-    for (const projectId of getQueuedProjectIds(this.dependencies.storage.getAllKeys())) this.getProject(projectId);
+    for (const projectId of getQueuedProjectIds(this.dependencies.storage.getAllKeys()))
+      this.getProject(projectId);
     this.onChange();
   }
 }

@@ -28,12 +28,18 @@ function isLive(row: Row | undefined): boolean {
 function createTableAtoms<R extends Row>(account: AccountData, table: RowTable<R>): TableAtoms<R> {
   return {
     list: createEngineAtom(account, () => table.getLive()),
-    getRow: memoize((id) => createEngineAtom(account, () => (isLive(table.get(id)) ? table.get(id) : undefined))),
+    getRow: memoize((id) =>
+      createEngineAtom(account, () => (isLive(table.get(id)) ? table.get(id) : undefined)),
+    ),
   };
 }
 
 /** Reads `row[field]` as null while the row that it references is deleted. */
-function withOptionalParent<R extends Row, P extends Row>(rows: TableAtoms<R>, field: keyof R, parents: TableAtoms<P>): TableAtoms<R> {
+function withOptionalParent<R extends Row, P extends Row>(
+  rows: TableAtoms<R>,
+  field: keyof R,
+  parents: TableAtoms<P>,
+): TableAtoms<R> {
   const parentIdsAtom = atom((get) => new Set<unknown>(get(parents.list).map(({ id }) => id)));
   const detachedRows = new WeakMap<R, R>();
 
@@ -62,7 +68,11 @@ function withOptionalParent<R extends Row, P extends Row>(rows: TableAtoms<R>, f
 
 export function createAllTableAtoms(account: AccountData, { view: { tables } }: ProjectSync) {
   const shootDays = createTableAtoms(account, tables.shootDays);
-  const scenes = withOptionalParent(createTableAtoms(account, tables.scenes), "shootDayId", shootDays);
+  const scenes = withOptionalParent(
+    createTableAtoms(account, tables.scenes),
+    "shootDayId",
+    shootDays,
+  );
   return {
     projects: createTableAtoms(account, tables.projects),
     memberships: createTableAtoms(account, tables.memberships),

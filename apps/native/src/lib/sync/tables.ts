@@ -1,6 +1,16 @@
 import type { ChangeSet } from "@/lib/api/types";
 
-export const TABLE_NAMES = ["projects", "memberships", "scenes", "shots", "images", "comments", "shootDays", "callSheets", "crewCalls"] as const;
+export const TABLE_NAMES = [
+  "projects",
+  "memberships",
+  "scenes",
+  "shots",
+  "images",
+  "comments",
+  "shootDays",
+  "callSheets",
+  "crewCalls",
+] as const;
 
 export type TableName = (typeof TABLE_NAMES)[number];
 export type Row<T extends TableName = TableName> = ChangeSet[T][number];
@@ -11,6 +21,8 @@ export function mapTables<V>(getValue: (table: TableName) => V): Record<TableNam
   return Object.fromEntries(entries) as Record<TableName, V>;
 }
 
-export function createTableRows(getRows: (table: TableName) => readonly Row[] = () => []): TableRows {
+export function createTableRows(
+  getRows: (table: TableName) => readonly Row[] = () => [],
+): TableRows {
   return mapTables(getRows) as TableRows;
 }

@@ -47,7 +47,7 @@ export default {
   "item": {
     "projects": "项目",
     "memberships": "成员",
-    "scenes": "场景",
+    "scenes": "场次",
     "shots": "镜头",
     "images": "参考图",
     "comments": "评论",

@@ -38,8 +38,8 @@ export default {
     "move": "移動{{item}}",
     "delete": "刪除{{item}}",
     "restore": "復原{{item}}",
-    "addTake": "增加一條",
-    "removeTake": "減少一條",
+    "addTake": "增加一次拍攝",
+    "removeTake": "減少一次拍攝",
     "lock": "鎖定鏡號",
     "renumber": "重新編排鏡號",
     "unlock": "解鎖鏡號"
@@ -47,7 +47,7 @@ export default {
   "item": {
     "projects": "專案",
     "memberships": "成員",
-    "scenes": "場景",
+    "scenes": "場次",
     "shots": "鏡頭",
     "images": "參考圖",
     "comments": "留言",
