@@ -36,7 +36,9 @@ export function createShotAtoms(
     getNextShotNumber: memoize((afterShotId: string | undefined) =>
       atom((get) => {
         const liveShots = get(shots.list);
-        const index = (afterShotId === undefined ? undefined : get(indexesById).get(afterShotId)) ?? liveShots.length - 1;
+        const index =
+          (afterShotId === undefined ? undefined : get(indexesById).get(afterShotId)) ??
+          liveShots.length - 1;
         if (!get(projectAtom).numbersLockedAt) return formatPositionNumber(index + 1);
         return getInsertedNumber({
           before: getShotNumbers(liveShots.slice(0, index + 1), { isDeleted: false }),
