@@ -1,15 +1,16 @@
-import "@expo/metro-runtime";
 import "@/global.css";
 import "@/lib/i18n";
 import { registerRootComponent } from "expo";
 import { ExpoRoot } from "expo-router";
 import type { ReactElement } from "react";
 
+import { setApiUrl } from "@/lib/api/client";
 import { loadFonts } from "@/lib/fonts";
 import { type Services, ServicesContext } from "@/lib/services";
 import { routes } from "@/routes";
 
 export function registerApp(services: Services): void {
+  setApiUrl(services.apiUrl);
   loadFonts();
   registerRootComponent(function App(): ReactElement {
     return (

@@ -1,0 +1,6 @@
+/** Return the server's origin, which is fixed when the app is built. */
+export function getProductionApiUrl(): string {
+  const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+  if (!apiUrl) throw new Error("EXPO_PUBLIC_API_URL must be set when the app is built.");
+  return apiUrl;
+}
