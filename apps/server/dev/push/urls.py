@@ -1,3 +1,5 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from dev.push.views import list_device_messages
+
+urlpatterns = [path("devices/<str:token>/messages", list_device_messages)]

@@ -1,6 +1,6 @@
 import factory
 
-from takeboard.comments.models import Comment
+from takeboard.comments.models import Comment, Notification
 from takeboard.projects.tests.factories import ProjectRowFactory
 
 
@@ -10,3 +10,12 @@ class CommentFactory(ProjectRowFactory):
 
     author = factory.SelfAttribute("project.owner")
     body = "Check the framing"
+
+
+class NotificationFactory(factory.django.DjangoModelFactory):
+    class Meta:
+        model = Notification
+
+    comment = factory.SubFactory(CommentFactory)
+    project = factory.SelfAttribute("comment.project")
+    recipient = factory.SelfAttribute("project.owner")

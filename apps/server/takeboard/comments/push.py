@@ -1,0 +1,35 @@
+"""The server half of the Push interface. `settings.PUSH_BACKEND` names the implementation."""
+
+from dataclasses import dataclass
+from typing import Protocol
+
+from django.conf import settings
+from django.utils.module_loading import import_string
+
+
+@dataclass(frozen=True)
+class PushMessage:
+    title: str
+    body: str
+    # The recipient's unread count.
+    badge: int
+    # notificationId, recipientId, projectId, commentId, and shotId unless the comment is on the project.
+    data: dict[str, str]
+
+
+class TokenRejectedError(Exception):
+    """The provider will never deliver to this token again."""
+
+
+class Push(Protocol):
+    def send(self, *, token: str, platform: str, message: PushMessage) -> None:
+        """Hand `message` to the provider. `TokenRejectedError` deletes `token`; any other exception is retried."""
+
+
+def is_push_configured() -> bool:
+    return bool(settings.PUSH_BACKEND)
+
+
+def get_push() -> Push:
+    push: Push = import_string(settings.PUSH_BACKEND)()
+    return push
