@@ -107,6 +107,76 @@ paths:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
           description: Error
+  /me/device-token:
+    put:
+      operationId: meDeviceTokenUpdate
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DeviceTokenRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: Error
+  /notifications:
+    get:
+      operationId: notificationsRetrieve
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          format: date-time
+        description: The previous page's nextCursor
+      tags:
+      - notifications
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/InboxPage'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: Error
+  /notifications/read:
+    post:
+      operationId: notificationsReadCreate
+      tags:
+      - notifications
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReadSelectionRequest'
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: Error
   /projects:
     get:
       operationId: projectsList
@@ -221,6 +291,90 @@ paths:
     get:
       operationId: projectsChangesRetrieve
       parameters:
+      - in: path
+        name: projectId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: updatedAfter
+        schema:
+          type: string
+          format: date-time
+      tags:
+      - projects
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ChangeSet'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: Error
+  /projects/{projectId}/comments:
+    post:
+      operationId: projectsCommentsCreate
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+      - in: path
+        name: projectId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: updatedAfter
+        schema:
+          type: string
+          format: date-time
+      tags:
+      - projects
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CommentCreateRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ChangeSet'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: Error
+  /projects/{projectId}/comments/{id}:
+    delete:
+      operationId: projectsCommentsDestroy
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
       - in: path
         name: projectId
         schema:
@@ -1145,6 +1299,30 @@ components:
       - mentions
       - shotId
       - updatedAt
+    CommentCreateRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        shotId:
+          type: string
+          format: uuid
+          nullable: true
+        body:
+          type: string
+          minLength: 1
+          maxLength: 2000
+        mentionRanges:
+          type: array
+          items:
+            $ref: '#/components/schemas/MentionRangeRequest'
+          description: The mentions chosen in the picker, in order. Typed ones are
+            resolved by name.
+          maxItems: 1000
+      required:
+      - body
+      - id
     CrewCall:
       type: object
       properties:
@@ -1197,6 +1375,19 @@ components:
       - polarDay
       - polarNight
       type: string
+    DeviceTokenRequest:
+      type: object
+      properties:
+        token:
+          type: string
+          minLength: 1
+          maxLength: 2048
+          pattern: ^[!-~]+$
+        platform:
+          $ref: '#/components/schemas/Platform'
+      required:
+      - platform
+      - token
     ErrorDetail:
       type: object
       properties:
@@ -1235,6 +1426,23 @@ components:
       required:
       - file
       - id
+    InboxPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Notification'
+        nextCursor:
+          type: string
+          format: date-time
+          nullable: true
+        unreadCount:
+          type: integer
+      required:
+      - nextCursor
+      - results
+      - unreadCount
     Locale:
       enum:
       - system
@@ -1287,6 +1495,20 @@ components:
       - end
       - start
       - userId
+    MentionRangeRequest:
+      type: object
+      properties:
+        userId:
+          type: string
+          format: uuid
+        start:
+          type: integer
+        end:
+          type: integer
+      required:
+      - end
+      - start
+      - userId
     MoveRequest:
       type: object
       properties:
@@ -1309,6 +1531,60 @@ components:
       - crane
       - other
       type: string
+    Notification:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        isRead:
+          type: boolean
+        projectId:
+          type: string
+          format: uuid
+        projectTitle:
+          type: string
+        commentId:
+          type: string
+          format: uuid
+        authorId:
+          type: string
+          format: uuid
+          nullable: true
+        authorName:
+          type: string
+          nullable: true
+        body:
+          type: string
+        mentionRanges:
+          type: array
+          items:
+            $ref: '#/components/schemas/MentionRange'
+        shotId:
+          type: string
+          format: uuid
+          nullable: true
+        shot:
+          allOf:
+          - $ref: '#/components/schemas/ShotPreview'
+          nullable: true
+          description: Null for the project's thread and for a deleted shot
+      required:
+      - authorId
+      - authorName
+      - body
+      - commentId
+      - createdAt
+      - id
+      - isRead
+      - mentionRanges
+      - projectId
+      - projectTitle
+      - shot
+      - shotId
     PatchedProjectUpdateRequest:
       type: object
       properties:
@@ -1393,6 +1669,12 @@ components:
           maxLength: 40
         locale:
           $ref: '#/components/schemas/Locale'
+    Platform:
+      enum:
+      - ios
+      - android
+      - web
+      type: string
     Project:
       type: object
       properties:
@@ -1486,6 +1768,18 @@ components:
       - shotCount
       - title
       - updatedAt
+    ReadSelectionRequest:
+      type: object
+      properties:
+        ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 1000
+        createdUntil:
+          type: string
+          format: date-time
     ReferenceImage:
       type: object
       properties:
@@ -1789,6 +2083,21 @@ components:
           $ref: '#/components/schemas/ShotNumbersAction'
       required:
       - action
+    ShotPreview:
+      type: object
+      properties:
+        number:
+          type: string
+        shotSize:
+          $ref: '#/components/schemas/ShotSize'
+        imageId:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - imageId
+      - number
+      - shotSize
     ShotSize:
       enum:
       - ECU
