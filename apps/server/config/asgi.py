@@ -1,7 +1,19 @@
 import os
+from typing import Any
 
 from django.core.asgi import get_asgi_application
 
+from config.body_limit import limit_request_body
+
 os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings")
 
-application = get_asgi_application()
+
+def create_application() -> Any:
+    http_application = limit_request_body(get_asgi_application())
+    # The module imports models, which needs the django.setup() call in get_asgi_application().
+    from takeboard.realtime.server import RealtimeServer
+
+    return RealtimeServer().wrap_application(http_application)
+
+
+application = create_application()

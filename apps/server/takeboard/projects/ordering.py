@@ -32,7 +32,7 @@ def allocate_sort_index(write: ProjectWrite, row: OrderedRow, after_id: UUID | N
         case [previous_index, next_index] if next_index - previous_index >= MIN_SORT_INDEX_GAP:
             return (previous_index + next_index) / 2
         case [_, _]:
-            return _renumber_siblings(write, row)[after_id] + SORT_INDEX_STEP / 2
+            return _renumber_siblings(write, row, after_id)
         case [previous_index]:
             return previous_index + SORT_INDEX_STEP
         case _:
@@ -45,8 +45,11 @@ def move_row(write: ProjectWrite, row: OrderedRow, after_id: UUID | None) -> Non
         write.save(row, ["sort_index"])
 
 
-def _renumber_siblings(write: ProjectWrite, row: OrderedRow) -> dict[UUID, float]:
-    sibling_ids = row.get_siblings().exclude(id=row.id).order_by("sort_index", "id").values_list("id", flat=True)
-    indexes_by_id = {row_id: position * SORT_INDEX_STEP for position, row_id in enumerate(sibling_ids, start=1)}
+def _renumber_siblings(write: ProjectWrite, row: OrderedRow, after_id: UUID) -> float:
+    """Space the siblings evenly, leaving a slot after `after_id`, and return that slot's index."""
+    row_ids = list(row.get_siblings().exclude(id=row.id).order_by("sort_index", "id").values_list("id", flat=True))
+    row_ids.insert(row_ids.index(after_id) + 1, row.id)
+    indexes_by_id = {row_id: position * SORT_INDEX_STEP for position, row_id in enumerate(row_ids, start=1)}
+    slot_index = indexes_by_id.pop(row.id)
     write.update_column(type(row), "sort_index", indexes_by_id)
-    return indexes_by_id
+    return slot_index

@@ -7,6 +7,7 @@ from takeboard.projects.roles import EDITOR_ROLES
 from takeboard.projects.rows import check_row_limit, merge_fields, resolve_reference
 from takeboard.projects.writes import ProjectWrite
 from takeboard.shots.models import MAX_SHOT_COUNT, Scene, Shot
+from takeboard.shots.numbers import check_edited_number, number_added_shot
 from takeboard.shots.status import apply_status_rules
 
 
@@ -23,6 +24,7 @@ def create_shot(write: ProjectWrite, values: Mapping[str, Any]) -> Shot:
         shot.sort_index = allocate_sort_index(write, shot, values["after_shot_id"])
     else:
         shot.sort_index = get_append_index(shot)
+    number_added_shot(write, shot)
     apply_status_rules(shot)
     write.create(shot)
     return shot
@@ -31,6 +33,8 @@ def create_shot(write: ProjectWrite, values: Mapping[str, Any]) -> Shot:
 def update_shot(write: ProjectWrite, shot: Shot, values: Mapping[str, Any], edited_at: int | None) -> None:
     if values.keys() - {"status"}:
         check_role(write.role, EDITOR_ROLES)
+    if "number" in values:
+        check_edited_number(write, shot, values["number"])
     field_names = merge_fields(write, shot, _resolve_scene(write, values), edited_at)
     apply_status_rules(shot)
     _save_shot(write, shot, [*field_names, "status", "takes"])
@@ -56,7 +60,8 @@ def restore_shot(write: ProjectWrite, shot: Shot) -> None:
         return
     check_shot_limit(write)
     shot.deleted_at = None
-    _save_shot(write, shot, ["deleted_at"])
+    number_added_shot(write, shot)
+    _save_shot(write, shot, ["deleted_at", "number"])
 
 
 def _resolve_scene(write: ProjectWrite, values: Mapping[str, Any]) -> Mapping[str, Any]:

@@ -19,7 +19,8 @@ class ShotCreateSerializer(RowCreateSerializer):
 
 class ShotUpdateSerializer(RowUpdateSerializer):
     scene_id = serializers.UUIDField(allow_null=True)
-    number = serializers.CharField(max_length=MAX_SHOT_NUMBER_LENGTH)
+    # At most 6 leading digits, so that every number derived from this one fits the column.
+    number = serializers.RegexField(r"^(?![0-9]{7})", max_length=MAX_SHOT_NUMBER_LENGTH)
 
     class Meta:
         model = Shot

@@ -1,0 +1,5 @@
+from dev.seed.demo import Demo
+
+
+def seed_schedule(demo: Demo) -> None:
+    pass
