@@ -1631,6 +1631,7 @@ components:
           type: string
           minLength: 1
           maxLength: 12
+          pattern: ^(?![0-9]{7})
         sceneId:
           type: string
           format: uuid
