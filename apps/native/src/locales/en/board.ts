@@ -1,10 +1,6 @@
 export default {
-  title: "Board",
-  runtime: "Runtime",
-  untitledShot: "Untitled shot",
   describeShot: "Describe this shot",
   quotedDialogue: "“{{dialogue}}”",
-  shotLabel: "Shot {{number}}",
   empty: {
     title: "Your storyboard starts here",
     editorMessage: "Every shot you type in the Shot List becomes a card on the Board.",
@@ -12,7 +8,6 @@ export default {
     action: "Add shots",
   },
   playback: {
-    title: "Playback",
     open: "Play storyboard",
     close: "Close playback",
     play: "Play",

@@ -1,10 +1,6 @@
 export default {
-  title: "故事板",
-  runtime: "总时长",
-  untitledShot: "未命名镜头",
   describeShot: "描述这个镜头",
   quotedDialogue: "“{{dialogue}}”",
-  shotLabel: "镜头 {{number}}",
   empty: {
     title: "故事板从这里开始",
     editorMessage: "在分镜表中输入的每个镜头，都会成为故事板上的一张卡片。",
@@ -12,7 +8,6 @@ export default {
     action: "添加镜头",
   },
   playback: {
-    title: "播放",
     open: "播放故事板",
     close: "关闭播放",
     play: "播放",

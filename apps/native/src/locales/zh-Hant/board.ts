@@ -1,10 +1,6 @@
 export default {
-  title: "分鏡圖",
-  runtime: "總時長",
-  untitledShot: "未命名鏡頭",
   describeShot: "描述這個鏡頭",
   quotedDialogue: "「{{dialogue}}」",
-  shotLabel: "鏡頭 {{number}}",
   empty: {
     title: "分鏡圖從這裡開始",
     editorMessage: "在分鏡表輸入的每個鏡頭，都會成為分鏡圖上的一張卡片。",
@@ -12,7 +8,6 @@ export default {
     action: "新增鏡頭",
   },
   playback: {
-    title: "播放",
     open: "播放分鏡圖",
     close: "關閉播放",
     play: "播放",

@@ -1,0 +1,31 @@
+import type { ComponentProps } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Text } from "@/components/ui/text";
+import type { Shot } from "@/lib/api/types";
+import { cn } from "@/utils/cn";
+
+interface ShotContentProps extends ComponentProps<typeof Text> {
+  shot: Pick<Shot, "content" | "status">;
+  placeholder?: string;
+}
+
+/** A shot's frame content: struck when dropped, and a muted placeholder when blank. */
+export function ShotContent({ shot, placeholder, className, ...props }: ShotContentProps) {
+  const { t } = useTranslation("film");
+  const content = shot.content.trim();
+
+  return (
+    <Text
+      className={cn(
+        "text-foreground",
+        content === "" && "text-muted",
+        shot.status === "dropped" && "text-muted line-through",
+        className,
+      )}
+      {...props}
+    >
+      {content || (placeholder ?? t("untitledShot"))}
+    </Text>
+  );
+}
