@@ -1,0 +1,50 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { Card } from "@/components/ui/card";
+import { Text } from "@/components/ui/text";
+import type { Shot } from "@/lib/api/types";
+import { formatDuration } from "@/lib/format/duration";
+import { cn } from "@/utils/cn";
+
+type CameraFieldsProps = Pick<Shot, "shotSize" | "movement" | "focalLengthMm" | "durationSec"> & {
+  isNarrow: boolean;
+};
+
+export function CameraFields({
+  shotSize,
+  movement,
+  focalLengthMm,
+  durationSec,
+  isNarrow,
+}: CameraFieldsProps) {
+  const { t } = useTranslation("film");
+  const fields = [
+    [t("shortField.shotSize"), t(`size.${shotSize}`)],
+    [t("field.movement"), t(`movement.${movement}`)],
+    [t("shortField.focalLength"), focalLengthMm === null ? "–" : `${focalLengthMm}mm`],
+    [t("field.duration"), formatDuration(durationSec)],
+  ];
+
+  return (
+    <Card className={cn("mt-2 gap-px bg-border", !isNarrow && "flex-row flex-wrap")}>
+      {fields.map(([label, value]) => (
+        <View
+          key={label}
+          accessible
+          className={cn(
+            "grow bg-card px-2.5 py-2",
+            isNarrow ? "flex-row flex-wrap items-center justify-between px-2 py-1.5" : "gap-0.5",
+          )}
+        >
+          <Text variant="label" className={isNarrow ? "tracking-normal" : undefined}>
+            {label}
+          </Text>
+          <Text variant={isNarrow ? "secondary" : "input"} className="font-mono text-foreground">
+            {value}
+          </Text>
+        </View>
+      ))}
+    </Card>
+  );
+}

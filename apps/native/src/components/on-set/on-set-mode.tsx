@@ -1,0 +1,47 @@
+import { useKeepAwake } from "expo-keep-awake";
+import { useState } from "react";
+import { View } from "react-native";
+
+import { JumpSheet } from "@/components/on-set/jump-sheet";
+import { OnSetEmptyState } from "@/components/on-set/on-set-empty-state";
+import { OnSetHeader } from "@/components/on-set/on-set-header";
+import { ShotPager } from "@/components/on-set/shot-pager";
+import { OfflineBanner } from "@/components/sync/offline-banner";
+import { useGoBack } from "@/hooks/use-go-back";
+import { useKeyboardShortcuts } from "@/hooks/use-keyboard-shortcuts";
+import { useLayoutSize } from "@/hooks/use-layout-size";
+import { useOnSetRun } from "@/hooks/use-on-set-run";
+
+export function OnSetMode() {
+  const run = useOnSetRun();
+  const goBack = useGoBack();
+  const [pageSize, handleLayout] = useLayoutSize();
+  const [isJumpSheetOpen, setIsJumpSheetOpen] = useState(false);
+  const openJumpSheet = () => setIsJumpSheetOpen(true);
+
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  useKeyboardShortcuts(isJumpSheetOpen ? {} : { g: openJumpSheet, Escape: goBack });
+
+  return (
+    <>
+      <OfflineBanner />
+      <OnSetHeader run={run} onClose={goBack} onOpenJumpSheet={openJumpSheet} />
+      <View className="flex-1 overflow-hidden" onLayout={handleLayout}>
+        {run.currentShotId ? (
+          <>
+            <ShotPager
+              key={run.pagerKey}
+              run={run}
+              currentShotId={run.currentShotId}
+              size={pageSize}
+              hasShortcuts={!isJumpSheetOpen}
+            />
+          </>
+        ) : (
+          <OnSetEmptyState run={run} />
+        )}
+      </View>
+      <JumpSheet run={run} isOpen={isJumpSheetOpen} onClose={() => setIsJumpSheetOpen(false)} />
+    </>
+  );
+}

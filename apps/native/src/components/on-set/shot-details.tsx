@@ -1,0 +1,65 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { ShotContent } from "@/components/board/shot-content";
+import { ShotDialogue } from "@/components/board/shot-dialogue";
+import { StatusLabel } from "@/components/frame/status-label";
+import { CameraFields } from "@/components/on-set/camera-fields";
+import { Text } from "@/components/ui/text";
+import { useScene } from "@/hooks/use-scenes";
+import { useShot, useShotNumber } from "@/hooks/use-shots";
+
+// Longer content would push the camera fields off the page in the title size.
+const MAX_TITLE_LENGTH = 60;
+
+interface ShotDetailsProps {
+  shotId: string;
+  isNarrow: boolean;
+}
+
+export function ShotDetails({ shotId, isNarrow }: ShotDetailsProps) {
+  const { t } = useTranslation("film");
+  const shot = useShot(shotId);
+  const number = useShotNumber(shotId);
+  const scene = useScene(shot?.sceneId);
+
+  if (!shot) return null;
+
+  const sceneParts = scene
+    ? [t("sceneTitle", { number: scene.number }), scene.name, t(`timeOfDay.${scene.timeOfDay}`)]
+    : [];
+  const sceneLine = (
+    <Text variant="secondary" numberOfLines={isNarrow ? 2 : 1} className="shrink">
+      {sceneParts.filter(Boolean).join(" · ")}
+    </Text>
+  );
+
+  return (
+    <View className="gap-1 px-4 pb-2">
+      <View className="flex-row items-center gap-2">
+        <Text variant="input" className="font-mono-semibold">
+          {number}
+        </Text>
+        {!isNarrow && sceneLine}
+        <View className="ml-auto">
+          <StatusLabel status={shot.status} />
+        </View>
+      </View>
+      {isNarrow && scene && sceneLine}
+      <ShotContent
+        shot={shot}
+        role="heading"
+        variant={isNarrow || shot.content.length > MAX_TITLE_LENGTH ? "heading" : "title"}
+      />
+      <ShotDialogue dialogue={shot.dialogue} variant={isNarrow ? "body" : "input"} />
+      <CameraFields
+        shotSize={shot.shotSize}
+        movement={shot.movement}
+        focalLengthMm={shot.focalLengthMm}
+        durationSec={shot.durationSec}
+        isNarrow={isNarrow}
+      />
+      {shot.notes !== "" && <Text className="mt-2 text-muted">{shot.notes}</Text>}
+    </View>
+  );
+}
