@@ -1,5 +1,4 @@
 export default {
-  title: "Share link",
   description:
     "Anyone with the link can view and play the storyboard in a browser, without signing in.",
   included: "Shows frames, shot details, dialogue and status, always up to date",
@@ -7,7 +6,6 @@ export default {
   create: "Create link",
   copy: "Copy link",
   copied: "Link copied",
-  share: "Share",
   revoke: "Revoke link",
   revoked: "Link revoked",
   revokeTitle: "Revoke this link?",

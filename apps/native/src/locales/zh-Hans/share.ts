@@ -1,12 +1,10 @@
 export default {
-  title: "分享链接",
   description: "拿到链接的人无需登录，即可在浏览器中查看和播放故事板。",
   included: "显示画面、镜头信息、台词和状态，始终是最新内容",
   excluded: "不显示弃用镜头、备注、评论、成员和通告单",
   create: "创建链接",
   copy: "复制链接",
   copied: "链接已复制",
-  share: "分享",
   revoke: "撤销链接",
   revoked: "链接已撤销",
   revokeTitle: "撤销此链接？",

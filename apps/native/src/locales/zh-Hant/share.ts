@@ -1,12 +1,10 @@
 export default {
-  title: "分享連結",
   description: "取得連結的人不必登入，就能在瀏覽器中檢視和播放分鏡圖。",
   included: "顯示畫面、鏡頭資訊、台詞和狀態，永遠是最新內容",
   excluded: "不顯示不拍的鏡頭、備註、留言、成員和通告單",
   create: "建立連結",
   copy: "複製連結",
   copied: "已複製連結",
-  share: "分享",
   revoke: "撤銷連結",
   revoked: "已撤銷連結",
   revokeTitle: "要撤銷這個連結嗎？",

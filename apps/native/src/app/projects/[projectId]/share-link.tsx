@@ -1,0 +1,1 @@
+export { ShareLinkSheet as default } from "@/components/share/share-link-sheet";

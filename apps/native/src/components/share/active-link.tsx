@@ -1,0 +1,50 @@
+import IconCopy from "@tabler/icons-react-native/IconCopy";
+import IconShare2 from "@tabler/icons-react-native/IconShare2";
+import * as Clipboard from "expo-clipboard";
+import { useTranslation } from "react-i18next";
+import { Platform, Share, View } from "react-native";
+
+import { Button } from "@/components/ui/button";
+import { Card } from "@/components/ui/card";
+import { Text } from "@/components/ui/text";
+import { toast } from "@/lib/toast";
+
+export function ActiveLink({ url }: { url: string }) {
+  const { t } = useTranslation(["share", "common"]);
+
+  async function copyLink() {
+    await Clipboard.setStringAsync(url);
+    toast.success(t("copied"));
+  }
+
+  return (
+    <>
+      <Card className="gap-1.5 p-3.5">
+        <View className="flex-row items-center gap-1.5">
+          <View className="size-2 rounded-full bg-primary" />
+          <Text variant="label">{t("row.on")}</Text>
+        </View>
+        <Text
+          testID="share-link-url"
+          selectable
+          variant="secondary"
+          className="font-mono text-foreground"
+        >
+          {url}
+        </Text>
+      </Card>
+      <View className="flex-row gap-2.5">
+        <Button className="flex-1" icon={IconCopy} label={t("copy")} onPress={copyLink} />
+        {Platform.OS !== "web" && (
+          <Button
+            className="flex-1"
+            variant="secondary"
+            icon={IconShare2}
+            label={t("common:share")}
+            onPress={() => Share.share({ message: url })}
+          />
+        )}
+      </View>
+    </>
+  );
+}

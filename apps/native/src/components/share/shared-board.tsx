@@ -1,0 +1,61 @@
+import { FlashList } from "@shopify/flash-list";
+import IconLayoutGrid from "@tabler/icons-react-native/IconLayoutGrid";
+import { router } from "expo-router";
+import { useTranslation } from "react-i18next";
+import { useWindowDimensions, View } from "react-native";
+
+import { GridCell } from "@/components/board/grid-cell";
+import { SceneHeading } from "@/components/share/scene-heading";
+import { PageColumn } from "@/components/share/share-page-frame";
+import { SharedBoardHeader } from "@/components/share/shared-board-header";
+import { SharedCard } from "@/components/share/shared-card";
+import type { SharedStoryboardProps } from "@/components/share/shared-frame";
+import { EmptyState } from "@/components/ui/empty-state";
+import { buildPageRows, getPageColumnCount, type PageRow } from "@/lib/share/page-rows";
+
+export function SharedBoard({ token, storyboard }: SharedStoryboardProps) {
+  const { t } = useTranslation("share");
+  const { aspectRatio } = storyboard;
+  const columnCount = getPageColumnCount(useWindowDimensions().width, aspectRatio);
+
+  function playFromShot(shotId: string) {
+    router.push({ pathname: "/share/[token]", params: { token, play: shotId } });
+  }
+
+  function renderRow(row: PageRow) {
+    if (row.type === "heading") return <SceneHeading scene={row.scene} />;
+    return (
+      <View className="flex-row">
+        {row.shots.map((shot, index) => (
+          <View key={index} style={{ width: `${100 / columnCount}%` }}>
+            <GridCell index={index} columnCount={columnCount}>
+              <SharedCard token={token} shot={shot} aspectRatio={aspectRatio} />
+            </GridCell>
+          </View>
+        ))}
+      </View>
+    );
+  }
+
+  return (
+    <FlashList
+      data={buildPageRows(storyboard, columnCount)}
+      keyExtractor={(row) => row.key}
+      getItemType={(row) => row.type}
+      renderItem={({ item }) => <PageColumn>{renderRow(item)}</PageColumn>}
+      ListHeaderComponent={
+        <PageColumn>
+          <SharedBoardHeader token={token} storyboard={storyboard} onPlay={playFromShot} />
+        </PageColumn>
+      }
+      ListEmptyComponent={
+        <EmptyState
+          icon={IconLayoutGrid}
+          title={t("page.emptyTitle")}
+          message={t("page.emptyMessage")}
+        />
+      }
+      contentContainerStyle={{ paddingBottom: 32 }}
+    />
+  );
+}

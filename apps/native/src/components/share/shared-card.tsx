@@ -1,0 +1,52 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { ShotContent } from "@/components/board/shot-content";
+import { ShotDialogue } from "@/components/board/shot-dialogue";
+import { StoryboardCard } from "@/components/board/storyboard-card";
+import { StatusLabel } from "@/components/frame/status-label";
+import { SharedFrame } from "@/components/share/shared-frame";
+import { Text } from "@/components/ui/text";
+import type { AspectRatio } from "@/lib/api/types";
+import { formatDuration } from "@/lib/format/duration";
+import type { SharedShot } from "@/lib/share/shared-storyboard";
+
+interface SharedCardProps {
+  token: string;
+  shot: SharedShot;
+  aspectRatio: AspectRatio;
+}
+
+/** The client page has no shot detail, so a card never truncates its text. */
+export function SharedCard({ token, shot, aspectRatio }: SharedCardProps) {
+  const { t } = useTranslation("film");
+  const cameraFields = [
+    t(`size.${shot.shotSize}`),
+    t(`movement.${shot.movement}`),
+    shot.focalLengthMm && `${shot.focalLengthMm}mm`,
+  ];
+
+  return (
+    <StoryboardCard
+      status={shot.status}
+      frame={<SharedFrame token={token} shot={shot} size="full" aspectRatio={aspectRatio} />}
+    >
+      <View className="flex-row items-baseline gap-2 pt-0.5">
+        <Text variant="mono" className="font-mono-semibold text-[13px]">
+          {shot.number}
+        </Text>
+        <ShotContent shot={shot} className="flex-1" />
+        <Text variant="mono" className="text-[13px]">
+          {formatDuration(shot.durationSec)}
+        </Text>
+      </View>
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
+        <Text variant="mono" className="text-muted">
+          {cameraFields.filter(Boolean).join("  ")}
+        </Text>
+        <StatusLabel status={shot.status} />
+      </View>
+      <ShotDialogue dialogue={shot.dialogue} variant="secondary" />
+    </StoryboardCard>
+  );
+}
