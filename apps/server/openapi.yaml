@@ -713,6 +713,85 @@ paths:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
           description: Error
+  /projects/{projectId}/share-link:
+    get:
+      operationId: projectsShareLinkRetrieve
+      parameters:
+      - in: path
+        name: projectId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - projects
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ShareLink'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: Error
+    post:
+      operationId: projectsShareLinkCreate
+      parameters:
+      - in: path
+        name: projectId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - projects
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ShareLink'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: Error
+    delete:
+      operationId: projectsShareLinkDestroy
+      parameters:
+      - in: path
+        name: projectId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - projects
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ShareLink'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: Error
   /projects/{projectId}/shot-numbers:
     post:
       operationId: projectsShotNumbersCreate
@@ -1064,6 +1143,69 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ChangeSet'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: Error
+  /share-links/{token}:
+    get:
+      operationId: shareLinksRetrieve
+      parameters:
+      - in: path
+        name: token
+        schema:
+          type: string
+        required: true
+      tags:
+      - share-links
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SharedStoryboard'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: Error
+  /share-links/{token}/images/{id}/{size}:
+    get:
+      operationId: shareLinksImagesRetrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: size
+        schema:
+          type: string
+          enum:
+          - full
+          - thumbnail
+        required: true
+      - in: path
+        name: token
+        schema:
+          type: string
+        required: true
+      tags:
+      - share-links
+      responses:
+        '200':
+          content:
+            image/jpeg:
+              schema:
+                type: string
+                format: binary
           description: ''
         default:
           content:
@@ -1902,6 +2044,124 @@ components:
           nullable: true
       required:
       - id
+    ShareLink:
+      type: object
+      properties:
+        url:
+          type: string
+          nullable: true
+          description: Null while the project has no active link
+      required:
+      - url
+    SharedScene:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        number:
+          type: string
+          readOnly: true
+        name:
+          type: string
+          readOnly: true
+        locationNote:
+          type: string
+          readOnly: true
+        timeOfDay:
+          allOf:
+          - $ref: '#/components/schemas/TimeOfDay'
+          readOnly: true
+      required:
+      - id
+      - locationNote
+      - name
+      - number
+      - timeOfDay
+    SharedShot:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        number:
+          type: string
+        sceneId:
+          type: string
+          format: uuid
+          nullable: true
+        content:
+          type: string
+          readOnly: true
+        shotSize:
+          allOf:
+          - $ref: '#/components/schemas/ShotSize'
+          readOnly: true
+        movement:
+          allOf:
+          - $ref: '#/components/schemas/Movement'
+          readOnly: true
+        focalLengthMm:
+          type: integer
+          readOnly: true
+          nullable: true
+        dialogue:
+          type: string
+          readOnly: true
+        durationSec:
+          type: number
+          format: double
+          maximum: 1000
+          minimum: -1000
+          exclusiveMaximum: true
+          exclusiveMinimum: true
+          readOnly: true
+        status:
+          allOf:
+          - $ref: '#/components/schemas/ShotStatus'
+          readOnly: true
+        imageId:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - content
+      - dialogue
+      - durationSec
+      - focalLengthMm
+      - id
+      - imageId
+      - movement
+      - number
+      - sceneId
+      - shotSize
+      - status
+    SharedStoryboard:
+      type: object
+      properties:
+        title:
+          type: string
+        aspectRatio:
+          $ref: '#/components/schemas/AspectRatio'
+        sharedBy:
+          type: string
+          description: Empty once the link's creator has left the project
+        scenes:
+          type: array
+          items:
+            $ref: '#/components/schemas/SharedScene'
+        shots:
+          type: array
+          items:
+            $ref: '#/components/schemas/SharedShot'
+      required:
+      - aspectRatio
+      - scenes
+      - sharedBy
+      - shots
+      - title
     ShootDay:
       type: object
       properties:
