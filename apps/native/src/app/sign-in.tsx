@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { AppleButton } from "@/components/sign-in/apple-button";
 import { EmailForm } from "@/components/sign-in/email-form";
 import { SignInLayout } from "@/components/sign-in/sign-in-layout";
 import { Logo } from "@/components/ui/logo";
@@ -18,6 +19,7 @@ export default function SignInScreen() {
         <Text className="text-muted text-[16px] leading-[22px]">{t("signIn.tagline")}</Text>
       </View>
       <EmailForm />
+<AppleButton />
       <Text variant="caption" className="text-center">
         {t("signIn.footnote")}
       </Text>

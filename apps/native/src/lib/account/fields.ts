@@ -2,7 +2,7 @@ import { z } from "zod";
 
 import { createTextSchema } from "@/lib/shots/fields";
 
-export const MAX_DISPLAY_NAME_LENGTH = 50;
+export const MAX_DISPLAY_NAME_LENGTH = 40;
 export const SIGN_IN_CODE_LENGTH = 6;
 
 // NFKC turns the full-width characters of a Chinese keyboard into ASCII.

@@ -1,3 +1,9 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from takeboard.api.apple.callback import relay_apple_response
+from takeboard.api.apple.views import AppleSignInView
+
+urlpatterns = [
+    path("auth/apple", AppleSignInView.as_view()),
+    path("auth/apple/callback", relay_apple_response),
+]

@@ -1,0 +1,15 @@
+from typing import Any
+
+from rest_framework import serializers
+
+from takeboard.accounts.models import MAX_DISPLAY_NAME_LENGTH
+
+
+class AppleConfigSerializer(serializers.Serializer[Any]):
+    client_id = serializers.CharField(allow_null=True)
+
+
+class AppleSignInSerializer(serializers.Serializer[Any]):
+    identity_token = serializers.CharField(max_length=8192)
+    nonce = serializers.CharField(max_length=128)
+    display_name = serializers.CharField(max_length=MAX_DISPLAY_NAME_LENGTH, allow_blank=True, required=False)
