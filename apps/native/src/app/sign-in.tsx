@@ -19,7 +19,7 @@ export default function SignInScreen() {
         <Text className="text-muted text-[16px] leading-[22px]">{t("signIn.tagline")}</Text>
       </View>
       <EmailForm />
-<AppleButton />
+      <AppleButton />
       <Text variant="caption" className="text-center">
         {t("signIn.footnote")}
       </Text>

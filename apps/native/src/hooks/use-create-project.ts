@@ -4,7 +4,7 @@ import { useState } from "react";
 
 import { api, unwrapResponse } from "@/lib/api/client";
 import type { Project } from "@/lib/api/types";
-import { queryClient } from "@/lib/query-client";
+import { invalidateProjects } from "@/lib/sync/projects-query";
 
 export type ProjectValues = Pick<Project, "title" | "aspectRatio">;
 
@@ -16,7 +16,7 @@ export function useCreateProject() {
   return useMutation({
     mutationFn: async (values: ProjectValues) => {
       await unwrapResponse(api.POST("/projects", { body: { id, ...values } }));
-      void queryClient.invalidateQueries({ queryKey: ["projects"] });
+      void invalidateProjects();
       return id;
     },
   });

@@ -9,7 +9,9 @@ function flattenStrings(value, path = "") {
 
 /** Chinese has one plural form, `_other`. */
 function getStringsByKey(resources) {
-  return new Map<string, string>(flattenStrings(resources).filter(([key]) => !key.endsWith("_one")));
+  return new Map<string, string>(
+    flattenStrings(resources).filter(([key]) => !key.endsWith("_one")),
+  );
 }
 
 function getPlaceholders(text) {

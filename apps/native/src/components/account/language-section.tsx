@@ -24,7 +24,7 @@ export function LanguageSection({ user }: { user: User }) {
             selected={preference === user.locale}
             onPress={() => {
               haptics.selection();
-              setLanguagePreference(user, preference);
+              setLanguagePreference(preference);
             }}
           />
         ))}

@@ -4,6 +4,6 @@ import { PROFILE_QUERY_KEY, syncProfile } from "@/lib/account/profile";
 
 /** Syncs the name and language on start, on reconnect and on a return to the foreground. */
 export function ProfileSync(): null {
-  useQuery({ queryKey: PROFILE_QUERY_KEY, queryFn: syncProfile, staleTime: 0 });
+  useQuery({ queryKey: PROFILE_QUERY_KEY, queryFn: syncProfile, meta: { persist: true } });
   return null;
 }

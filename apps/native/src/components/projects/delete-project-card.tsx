@@ -13,7 +13,7 @@ import { useIsOnline } from "@/hooks/use-connection";
 import { useProject } from "@/hooks/use-project";
 import { api, unwrapResponse } from "@/lib/api/client";
 import { getErrorMessage } from "@/lib/error-messages";
-import { queryClient } from "@/lib/query-client";
+import { invalidateProjects } from "@/lib/sync/projects-query";
 import { toast } from "@/lib/toast";
 
 export function DeleteProjectCard() {
@@ -47,7 +47,7 @@ function DeleteConfirmation({ onCancel }: { onCancel: () => void }) {
     onSuccess: () => {
       router.dismissTo("/");
       toast.success(t("delete.done"));
-      void queryClient.invalidateQueries({ queryKey: ["projects"] });
+      void invalidateProjects();
     },
   });
 

@@ -7,14 +7,16 @@ import { ProjectsSkeleton } from "@/components/projects/projects-skeleton";
 import { EmptyState } from "@/components/ui/empty-state";
 import { ErrorState } from "@/components/ui/error-state";
 import { Text } from "@/components/ui/text";
+import { useIsOnline } from "@/hooks/use-connection";
 import { useProjects } from "@/hooks/use-projects";
 
 /** What the list shows without cards: its offline, error, loading or empty state. */
 export function ProjectsPlaceholder() {
   const { t } = useTranslation("projects");
-  const { data, error, isPaused, refetch } = useProjects();
+  const { data, error, refetch } = useProjects();
+  const isOnline = useIsOnline();
 
-  if (!data && isPaused) {
+  if (!data && !isOnline) {
     return (
       <EmptyState icon={IconCloudOff} title={t("offline.title")} message={t("offline.message")} />
     );

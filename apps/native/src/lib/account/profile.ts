@@ -2,8 +2,7 @@ import { api, unwrapResponse } from "@/lib/api/client";
 import type { User } from "@/lib/api/types";
 import type { LanguagePreference } from "@/lib/i18n/language";
 import { queryClient } from "@/lib/query-client";
-import { updateSessionUser } from "@/lib/session";
-import { getSession } from "@/lib/session-state";
+import { getSession, updateSessionUser } from "@/lib/session";
 import { getAccountStorage } from "@/lib/storage";
 
 export const PROFILE_QUERY_KEY = ["profile"];
@@ -31,9 +30,9 @@ export async function syncProfile({ signal }: { signal: AbortSignal }): Promise<
 }
 
 /** Takes effect at once on this device, and reaches the account when there is a connection. */
-export function setLanguagePreference(user: User, locale: LanguagePreference): void {
+export function setLanguagePreference(locale: LanguagePreference): void {
   getAccountStorage().set(PENDING_LOCALE_KEY, locale);
-  updateSessionUser({ ...user, locale });
+  updateSessionUser({ locale });
   void queryClient.resetQueries({ queryKey: PROFILE_QUERY_KEY });
 }
 

@@ -38,7 +38,7 @@ def create_token(*, key=SIGNING_KEY, key_id="key-1", algorithm="RS256", **overri
         **overrides,
     }
     claims = {name: value for name, value in claims.items() if value is not None}
-    return jwt.encode(claims, key, algorithm, headers={"kid": key_id})
+    return jwt.encode(claims, key and jwt.Key.load(key, algorithm), algorithm, headers={"kid": key_id})
 
 
 def sign_in(client, token, **body):
@@ -119,6 +119,7 @@ def test_unreachable_key_set_is_reported_as_unavailable(anonymous_client, monkey
         raise jwt.PyJWKClientConnectionError
 
     monkeypatch.setattr(apple_keys, "fetch_data", raise_connection_error)
+    anonymous_client.raise_request_exception = False
 
     assert sign_in(anonymous_client, create_token()).status_code == 503
 
