@@ -3,6 +3,47 @@ info:
   title: Takeboard API
   version: '1'
 paths:
+  /auth/apple:
+    get:
+      operationId: authAppleRetrieve
+      tags:
+      - auth
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AppleConfig'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: Error
+    post:
+      operationId: authAppleCreate
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AppleSignInRequest'
+        required: true
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SignIn'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: Error
   /auth/request-code:
     post:
       operationId: authRequestCodeCreate
@@ -101,6 +142,21 @@ paths:
               schema:
                 $ref: '#/components/schemas/User'
           description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: Error
+    delete:
+      operationId: meDestroy
+      tags:
+      - me
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
         default:
           content:
             application/json:
@@ -1215,6 +1271,31 @@ paths:
           description: Error
 components:
   schemas:
+    AppleConfig:
+      type: object
+      properties:
+        clientId:
+          type: string
+          nullable: true
+      required:
+      - clientId
+    AppleSignInRequest:
+      type: object
+      properties:
+        identityToken:
+          type: string
+          minLength: 1
+          maxLength: 8192
+        nonce:
+          type: string
+          minLength: 1
+          maxLength: 128
+        displayName:
+          type: string
+          maxLength: 40
+      required:
+      - identityToken
+      - nonce
     AspectRatio:
       enum:
       - '16:9'
