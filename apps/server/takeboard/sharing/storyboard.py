@@ -41,10 +41,10 @@ def get_shared_storyboard(token: str) -> dict[str, Any]:
     shots = [
         {
             **shot,
-            "number": shot["number"] or format_position_number(position),
+            "number": shot["number"] or format_position_number(index),
             "scene_id": shot["scene_id"] if shot["scene_id"] in scenes_by_id else None,
         }
-        for position, shot in enumerate(all_shots, start=1)
+        for index, shot in enumerate(all_shots)
         if shot["status"] != ShotStatus.DROPPED
     ]
     shown_scene_ids = {shot["scene_id"] for shot in shots}
