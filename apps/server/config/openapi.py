@@ -18,7 +18,9 @@ SPECTACULAR_SETTINGS = {
     "ENUM_NAME_OVERRIDES": {
         "AspectRatio": "takeboard.projects.models.AspectRatio",
         "DayType": "takeboard.schedule.models.DayType",
+        "EntitlementStatus": "takeboard.billing.models.EntitlementStatus",
         "InviteRole": "takeboard.projects.roles.INVITE_ROLE_CHOICES",
+        "InviteStatus": "takeboard.projects.invite_status.InviteStatus",
         "Locale": "takeboard.accounts.models.Locale",
         "Movement": "takeboard.shots.models.Movement",
         "Role": "takeboard.projects.roles.Role",

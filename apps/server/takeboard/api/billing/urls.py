@@ -1,3 +1,9 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from takeboard.api.billing.views import EntitlementView, PurchaseListView, StoreNotificationView
+
+urlpatterns = [
+    path("entitlement", EntitlementView.as_view()),
+    path("purchases", PurchaseListView.as_view()),
+    path("store-notifications", StoreNotificationView.as_view()),
+]
