@@ -104,6 +104,122 @@ paths:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
           description: Error
+  /entitlement:
+    get:
+      operationId: entitlementRetrieve
+      tags:
+      - entitlement
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Entitlement'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: Error
+  /invites:
+    get:
+      operationId: invitesList
+      tags:
+      - invites
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/ReceivedInvite'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: Error
+  /invites/{token}:
+    get:
+      operationId: invitesRetrieve
+      parameters:
+      - in: path
+        name: token
+        schema:
+          type: string
+        required: true
+      tags:
+      - invites
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/InvitePreview'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: Error
+  /invites/{token}/accept:
+    post:
+      operationId: invitesAcceptCreate
+      parameters:
+      - in: path
+        name: token
+        schema:
+          type: string
+        required: true
+      tags:
+      - invites
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AcceptedInvite'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: Error
+  /invites/{token}/decline:
+    post:
+      operationId: invitesDeclineCreate
+      parameters:
+      - in: path
+        name: token
+        schema:
+          type: string
+        required: true
+      tags:
+      - invites
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: Error
   /me:
     get:
       operationId: meRetrieve
@@ -585,6 +701,158 @@ paths:
               schema:
                 $ref: '#/components/schemas/ChangeSet'
           description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: Error
+  /projects/{projectId}/invites:
+    get:
+      operationId: projectsInvitesList
+      parameters:
+      - in: path
+        name: projectId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - projects
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Invite'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: Error
+    post:
+      operationId: projectsInvitesCreate
+      parameters:
+      - in: path
+        name: projectId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - projects
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/InviteCreateRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Invite'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: Error
+  /projects/{projectId}/invites/{inviteId}:
+    delete:
+      operationId: projectsInvitesDestroy
+      parameters:
+      - in: path
+        name: inviteId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: projectId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - projects
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: Error
+  /projects/{projectId}/members/{membershipId}:
+    patch:
+      operationId: projectsMembersPartialUpdate
+      parameters:
+      - in: path
+        name: membershipId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: projectId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - projects
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedMemberRoleRequest'
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: Error
+    delete:
+      operationId: projectsMembersDestroy
+      parameters:
+      - in: path
+        name: membershipId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: projectId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - projects
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
         default:
           content:
             application/json:
@@ -1206,6 +1474,32 @@ paths:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
           description: Error
+  /purchases:
+    post:
+      operationId: purchasesCreate
+      tags:
+      - purchases
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReceiptRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Entitlement'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: Error
   /share-links/{token}:
     get:
       operationId: shareLinksRetrieve
@@ -1271,6 +1565,14 @@ paths:
           description: Error
 components:
   schemas:
+    AcceptedInvite:
+      type: object
+      properties:
+        projectId:
+          type: string
+          format: uuid
+      required:
+      - projectId
     AppleConfig:
       type: object
       properties:
@@ -1611,6 +1913,49 @@ components:
       required:
       - platform
       - token
+    Entitlement:
+      type: object
+      properties:
+        tier:
+          $ref: '#/components/schemas/Tier'
+        status:
+          $ref: '#/components/schemas/EntitlementStatus'
+        plan:
+          allOf:
+          - $ref: '#/components/schemas/Plan'
+          nullable: true
+        expiresAt:
+          type: string
+          format: date-time
+          nullable: true
+        willRenew:
+          type: boolean
+        trialUsed:
+          type: boolean
+        isTrialEligible:
+          type: boolean
+        manageUrl:
+          type: string
+        freeProjectLimit:
+          type: integer
+          readOnly: true
+      required:
+      - expiresAt
+      - freeProjectLimit
+      - isTrialEligible
+      - manageUrl
+      - plan
+      - status
+      - tier
+      - trialUsed
+      - willRenew
+    EntitlementStatus:
+      enum:
+      - free
+      - trial
+      - pro
+      - lapsed
+      type: string
     ErrorDetail:
       type: object
       properties:
@@ -1666,6 +2011,90 @@ components:
       - nextCursor
       - results
       - unreadCount
+    Invite:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        email:
+          type: string
+          format: email
+        role:
+          $ref: '#/components/schemas/InviteRole'
+        token:
+          type: string
+        url:
+          type: string
+          readOnly: true
+        status:
+          allOf:
+          - $ref: '#/components/schemas/InviteStatus'
+          readOnly: true
+        expiresAt:
+          type: string
+          format: date-time
+      required:
+      - email
+      - expiresAt
+      - id
+      - role
+      - status
+      - token
+      - url
+    InviteCreateRequest:
+      type: object
+      properties:
+        role:
+          $ref: '#/components/schemas/InviteRole'
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+      required:
+      - email
+      - role
+    InvitePreview:
+      type: object
+      properties:
+        status:
+          $ref: '#/components/schemas/InviteStatus'
+        role:
+          $ref: '#/components/schemas/InviteRole'
+        maskedEmail:
+          type: string
+        isAddressee:
+          type: boolean
+        projectTitle:
+          type: string
+        inviterName:
+          type: string
+        joinedProjectId:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - inviterName
+      - isAddressee
+      - joinedProjectId
+      - maskedEmail
+      - projectTitle
+      - role
+      - status
+    InviteRole:
+      enum:
+      - editor
+      - status
+      - viewer
+      type: string
+    InviteStatus:
+      enum:
+      - pending
+      - accepted
+      - revoked
+      - expired
+      type: string
     Locale:
       enum:
       - system
@@ -1808,6 +2237,11 @@ components:
       - projectTitle
       - shot
       - shotId
+    PatchedMemberRoleRequest:
+      type: object
+      properties:
+        role:
+          $ref: '#/components/schemas/InviteRole'
     PatchedProjectUpdateRequest:
       type: object
       properties:
@@ -1893,6 +2327,12 @@ components:
           maxLength: 40
         locale:
           $ref: '#/components/schemas/Locale'
+    Plan:
+      enum:
+      - monthly
+      - yearly
+      - complimentary
+      type: string
     Platform:
       enum:
       - ios
@@ -2004,6 +2444,30 @@ components:
         createdUntil:
           type: string
           format: date-time
+    ReceiptRequest:
+      type: object
+      properties:
+        receipt:
+          type: string
+          minLength: 1
+      required:
+      - receipt
+    ReceivedInvite:
+      type: object
+      properties:
+        token:
+          type: string
+        role:
+          $ref: '#/components/schemas/InviteRole'
+        projectTitle:
+          type: string
+        inviterName:
+          type: string
+      required:
+      - inviterName
+      - projectTitle
+      - role
+      - token
     ReferenceImage:
       type: object
       properties:
@@ -2477,6 +2941,11 @@ components:
           minimum: -99
       required:
       - delta
+    Tier:
+      enum:
+      - free
+      - pro
+      type: string
     TimeOfDay:
       enum:
       - day
