@@ -1,1 +1,36 @@
-export default {};
+export default {
+  title: "评论",
+  projectThread: "项目评论",
+  count_one: "{{count}} 条评论",
+  count_other: "{{count}} 条评论",
+  formerMember: "前成员",
+  openShot: "打开镜头 {{number}}",
+  preview: { empty: "给剧组留个言", latest: "{{name}}：{{body}}" },
+  empty: {
+    title: "还没有评论",
+    shot: "为这个镜头留言。输入 @ 可以提醒剧组成员。",
+    project: "在这里讨论整个项目。输入 @ 可以提醒剧组成员。",
+  },
+  composer: {
+    label: "评论",
+    placeholder: "添加评论",
+    mention: "提及成员",
+    send: "发送评论",
+  },
+  picker: { noMembers: "这个项目还没有其他成员。" },
+  state: { sending: "发送中…", queued: "联网后发送" },
+  actions: {
+    open: "{{name}} 的评论的操作",
+    reply: "回复",
+    copy: "复制文字",
+  },
+  deleteDialog: { title: "删除这条评论？", message: "所有人都将看不到这条评论。" },
+  missingComment: { deleted: "那条评论已被删除。", unsynced: "恢复联网后即可看到那条评论。" },
+  missingShot: {
+    deletedTitle: "这个镜头已被删除",
+    deletedMessage: "有人把它从“{{project}}”中删除了，它的评论也一并移除。",
+    unsyncedTitle: "本机没有这个镜头",
+    unsyncedMessage: "它可能是新镜头，也可能已被删除。联网后即可确认。",
+    action: "前往分镜表",
+  },
+};

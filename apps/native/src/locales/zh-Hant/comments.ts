@@ -1,1 +1,36 @@
-export default {};
+export default {
+  title: "留言",
+  projectThread: "專案留言",
+  count_one: "{{count}} 則留言",
+  count_other: "{{count}} 則留言",
+  formerMember: "前成員",
+  openShot: "開啟鏡頭 {{number}}",
+  preview: { empty: "留言給劇組", latest: "{{name}}：{{body}}" },
+  empty: {
+    title: "還沒有留言",
+    shot: "為這顆鏡頭留言。輸入 @ 可以通知劇組成員。",
+    project: "在這裡討論整個專案。輸入 @ 可以通知劇組成員。",
+  },
+  composer: {
+    label: "留言",
+    placeholder: "新增留言",
+    mention: "提及成員",
+    send: "送出留言",
+  },
+  picker: { noMembers: "這個專案還沒有其他成員。" },
+  state: { sending: "傳送中…", queued: "連線後送出" },
+  actions: {
+    open: "{{name}} 的留言的操作",
+    reply: "回覆",
+    copy: "複製文字",
+  },
+  deleteDialog: { title: "要刪除這則留言嗎？", message: "所有人都將看不到這則留言。" },
+  missingComment: { deleted: "那則留言已被刪除。", unsynced: "恢復連線後就能看到那則留言。" },
+  missingShot: {
+    deletedTitle: "這顆鏡頭已被刪除",
+    deletedMessage: "有人將它從「{{project}}」刪除了，它的留言也一併移除。",
+    unsyncedTitle: "這部裝置上沒有這顆鏡頭",
+    unsyncedMessage: "它可能是新鏡頭，也可能已被刪除。連線後即可確認。",
+    action: "前往分鏡表",
+  },
+};
