@@ -1,0 +1,5 @@
+import { MemberList } from "@/components/members/member-list";
+
+export default function MembersScreen() {
+  return <MemberList />;
+}

@@ -1,0 +1,5 @@
+import { InviteSheet } from "@/components/members/invite-sheet";
+
+export default function InviteMemberScreen() {
+  return <InviteSheet />;
+}

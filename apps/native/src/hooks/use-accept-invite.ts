@@ -1,0 +1,17 @@
+import { useMutation } from "@tanstack/react-query";
+
+import { api, unwrapResponse } from "@/lib/api/client";
+import { refreshInvites } from "@/lib/members/invites";
+import { haptics } from "@/utils/haptics";
+
+export function useAcceptInvite(token: string, onJoined: (projectId: string) => void) {
+  return useMutation({
+    mutationFn: () =>
+      unwrapResponse(api.POST("/invites/{token}/accept", { params: { path: { token } } })),
+    onSuccess: ({ projectId }) => {
+      haptics.success();
+      onJoined(projectId);
+    },
+    onSettled: () => void refreshInvites(),
+  });
+}
