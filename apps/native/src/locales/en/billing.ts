@@ -1,1 +1,78 @@
-export default {};
+export default {
+  usage: "{{used}} of {{limit}} free projects",
+  usageOverLimit: "Free plan · {{used}} projects",
+  status: { free: "Free plan", trial: "Pro trial", pro: "Takeboard Pro", lapsed: "Pro has ended" },
+  subscription: {
+    title: "Subscription",
+    upgrade: "Upgrade",
+    manage: "Manage",
+    projectsUsed: "{{used}} of {{limit}} projects used",
+    invitedNote: "Projects you’re invited to don’t count.",
+    daysLeft_one: "{{count}} day left",
+    daysLeft_other: "{{count}} days left",
+    trialRenews: "Your monthly plan starts on {{date}}.",
+    trialEnds: "Your trial ends on {{date}}. You won’t be charged.",
+    renews: "Renews on {{date}}",
+    ends: "Ends on {{date}}",
+    ended: "Ended on {{date}}",
+    proNote: "Unlimited projects, on every device you sign in on.",
+    lapsedNote:
+      "All your projects stay yours to edit. With {{limit}} or more, starting a new one needs Pro.",
+    loadFailed: "Couldn’t load your plan.",
+  },
+  paywall: {
+    title: "Room for every film",
+    subtitle: "Start as many projects as you have ideas.",
+    limitReached: "You’ve used your {{limit}} free projects.",
+    unlimitedProjects: "Unlimited projects",
+    noStorageQuota: "No cloud storage quota",
+    everyDevice: "Follows you to phone, web and desktop",
+    restore: "Restore",
+    loading: "Loading plans",
+    plans: "Plans",
+    plan: { month: "Monthly", year: "Yearly" },
+    perPeriod: { month: "per month", year: "per year" },
+    trial: "{{days}}-day free trial",
+    cancelAnytime: "Cancel any time",
+    monthlyPrice: "{{price}} a month",
+    saving: "{{price}} a month · Save {{percent}}%",
+    startTrial: "Start {{days}}-day free trial",
+    subscribe: { month: "Subscribe for {{price}} a month", year: "Subscribe for {{price}} a year" },
+    trialTerms: "Then {{price}} a month, renewing until you cancel.",
+    renewalTerms: {
+      month: "{{price}} a month, renewing until you cancel.",
+      year: "{{price}} a year, renewing until you cancel.",
+    },
+    terms: "Terms",
+    privacy: "Privacy",
+    success: "Takeboard Pro is on",
+  },
+  blocked: {
+    offline: {
+      title: "You’re offline",
+      message: "Connect to see the plans. Your projects keep working without signal.",
+    },
+    failed: {
+      title: "Couldn’t load the plans",
+      message: "The store didn’t answer. Try again in a moment.",
+    },
+    unavailable: {
+      title: "Purchases aren’t available here",
+      message:
+        "This version of Takeboard can’t take payments. If your account has Pro, it works here too.",
+    },
+  },
+  outcome: {
+    cancelled: "Purchase cancelled. You haven’t been charged.",
+    declined: "The payment was declined. Check your payment method in the store and try again.",
+    pending: "Your purchase is waiting for approval. Pro turns on as soon as it goes through.",
+    nothingToRestore: "There’s no active subscription on this store account.",
+    otherAccount:
+      "This subscription belongs to another Takeboard account. Sign in to that account to use Pro.",
+    rejected: "We couldn’t verify this purchase with the store, so Pro is still off.",
+    unconfirmed:
+      "Your purchase is safe, but we couldn’t reach Takeboard. Pro turns on once we can. You won’t pay twice.",
+    inactive: "This purchase gives no Pro time: it has ended, or your trial was already used.",
+    storeFailed: "The store didn’t answer. Try again in a moment.",
+  },
+};
