@@ -1,6 +1,12 @@
 import "@expo/metro-runtime";
 import { getProductionApiUrl } from "@/lib/api-url";
+import { unavailableBilling } from "@/lib/billing/unavailable-billing";
 import { unavailablePush } from "@/lib/push/unavailable-push";
 import { registerApp } from "@/register-app";
 
-registerApp({ apiUrl: getProductionApiUrl(), push: unavailablePush, MapPicker: null });
+registerApp({
+  apiUrl: getProductionApiUrl(),
+  billing: unavailableBilling,
+  push: unavailablePush,
+  MapPicker: null,
+});

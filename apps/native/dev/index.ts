@@ -1,13 +1,17 @@
 import "@expo/metro-runtime";
-import { unavailablePush } from "@/lib/push/unavailable-push";
 import { registerApp } from "@/register-app";
 
 import { getDevApiUrl } from "./api-url";
+import { fakeBilling } from "./billing/fake-billing";
+import { StorePanel } from "./billing/store-panel";
+import { fakePush } from "./push/fake-push";
 import { DemoSignIn } from "./sign-in/demo-sign-in";
 
 registerApp({
   apiUrl: getDevApiUrl(),
-  push: unavailablePush,
+  billing: fakeBilling,
+  push: fakePush,
+  MeAccessory: StorePanel,
   MapPicker: null,
   SignInAccessory: DemoSignIn,
 });

@@ -5,11 +5,13 @@ import { ExpoRoot } from "expo-router";
 import type { ReactElement } from "react";
 
 import { setApiUrl } from "@/lib/api/client";
+import { startCrashReports } from "@/lib/crash-reports";
 import { loadFonts } from "@/lib/fonts";
 import { type Services, ServicesContext } from "@/lib/services";
 import { routes } from "@/routes";
 
 export function registerApp(services: Services): void {
+  startCrashReports(process.env.EXPO_PUBLIC_SENTRY_DSN);
   setApiUrl(services.apiUrl);
   loadFonts();
   registerRootComponent(function App(): ReactElement {

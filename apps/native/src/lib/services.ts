@@ -1,5 +1,6 @@
 import { type ComponentType, createContext } from "react";
 
+import type { Billing } from "@/lib/billing/billing";
 import type { MapPicker } from "@/lib/map/map-picker";
 import type { Push } from "@/lib/push/push";
 
@@ -7,6 +8,7 @@ import type { Push } from "@/lib/push/push";
 export interface Services {
   /** The server's origin. */
   apiUrl: string;
+  billing: Billing;
   push: Push;
   /** Null where the build has no map. */
   MapPicker: MapPicker | null;
