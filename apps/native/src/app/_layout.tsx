@@ -6,6 +6,7 @@ import { KeyboardProvider } from "react-native-keyboard-controller";
 import { RootStack } from "@/components/navigation/root-stack";
 import { NAVIGATION_THEME } from "@/components/navigation/screen-options";
 import { SessionEffects } from "@/components/navigation/session-effects";
+import { PushCoordinator } from "@/components/notifications/push-coordinator";
 import { DataProvider } from "@/components/sync/data-provider";
 import { Overlays } from "@/components/ui/overlays";
 import { useLanguageSync } from "@/hooks/use-language-sync";
@@ -26,6 +27,7 @@ export default function RootLayout() {
           <DataProvider>
             <RootStack />
             <SessionEffects />
+            <PushCoordinator />
           </DataProvider>
           <Overlays />
         </ThemeProvider>

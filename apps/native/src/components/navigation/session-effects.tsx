@@ -1,4 +1,8 @@
+import { Fragment } from "react";
+
 import { ProfileSync } from "@/components/account/profile-sync";
+import { EntitlementSync } from "@/components/billing/entitlement-sync";
+import { InviteRedirect } from "@/components/members/invite-redirect";
 import { useSession } from "@/hooks/use-session";
 
 /** Mounts the background work of a signed-in account. It draws nothing. */
@@ -7,8 +11,10 @@ export function SessionEffects() {
   if (!session) return null;
 
   return (
-    <>
+    <Fragment key={session.user.id}>
       <ProfileSync />
-    </>
+      <EntitlementSync />
+      {session.user.displayName !== "" && <InviteRedirect />}
+    </Fragment>
   );
 }

@@ -4,9 +4,18 @@ import IconUserCircle from "@tabler/icons-react-native/IconUserCircle";
 import { useTranslation } from "react-i18next";
 
 import type { Tab } from "@/components/navigation/tab-types";
+import { useUnreadCount } from "@/hooks/use-unread-count";
+
+const MAX_BADGE_COUNT = 99;
+
+function formatBadge(count: number): string | undefined {
+  if (count === 0) return undefined;
+  return count > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : String(count);
+}
 
 export function useAppTabs(): [projects: Tab, inbox: Tab, me: Tab] {
   const { t } = useTranslation("common");
+  const unreadCount = useUnreadCount();
 
   return [
     {
@@ -24,6 +33,7 @@ export function useAppTabs(): [projects: Tab, inbox: Tab, me: Tab] {
       icon: IconInbox,
       sfSymbol: "tray",
       materialSymbol: "inbox",
+      badge: formatBadge(unreadCount),
     },
     {
       name: "(me)",

@@ -1,5 +1,7 @@
 import { useTranslation } from "react-i18next";
 
+import { FreeProjectsLabel } from "@/components/billing/free-projects-label";
+import { PendingInvites } from "@/components/members/pending-invites";
 import { NewProjectButton } from "@/components/projects/new-project-button";
 import { ProjectList } from "@/components/projects/project-list";
 import { HeaderActions } from "@/components/ui/header-actions";
@@ -17,7 +19,11 @@ export default function ProjectsScreen() {
       <ProjectList
         header={
           <>
-            <ScreenTitle title={t("navigation.projects")} />
+            <ScreenTitle
+              title={t("navigation.projects")}
+              accessory={!isEmpty && <FreeProjectsLabel />}
+            />
+            <PendingInvites />
           </>
         }
       />

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { ScrollView, View } from "react-native";
 
+import { PlanLabel } from "@/components/billing/plan-label";
 import { useAppTabs } from "@/components/navigation/use-app-tabs";
 import { SidebarLink, SidebarTab } from "@/components/navigation/web/sidebar-link";
 import { Avatar } from "@/components/ui/avatar";
@@ -42,6 +43,7 @@ export function Sidebar({ children }: { children: ReactNode }) {
             >
               {user.displayName}
             </Text>
+            <PlanLabel />
           </View>
         </SidebarLink>
       )}
