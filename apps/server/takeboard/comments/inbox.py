@@ -12,6 +12,7 @@ from takeboard.comments.mentions import MentionRange, apply_current_names
 from takeboard.comments.models import Notification
 from takeboard.projects.models import Membership
 from takeboard.shots.models import ReferenceImage, Shot
+from takeboard.shots.numbering import format_position_number
 
 PAGE_SIZE = 50
 
@@ -105,18 +106,18 @@ def _get_member_names(project_ids: Collection[UUID]) -> dict[UUID, dict[str, str
 
 def _get_shot_previews(shot_ids: Collection[UUID]) -> dict[UUID, ShotPreview]:
     shots = Shot.objects.filter(deleted_at=None)
-    shots_up_to_outer = shots.filter(project_id=OuterRef("project_id"), sort_index__lte=OuterRef("sort_index"))
+    earlier_shots = shots.filter(project_id=OuterRef("project_id"), sort_index__lt=OuterRef("sort_index"))
     images = ReferenceImage.objects.filter(shot_id=OuterRef("id"), deleted_at=None).order_by("sort_index")
     rows = shots.filter(id__in=shot_ids).values(
         "id",
         "number",
         "shot_size",
-        position=Subquery(
-            shots_up_to_outer.values(count=Func(F("sort_index"), function="COUNT", output_field=IntegerField()))
+        index=Subquery(
+            earlier_shots.values(count=Func(F("sort_index"), function="COUNT", output_field=IntegerField()))
         ),
         image_id=Subquery(images.values("id")[:1]),
     )
     return {
-        row["id"]: ShotPreview(row["number"] or f"{row['position']:02}", row["shot_size"], row["image_id"])
+        row["id"]: ShotPreview(row["number"] or format_position_number(row["index"]), row["shot_size"], row["image_id"])
         for row in rows
     }
