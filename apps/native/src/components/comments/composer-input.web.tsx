@@ -38,7 +38,7 @@ export function ComposerInput({ segments, keyActions, ...props }: ComposerInputP
           multiline
           value={joinSegments(segments)}
           placeholderTextColor={colors.muted}
-          className={`${SHARED_CLASS_NAME} caret-primary absolute inset-0 size-full overflow-hidden text-transparent outline-none`}
+          className={`${SHARED_CLASS_NAME} caret-primary absolute inset-0 size-full resize-none overflow-hidden text-transparent outline-none`}
           onKeyPress={handleKeyPress}
           {...props}
         />

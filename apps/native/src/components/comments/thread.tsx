@@ -12,6 +12,7 @@ import { MissingShotState } from "@/components/comments/missing-shot-state";
 import { ThreadEmptyState } from "@/components/comments/thread-empty-state";
 import { ThreadSkeleton } from "@/components/comments/thread-skeleton";
 import { PermissionPrompt } from "@/components/notifications/permission-prompt";
+import { Divider } from "@/components/ui/card";
 import { Notice } from "@/components/ui/notice";
 import { useComments } from "@/hooks/use-comments";
 import { useIsOnline } from "@/hooks/use-connection";
@@ -49,6 +50,7 @@ export function Thread({ shotId, linkedCommentId }: ThreadProps) {
 
   return (
     <KeyboardAvoidingView automaticOffset behavior="padding" style={{ flex: 1 }}>
+      <Divider className="md:hidden" />
       {isLinkedCommentMissing && hasRefreshed && (
         <Notice
           message={t(isOnline ? "missingComment.deleted" : "missingComment.unsynced")}
