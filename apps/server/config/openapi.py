@@ -19,6 +19,8 @@ SPECTACULAR_SETTINGS = {
         "AspectRatio": "takeboard.projects.models.AspectRatio",
         "DayType": "takeboard.schedule.models.DayType",
         "EntitlementStatus": "takeboard.billing.models.EntitlementStatus",
+        "ImportField": "takeboard.imports.parsing.types.ColumnField",
+        "ImportWarningCode": "takeboard.imports.parsing.types.WarningCode",
         "InviteRole": "takeboard.projects.roles.INVITE_ROLE_CHOICES",
         "InviteStatus": "takeboard.projects.invite_status.InviteStatus",
         "Locale": "takeboard.accounts.models.Locale",

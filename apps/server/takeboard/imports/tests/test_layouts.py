@@ -1,0 +1,96 @@
+from datetime import time
+
+import pytest
+
+from takeboard.imports.parsing.preview import parse_shot_list
+from takeboard.imports.parsing.types import ColumnField
+from takeboard.imports.tests.helpers import create_workbook, get_values, parse_text
+
+
+def get_fields(preview):
+    return [column.field for column in preview.columns]
+
+
+@pytest.mark.parametrize(
+    ("heading", "expected"),
+    [
+        ("Scene 3: The Pier", ("3", "The Pier")),
+        ("第十二场 码头", ("12", "码头")),
+        ("4 INT. CABIN - NIGHT", ("4", "INT. CABIN - NIGHT")),
+    ],
+)
+def test_heading_row_starts_a_scene(heading, expected):
+    preview = parse_text(f"Content,Size\nBefore,CU\n{heading},\nAfter,CU")
+
+    assert [(scene.number, scene.name) for scene in preview.scenes] == [expected]
+    assert get_values(preview, "content", "scene_index") == [("Before", None), ("After", 0)]
+
+
+def test_blank_scene_cell_continues_the_scene_and_a_dash_ends_it():
+    preview = parse_text("Scene,Content\n1,First\n,Second\n—,Third")
+
+    assert get_values(preview, "scene_index") == [(0,), (0,), (None,)]
+
+
+def test_intercut_scenes_are_created_once():
+    assert get_values(parse_text("Scene,Content\n1,First\n2,Second\n1,Third"), "scene_index") == [(0,), (1,), (0,)]
+
+
+def test_second_location_in_a_scene_goes_to_notes():
+    preview = parse_text("Scene,Location,Content\n1,Pier,First\n1,Deck,Second")
+
+    assert preview.scenes[0].location_note == "Pier"
+    assert get_values(preview, "notes") == [("",), ("Location: Deck",)]
+
+
+@pytest.mark.parametrize(("cell", "expected"), [("12", "number"), ("特写", "shotSize"), ("85mm", "focalLength")])
+def test_ambiguous_header_is_settled_by_its_values(cell, expected):
+    assert get_fields(parse_text(f"镜头,画面\n{cell},开门")) == [expected, "content"]
+
+
+def test_table_without_headers_is_mapped_by_its_values():
+    preview = parse_text("1\tCU\tShe looks up\t3s\n2\tWide\tThe ferry leaves\t4s")
+
+    assert get_fields(preview) == ["number", "shotSize", "content", "duration"]
+    assert len(preview.shots) == 2
+
+
+def test_mapping_overrides_the_detected_fields():
+    preview = parse_text(
+        "Content,Size,Audio\nDoor opens,CU,Hello", fields=[ColumnField.CONTENT, ColumnField.SKIP, ColumnField.DIALOGUE]
+    )
+
+    assert get_values(preview, "shot_size", "dialogue", "notes") == [("MS", "Hello", "")]
+
+
+def test_list_lines_keep_their_commas_and_lose_their_markers():
+    preview = parse_text("1. Keys, on the table\n- Door opens, slowly\n3、她回头")
+
+    assert get_values(preview, "content") == [("Keys, on the table",), ("Door opens, slowly",), ("她回头",)]
+
+
+def test_first_line_of_a_list_is_a_shot():
+    assert get_values(parse_text("Action\nCut"), "content") == [("Action",), ("Cut",)]
+
+
+def test_markdown_tables_with_different_column_orders_share_columns():
+    preview = parse_text(
+        "# Film\n## Pier\n| Size | Content |\n|-|-|\n| CU | **Eye** |\n## Deck\n| Content | Size |\n|-|-|\n| Sea | LS |"
+    )
+
+    assert [scene.name for scene in preview.scenes] == ["Pier", "Deck"]
+    assert get_values(preview, "scene_index", "content", "shot_size") == [(0, "Eye", "CU"), (1, "Sea", "LS")]
+
+
+def test_workbook_reads_every_sheet_that_has_headers():
+    content = create_workbook(
+        [["Cover page"]], [["Shot", "Content"], [1, "First"]], [["Shot", "Content"], [2.0, "Second"]]
+    )
+
+    assert get_values(parse_shot_list(content), "number", "content") == [("1", "First"), ("2", "Second")]
+
+
+def test_workbook_times_typed_as_minutes_and_seconds():
+    content = create_workbook([["Content", "Duration"], ["First", time(0, 6)], ["Second", time(1, 30)]])
+
+    assert get_values(parse_shot_list(content), "duration_sec") == [(6,), (90,)]
