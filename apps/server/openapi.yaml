@@ -707,6 +707,122 @@ paths:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
           description: Error
+  /projects/{projectId}/imports:
+    post:
+      operationId: projectsImportsCreate
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+      - in: path
+        name: projectId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: updatedAfter
+        schema:
+          type: string
+          format: date-time
+      tags:
+      - projects
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ImportRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ChangeSet'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: Error
+  /projects/{projectId}/imports/{id}:
+    delete:
+      operationId: projectsImportsDestroy
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: projectId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: updatedAfter
+        schema:
+          type: string
+          format: date-time
+      tags:
+      - projects
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ChangeSet'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: Error
+  /projects/{projectId}/imports/preview:
+    post:
+      operationId: projectsImportsPreviewCreate
+      parameters:
+      - in: path
+        name: projectId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - projects
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/ImportSourceRequest'
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ImportPreview'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: Error
   /projects/{projectId}/invites:
     get:
       operationId: projectsInvitesList
@@ -1994,6 +2110,261 @@ components:
       required:
       - file
       - id
+    ImportColumn:
+      type: object
+      properties:
+        header:
+          type: string
+        field:
+          $ref: '#/components/schemas/ImportField'
+        sample:
+          type: string
+      required:
+      - field
+      - header
+      - sample
+    ImportField:
+      enum:
+      - number
+      - scene
+      - sceneName
+      - location
+      - timeOfDay
+      - content
+      - shotSize
+      - movement
+      - focalLength
+      - dialogue
+      - duration
+      - status
+      - takes
+      - notes
+      - labeledNotes
+      - skip
+      type: string
+    ImportPreview:
+      type: object
+      properties:
+        columns:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportColumn'
+        scenes:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportScene'
+        shots:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportShot'
+        warnings:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportWarning'
+        skippedRows:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportSkippedRow'
+        conflictingNumber:
+          type: string
+          nullable: true
+          description: Why the source's numbers cannot be kept
+      required:
+      - columns
+      - conflictingNumber
+      - scenes
+      - shots
+      - skippedRows
+      - warnings
+    ImportRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        scenes:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportSceneRequest'
+          maxItems: 500
+        shots:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportShotRequest'
+          maxItems: 5000
+          minItems: 1
+        keepNumbers:
+          type: boolean
+      required:
+      - id
+      - keepNumbers
+      - scenes
+      - shots
+    ImportScene:
+      type: object
+      properties:
+        number:
+          type: string
+          maxLength: 12
+        name:
+          type: string
+          maxLength: 80
+        locationNote:
+          type: string
+          maxLength: 200
+        timeOfDay:
+          allOf:
+          - $ref: '#/components/schemas/TimeOfDay'
+          nullable: true
+    ImportSceneRequest:
+      type: object
+      properties:
+        number:
+          type: string
+          maxLength: 12
+        name:
+          type: string
+          maxLength: 80
+        locationNote:
+          type: string
+          maxLength: 200
+        timeOfDay:
+          allOf:
+          - $ref: '#/components/schemas/TimeOfDay'
+          nullable: true
+    ImportShot:
+      type: object
+      properties:
+        row:
+          type: integer
+          readOnly: true
+        sceneIndex:
+          type: integer
+          minimum: 0
+          nullable: true
+        number:
+          type: string
+          nullable: true
+          maxLength: 12
+        content:
+          type: string
+          maxLength: 500
+        shotSize:
+          $ref: '#/components/schemas/ShotSize'
+        movement:
+          $ref: '#/components/schemas/Movement'
+        focalLengthMm:
+          type: integer
+          maximum: 800
+          minimum: 8
+          nullable: true
+        dialogue:
+          type: string
+          maxLength: 1000
+        durationSec:
+          type: number
+          format: double
+          maximum: 600
+          minimum: 0.5
+        status:
+          $ref: '#/components/schemas/ShotStatus'
+        takes:
+          type: integer
+          maximum: 99
+          minimum: 0
+        notes:
+          type: string
+          maxLength: 2000
+      required:
+      - row
+    ImportShotRequest:
+      type: object
+      properties:
+        sceneIndex:
+          type: integer
+          minimum: 0
+          nullable: true
+        number:
+          type: string
+          nullable: true
+          maxLength: 12
+        content:
+          type: string
+          maxLength: 500
+        shotSize:
+          $ref: '#/components/schemas/ShotSize'
+        movement:
+          $ref: '#/components/schemas/Movement'
+        focalLengthMm:
+          type: integer
+          maximum: 800
+          minimum: 8
+          nullable: true
+        dialogue:
+          type: string
+          maxLength: 1000
+        durationSec:
+          type: number
+          format: double
+          maximum: 600
+          minimum: 0.5
+        status:
+          $ref: '#/components/schemas/ShotStatus'
+        takes:
+          type: integer
+          maximum: 99
+          minimum: 0
+        notes:
+          type: string
+          maxLength: 2000
+    ImportSkippedRow:
+      type: object
+      properties:
+        row:
+          type: integer
+        text:
+          type: string
+      required:
+      - row
+      - text
+    ImportSourceRequest:
+      type: object
+      properties:
+        file:
+          type: string
+          format: binary
+        text:
+          type: string
+          description: Instead of a file
+        mapping:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportField'
+          description: The field of each column, which overrides the detected one
+          maxItems: 100
+    ImportWarning:
+      type: object
+      properties:
+        shotIndex:
+          type: integer
+        row:
+          type: integer
+        code:
+          $ref: '#/components/schemas/ImportWarningCode'
+        value:
+          type: string
+      required:
+      - code
+      - row
+      - shotIndex
+      - value
+    ImportWarningCode:
+      enum:
+      - unknown_value
+      - approximate_value
+      - text_moved_to_notes
+      - text_omitted
+      type: string
     InboxPage:
       type: object
       properties:
