@@ -1,0 +1,5 @@
+import { ShotList } from "@/components/shot-list/shot-list";
+
+export default function ShotListScreen() {
+  return <ShotList />;
+}

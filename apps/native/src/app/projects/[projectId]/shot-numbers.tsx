@@ -1,0 +1,5 @@
+import { ShotNumbersSheet } from "@/components/shot-numbers/shot-numbers-sheet";
+
+export default function ShotNumbersScreen() {
+  return <ShotNumbersSheet />;
+}

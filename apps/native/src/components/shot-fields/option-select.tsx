@@ -1,0 +1,32 @@
+import { useState } from "react";
+import { View } from "react-native";
+
+import type { OptionSelectProps } from "@/components/shot-fields/option-select-props";
+import { Menu } from "@/components/ui/menu";
+
+export function OptionSelect<Value extends string>({
+  label,
+  value,
+  options,
+  onChange,
+  className,
+  children,
+}: OptionSelectProps<Value>) {
+  // The native menu sizes itself to its trigger, which therefore cannot stretch by flex.
+  const [width, setWidth] = useState<number>();
+  const items = options.map((option) => ({
+    id: option.value,
+    label: option.label,
+    selected: option.value === value,
+    onSelect: () => onChange(option.value),
+  }));
+  const selectedLabel = items.find((item) => item.selected)?.label;
+
+  return (
+    <View className={className} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+      <Menu label={`${label}, ${selectedLabel}`} items={items}>
+        <View style={{ width }}>{children}</View>
+      </Menu>
+    </View>
+  );
+}

@@ -1,0 +1,46 @@
+import { memo } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { SceneBadge } from "@/components/frame/scene-badge";
+import { TimeOfDayLabel } from "@/components/frame/time-of-day-label";
+import { Text } from "@/components/ui/text";
+import { useScene, useSceneTotals } from "@/hooks/use-scenes";
+import { formatDuration } from "@/lib/format/duration";
+
+type SceneHeaderProps = { sceneId: string | null; height: number };
+
+export const SceneHeader = memo(function SceneHeader({ sceneId, height }: SceneHeaderProps) {
+  const { t } = useTranslation("shots");
+  const scene = useScene(sceneId);
+  const { shotCount, durationSec } = useSceneTotals(sceneId);
+
+  return (
+    <View
+      accessible
+      role="heading"
+      className="bg-card web:touch-pan-y flex-row items-center gap-2 pr-4 pl-3"
+      style={{ height }}
+    >
+      {scene && <SceneBadge number={scene.number} />}
+      <Text
+        numberOfLines={1}
+        className={scene ? "font-sans-semibold shrink" : "font-sans-semibold text-muted pl-1"}
+      >
+        {scene ? scene.name : t("noScene", { ns: "film" })}
+      </Text>
+      {scene && <TimeOfDayLabel timeOfDay={scene.timeOfDay} />}
+      <Text
+        variant="caption"
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.15}
+        className="ml-auto shrink-0 pl-1"
+      >
+        {t("shotCount", { ns: "film", count: shotCount })} ·{" "}
+        <Text variant="span" className="font-mono">
+          {formatDuration(durationSec)}
+        </Text>
+      </Text>
+    </View>
+  );
+});

@@ -1,0 +1,67 @@
+import i18next from "i18next";
+
+import type { Shot } from "@/lib/api/types";
+import { formatDuration } from "@/lib/format/duration";
+import {
+  DURATION_RANGE_SEC,
+  durationInputSchema,
+  FOCAL_LENGTH_RANGE_MM,
+  focalLengthInputSchema,
+  SHOT_TEXT_LIMITS,
+} from "@/lib/shots/fields";
+import { countCodePoints } from "@/utils/count-code-points";
+
+/** The shot fields that are edited by typing. */
+export type ShotTextField =
+  | "content"
+  | "dialogue"
+  | "notes"
+  | "number"
+  | "focalLengthMm"
+  | "durationSec";
+
+export type ParsedField =
+  | { values: Partial<Pick<Shot, ShotTextField>>; error?: undefined }
+  | { values?: undefined; error: string };
+
+/** Converts typed `text` to the value of `field`, or to a localized message that states the limit. */
+export function parseFieldText(field: ShotTextField, text: string): ParsedField {
+  if (field === "focalLengthMm") {
+    const { success, data } = focalLengthInputSchema.safeParse(text);
+    if (success) return { values: { focalLengthMm: data } };
+    return { error: i18next.t("invalid.focalLengthMm", { ns: "shots", ...FOCAL_LENGTH_RANGE_MM }) };
+  }
+
+  if (field === "durationSec") {
+    const { success, data } = durationInputSchema.safeParse(text);
+    if (success) return { values: { durationSec: data } };
+    return { error: i18next.t("invalid.durationSec", { ns: "shots", ...DURATION_RANGE_SEC }) };
+  }
+
+  const value = text.trim();
+  const length = countCodePoints(value);
+  const limit = SHOT_TEXT_LIMITS[field];
+  if (length > limit)
+    return { error: i18next.t("invalid.tooLong", { ns: "shots", length, limit }) };
+  return { values: { [field]: value } };
+}
+
+/** Like `parseFieldText`, and also rejects a blank number and one that is in `otherNumbers`. */
+export function parseShotNumber(text: string, otherNumbers: readonly string[]): ParsedField {
+  const number = text.normalize("NFKC").trim().toUpperCase();
+  if (number === "") return { error: i18next.t("invalid.numberBlank", { ns: "shots" }) };
+  if (otherNumbers.some((otherNumber) => otherNumber.toUpperCase() === number)) {
+    return { error: i18next.t("invalid.numberTaken", { ns: "shots", number }) };
+  }
+  return parseFieldText("number", number);
+}
+
+export function formatFieldText(shot: Pick<Shot, ShotTextField>, field: ShotTextField): string {
+  if (field === "durationSec") return formatDuration(shot.durationSec);
+  if (field === "focalLengthMm") return formatFocalLength(shot.focalLengthMm);
+  return shot[field] ?? "";
+}
+
+export function formatFocalLength(focalLengthMm: number | null): string {
+  return focalLengthMm === null ? "" : `${focalLengthMm}mm`;
+}
