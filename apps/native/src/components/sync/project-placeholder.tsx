@@ -1,13 +1,12 @@
-import IconChevronLeft from "@tabler/icons-react-native/IconChevronLeft";
 import IconLock from "@tabler/icons-react-native/IconLock";
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { BackButton } from "@/components/navigation/back-button";
 import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { ErrorState } from "@/components/ui/error-state";
-import { IconButton } from "@/components/ui/icon-button";
 import { Screen } from "@/components/ui/screen";
 import { Skeleton } from "@/components/ui/skeleton";
 import { useProjectActions } from "@/hooks/use-project-actions";
@@ -28,7 +27,7 @@ export function ProjectPlaceholder({ status }: { status: Exclude<ProjectStatus, 
   return (
     <Screen edges={["top", "bottom"]}>
       <View className="flex-row px-4 py-2">
-        <IconButton icon={IconChevronLeft} label={t("project.back")} onPress={openProjectList} />
+        <BackButton />
       </View>
       {status === "loading" && <ProjectSkeleton />}
       {status === "failed" && (

@@ -20,7 +20,7 @@ export const TIMES_OF_DAY = ["day", "night", "dawn", "dusk"] as const;
 export const ASPECT_RATIOS = ["16:9", "9:16", "1:1", "4:3", "4:5", "2.39:1"] as const;
 
 /** In Unicode code points. */
-export const SHOT_TEXT_LIMITS = { content: 500, dialogue: 1000, notes: 2000, number: 8 } as const;
+export const SHOT_TEXT_LIMITS = { content: 500, dialogue: 1000, notes: 2000, number: 12 } as const;
 export const FOCAL_LENGTH_RANGE_MM = { min: 8, max: 800 } as const;
 export const DURATION_RANGE_SEC = { min: 0.5, max: 600 } as const;
 export const MAX_TAKES = 99;

@@ -29,6 +29,11 @@ export class SyncEngine {
     return project;
   }
 
+  /** Returns undefined for a project that `getProject` has not created. */
+  findProject(projectId: string): ProjectSync | undefined {
+    return this.projects.get(projectId);
+  }
+
   getProjects(): ProjectSync[] {
     return [...this.projects.values()];
   }

@@ -1,0 +1,171 @@
+import { act, screen } from "@testing-library/react-native";
+import { setStringAsync } from "expo-clipboard";
+
+import { getSession } from "@/lib/session";
+import { getAccountData } from "@/lib/sync/account-data";
+import { createProjectData } from "@/lib/sync/project-context";
+
+import { advanceTime, getToastTitles, HttpError, pressAlertButton, pressButton, renderApp, runOnServer, setOnline, TestServer } from "../render-app";
+
+async function openProject() {
+  const server = new TestServer();
+  const project = server.addProject({ role: "editor", shots: [{ content: "Door opens" }] });
+  const route = `/projects/${project.id}/settings`;
+  await renderApp({ server, route });
+  const shotId = project.getRows("shots")[0].id;
+  const { actions } = createProjectData(getAccountData(), project.id);
+  const editShot = (content) => act(async () => void actions.updateShot(shotId, { content }));
+  return { server, project, route, shotId, actions, editShot };
+}
+
+describe("offline banner", () => {
+  test("is absent while everything is synced", async () => {
+    await openProject();
+
+    expect(screen.getByDisplayValue("Night Ferry")).toBeOnTheScreen();
+    expect(screen.queryByText("Offline – changes will sync")).toBeNull();
+  });
+
+  test("counts the pending changes", async () => {
+    const { editShot } = await openProject();
+    await setOnline(false);
+
+    await editShot("Door slams");
+    await editShot("Door slams shut");
+
+    expect(screen.getByRole("button", { name: "Offline – changes will sync, 2 changes" })).toBeOnTheScreen();
+  });
+
+  test("disappears after a reconnect has sent the queue", async () => {
+    const { project, editShot } = await openProject();
+    await setOnline(false);
+    await editShot("Door slams");
+
+    await setOnline(true);
+
+    expect(screen.queryByText("Offline – changes will sync")).toBeNull();
+    expect(project.getRows("shots")[0].content).toBe("Door slams");
+  });
+
+  test("shows progress while a write is slow", async () => {
+    const { server, editShot } = await openProject();
+    server.addRoute("PATCH", "/projects/:projectId/shots/:id", () => new Promise(() => {}));
+
+    await editShot("Door slams");
+    await advanceTime(3000);
+
+    expect(screen.getByRole("button", { name: "Syncing changes…, 1 change" })).toBeOnTheScreen();
+  });
+});
+
+describe("project loading", () => {
+  test("an opened project starts offline from its cache", async () => {
+    const { server, route } = await openProject();
+    await setOnline(false);
+
+    await renderApp({ server, route });
+
+    expect(screen.getByDisplayValue("Night Ferry")).toBeOnTheScreen();
+  });
+
+  test("an uncached project shows an error offline, and loads after a reconnect", async () => {
+    const server = new TestServer();
+    server.isOnline = false;
+    await renderApp({ server, route: `/projects/${server.addProject().id}/settings` });
+    expect(screen.getByText("Couldn’t open this project")).toBeOnTheScreen();
+
+    await setOnline(true);
+
+    expect(screen.getByDisplayValue("Night Ferry")).toBeOnTheScreen();
+  });
+
+  test("a removed member sees that the project is unavailable", async () => {
+    const { server, project } = await openProject();
+
+    await runOnServer(() => project.setRole(server.user, null));
+
+    expect(screen.getByText("Project unavailable")).toBeOnTheScreen();
+  });
+
+  test("an expired session returns to sign-in", async () => {
+    const { server, editShot } = await openProject();
+    server.usersByToken.delete(server.user.id);
+
+    await editShot("Door slams");
+    await advanceTime();
+
+    expect(getSession()).toBeNull();
+    expect(getToastTitles()).toEqual(["Session expired. Sign in again to sync."]);
+  });
+});
+
+describe("Unsynced changes", () => {
+  async function openRejectedEdit() {
+    const { server, project, editShot } = await openProject();
+    await setOnline(false);
+    await editShot("Door slams");
+    project.setRole(server.user, "viewer");
+    await setOnline(true);
+    await pressButton(/Some changes didn’t sync/);
+  }
+
+  test("says when there is nothing to sync", async () => {
+    await renderApp({ route: "/unsynced-changes" });
+
+    expect(screen.getByText("Everything is synced")).toBeOnTheScreen();
+  });
+
+  test("a rejected edit is announced as not permitted", async () => {
+    await openRejectedEdit();
+
+    expect(getToastTitles()).toEqual(["This change is not permitted."]);
+  });
+
+  test("the text of a rejected edit can be copied", async () => {
+    await openRejectedEdit();
+
+    await pressButton("Copy text");
+
+    expect(setStringAsync).toHaveBeenCalledWith("Door slams");
+  });
+
+  test("a rejected edit stays until it is dismissed", async () => {
+    await openRejectedEdit();
+    expect(screen.getByText("Door slams")).toBeOnTheScreen();
+
+    await pressButton("Dismiss");
+
+    expect(screen.getByText("Everything is synced")).toBeOnTheScreen();
+  });
+
+  test("discarding a change that keeps failing unblocks the queue", async () => {
+    const { server, project, shotId, actions, editShot } = await openProject();
+    server.addRoute("PATCH", "/projects/:projectId/shots/:id", () => {
+      throw new HttpError(500, "error");
+    });
+    await editShot("Door slams");
+    await act(async () => void actions.addTakes(shotId, 1));
+    await advanceTime(3000);
+    await pressButton(/Syncing changes/);
+
+    await pressButton("Discard");
+    await pressAlertButton("Discard");
+
+    expect(project.getRows("shots")[0]).toMatchObject({ content: "Door opens", takes: 1 });
+  });
+
+  test("a failed upload can be retried", async () => {
+    const { server, project, shotId, actions } = await openProject();
+    await setOnline(false);
+    await act(() => actions.addImages(shotId, [{ uri: "file:///photo.jpg" }]));
+    project.setRole(server.user, "viewer");
+    await setOnline(true);
+    await pressButton(/Some changes didn’t sync/);
+    await runOnServer(() => project.setRole(server.user, "editor"));
+
+    await pressButton("Retry");
+
+    expect(project.getRows("images")).toHaveLength(1);
+    expect(screen.getByText("Everything is synced")).toBeOnTheScreen();
+  });
+});
