@@ -38,7 +38,12 @@ beforeEach(() => {
  * Renders the real routes and sync engine against `server`, under fake timers. A second call in one test
  * restarts the app: memory is discarded and storage is kept.
  */
-export async function renderApp({ route = "/", server = new TestServer(), user = server.user, services }: RenderAppOptions = {}) {
+export async function renderApp({
+  route = "/",
+  server = new TestServer(),
+  user = server.user,
+  services,
+}: RenderAppOptions = {}) {
   if (!screen.isDetached) await screen.unmount();
   setSession(null);
   setIsOnline(true);
@@ -46,7 +51,9 @@ export async function renderApp({ route = "/", server = new TestServer(), user =
   if (user) startSession({ token: user.id, user: { ...user } });
 
   const value = { ...DEFAULT_SERVICES, ...services } as Services;
-  const wrapper = ({ children }: { children: ReactNode }) => <ServicesContext value={value}>{children}</ServicesContext>;
+  const wrapper = ({ children }: { children: ReactNode }) => (
+    <ServicesContext value={value}>{children}</ServicesContext>
+  );
   const app = await renderRouter("./src/app", { initialUrl: route, wrapper });
   await advanceTime();
   return { server, getPathname: app.getPathname, getSearchParams: app.getSearchParams };
@@ -73,7 +80,10 @@ export async function pressButton(name: string | RegExp): Promise<void> {
 }
 
 /** Opens the menu whose trigger is labelled `menuName` and selects `itemName`. */
-export async function selectMenuItem(menuName: string | RegExp, itemName: string | RegExp): Promise<void> {
+export async function selectMenuItem(
+  menuName: string | RegExp,
+  itemName: string | RegExp,
+): Promise<void> {
   await pressButton(menuName);
   await fireEvent.press(screen.getByRole("menuitem", { name: itemName }));
   await advanceTime();

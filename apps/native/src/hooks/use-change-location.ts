@@ -8,6 +8,7 @@ export function useChangeLocation(projectId: string, shotId?: string): string {
   // Each card calls this, so it reads the stored list and never fetches.
   const { data: projects } = useQuery({ ...projectsQueryOptions, enabled: false });
   const tables = getAccountData()?.engine.findProject(projectId)?.view.tables;
-  const title = tables?.projects.get(projectId)?.title ?? projects?.find(({ id }) => id === projectId)?.title;
+  const title =
+    tables?.projects.get(projectId)?.title ?? projects?.find(({ id }) => id === projectId)?.title;
   return [title, shotId && tables?.shots.get(shotId)?.content].filter(Boolean).join(" · ");
 }

@@ -14,7 +14,9 @@ function manipulate(uri: string) {
   const context = {
     release() {},
     resize(target: Partial<Size>) {
-      const scale = target.width ? target.width / size.width : (target.height ?? size.height) / size.height;
+      const scale = target.width
+        ? target.width / size.width
+        : (target.height ?? size.height) / size.height;
       size = { width: Math.round(size.width * scale), height: Math.round(size.height * scale) };
       return context;
     },

@@ -56,7 +56,9 @@ async function fetchFromServer({ url, method, headers, body }: TestRequest) {
     return createResponse(result === undefined ? 204 : 200, result);
   } catch (error) {
     if (!(error instanceof HttpError)) throw error;
-    return createResponse(error.status, { errors: [{ code: error.code, detail: error.message, attr: null }] });
+    return createResponse(error.status, {
+      errors: [{ code: error.code, detail: error.message, attr: null }],
+    });
   }
 }
 
@@ -90,7 +92,8 @@ class TestSocket extends EventEmitter {
   }
 
   private readonly forwardEvent: EventListener = (name, payload, userId) => {
-    if (this.connected && userId === this.token) this.emit(name, JSON.parse(JSON.stringify(payload)));
+    if (this.connected && userId === this.token)
+      this.emit(name, JSON.parse(JSON.stringify(payload)));
   };
 }
 

@@ -5,7 +5,17 @@ import { getSession } from "@/lib/session";
 import { getAccountData } from "@/lib/sync/account-data";
 import { createProjectData } from "@/lib/sync/project-context";
 
-import { advanceTime, getToastTitles, HttpError, pressAlertButton, pressButton, renderApp, runOnServer, setOnline, TestServer } from "../render-app";
+import {
+  advanceTime,
+  getToastTitles,
+  HttpError,
+  pressAlertButton,
+  pressButton,
+  renderApp,
+  runOnServer,
+  setOnline,
+  TestServer,
+} from "../render-app";
 
 async function openProject() {
   const server = new TestServer();
@@ -33,7 +43,9 @@ describe("offline banner", () => {
     await editShot("Door slams");
     await editShot("Door slams shut");
 
-    expect(screen.getByRole("button", { name: "Offline – changes will sync, 2 changes" })).toBeOnTheScreen();
+    expect(
+      screen.getByRole("button", { name: "Offline – changes will sync, 2 changes" }),
+    ).toBeOnTheScreen();
   });
 
   test("disappears after a reconnect has sent the queue", async () => {

@@ -21,15 +21,29 @@ const TABLES_BY_PATH: Record<string, TableName> = {
 
 function isPermitted(role: Role | undefined, operation: Operation): boolean {
   if (role === "owner" || role === "editor" || operation.table === "comments") return true;
-  const isStatusEdit = operation.kind === "update" && Object.keys(operation.values).join() === "status";
+  const isStatusEdit =
+    operation.kind === "update" && Object.keys(operation.values).join() === "status";
   return role === "status" && (operation.kind === "takes" || isStatusEdit);
 }
 
 function getSummary(project: TestProject, role: Role): ProjectSummary {
   const { id, title, aspectRatio } = project.getRows("projects")[0];
   const { shotCount, completedShotCount, durationSec } = calculateTotals(project.getRows("shots"));
-  const coverImageIds = project.getRows("images").slice(0, 4).map((image) => image.id);
-  return { id, title, aspectRatio, role, updatedAt: project.updatedAt, shotCount, completedShotCount, durationSec, coverImageIds };
+  const coverImageIds = project
+    .getRows("images")
+    .slice(0, 4)
+    .map((image) => image.id);
+  return {
+    id,
+    title,
+    aspectRatio,
+    role,
+    updatedAt: project.updatedAt,
+    shotCount,
+    completedShotCount,
+    durationSec,
+    coverImageIds,
+  };
 }
 
 export function addProjectRoutes(server: TestServer): void {
@@ -39,7 +53,11 @@ export function addProjectRoutes(server: TestServer): void {
     return project;
   }
 
-  function addWriteRoute(method: string, path: string, getOperation: (request: RouteRequest) => Operation): void {
+  function addWriteRoute(
+    method: string,
+    path: string,
+    getOperation: (request: RouteRequest) => Operation,
+  ): void {
     server.addRoute(method, `/projects/:projectId${path}`, (request) => {
       const project = getProject(request);
       const { idempotencyKey: id = randomUUID(), user, body, query } = request;
@@ -47,7 +65,8 @@ export function addProjectRoutes(server: TestServer): void {
       if (project.idempotencyKeys.has(id)) return project.getChangeSet(updatedAfter);
 
       const operation = getOperation(request);
-      if (!isPermitted(project.getRole(user.id), operation)) throw new HttpError(403, "permission_denied");
+      if (!isPermitted(project.getRole(user.id), operation))
+        throw new HttpError(403, "permission_denied");
       const isRowMissing =
         operation.kind === "create"
           ? operation.values.shotId && !project.tables.shots.get(operation.values.shotId as string)
@@ -55,7 +74,16 @@ export function addProjectRoutes(server: TestServer): void {
       if (isRowMissing) throw new HttpError(404, "row_not_found");
 
       project.idempotencyKeys.add(id);
-      project.write({ ...operation, id, projectId: project.id, sequence: 0, editedAt: body?.editedAt ?? server.now() }, user.id);
+      project.write(
+        {
+          ...operation,
+          id,
+          projectId: project.id,
+          sequence: 0,
+          editedAt: body?.editedAt ?? server.now(),
+        },
+        user.id,
+      );
       return project.getChangeSet(updatedAfter);
     });
   }
@@ -66,18 +94,46 @@ export function addProjectRoutes(server: TestServer): void {
       return role ? [getSummary(project, role)] : [];
     }),
   );
-  server.addRoute("POST", "/projects", ({ user, body }) => getSummary(server.addProject({ ...body, owner: user }), "owner"));
-  server.addRoute("DELETE", "/projects/:projectId", (request) => void server.projects.delete(getProject(request).id));
-  server.addRoute("GET", "/projects/:projectId/changes", (request) => getProject(request).getChangeSet(request.query.updatedAfter ?? null));
+  server.addRoute("POST", "/projects", ({ user, body }) =>
+    getSummary(server.addProject({ ...body, owner: user }), "owner"),
+  );
+  server.addRoute(
+    "DELETE",
+    "/projects/:projectId",
+    (request) => void server.projects.delete(getProject(request).id),
+  );
+  server.addRoute("GET", "/projects/:projectId/changes", (request) =>
+    getProject(request).getChangeSet(request.query.updatedAfter ?? null),
+  );
   server.addRoute("GET", "/projects/:projectId/images/:id/:size", (request) => {
-    if (!getProject(request).tables.images.get(request.params.id)) throw new HttpError(404, "image_not_found");
+    if (!getProject(request).tables.images.get(request.params.id))
+      throw new HttpError(404, "image_not_found");
     return new TextEncoder().encode(`${request.params.id}-${request.params.size}`);
   });
 
-  addWriteRoute("PATCH", "", ({ params, body: { editedAt: _, ...values } }) => ({ kind: "update", table: "projects", rowId: params.projectId, values }));
-  addWriteRoute("POST", "/shot-numbers", ({ params, body }) => ({ kind: "numbers", table: "projects", rowId: params.projectId, action: body.action }));
-  addWriteRoute("POST", "/shots/:id/takes", ({ params, body }) => ({ kind: "takes", table: "shots", rowId: params.id, delta: body.delta }));
-  addWriteRoute("POST", "/shots/:id/restore", ({ params }) => ({ kind: "restore", table: "shots", rowId: params.id }));
+  addWriteRoute("PATCH", "", ({ params, body: { editedAt: _, ...values } }) => ({
+    kind: "update",
+    table: "projects",
+    rowId: params.projectId,
+    values,
+  }));
+  addWriteRoute("POST", "/shot-numbers", ({ params, body }) => ({
+    kind: "numbers",
+    table: "projects",
+    rowId: params.projectId,
+    action: body.action,
+  }));
+  addWriteRoute("POST", "/shots/:id/takes", ({ params, body }) => ({
+    kind: "takes",
+    table: "shots",
+    rowId: params.id,
+    delta: body.delta,
+  }));
+  addWriteRoute("POST", "/shots/:id/restore", ({ params }) => ({
+    kind: "restore",
+    table: "shots",
+    rowId: params.id,
+  }));
   addWriteRoute("POST", "/shots/:id/images", ({ params, body }) => ({
     kind: "create",
     table: "images",
@@ -86,9 +142,24 @@ export function addProjectRoutes(server: TestServer): void {
   }));
 
   for (const [path, table] of Object.entries(TABLES_BY_PATH)) {
-    addWriteRoute("POST", `/${path}`, ({ body: { id, afterShotId, ...values } }) => ({ kind: "create", table, rowId: id, values, afterId: afterShotId }));
-    addWriteRoute("PATCH", `/${path}/:id`, ({ params, body: { editedAt: _, ...values } }) => ({ kind: "update", table, rowId: params.id, values }));
-    addWriteRoute("DELETE", `/${path}/:id`, ({ params }) => ({ kind: "delete", table, rowId: params.id }));
+    addWriteRoute("POST", `/${path}`, ({ body: { id, afterShotId, ...values } }) => ({
+      kind: "create",
+      table,
+      rowId: id,
+      values,
+      afterId: afterShotId,
+    }));
+    addWriteRoute("PATCH", `/${path}/:id`, ({ params, body: { editedAt: _, ...values } }) => ({
+      kind: "update",
+      table,
+      rowId: params.id,
+      values,
+    }));
+    addWriteRoute("DELETE", `/${path}/:id`, ({ params }) => ({
+      kind: "delete",
+      table,
+      rowId: params.id,
+    }));
     addWriteRoute("POST", `/${path}/:id/move`, ({ params, body }) => ({
       kind: "move",
       table,

@@ -41,9 +41,16 @@ export class TestProject {
   }
 
   /** Returns the new row's id. */
-  addRow<T extends TableName>(table: T, values: Partial<Row<T>> = {}, userId = this.ownerId): string {
-    const rowId = values.id ?? (table === "callSheets" ? (values as Row<"callSheets">).shootDayId : randomUUID());
-    const rowValues = table === "images" ? { width: 1600, height: 900, sortIndex: 0, ...values } : values;
+  addRow<T extends TableName>(
+    table: T,
+    values: Partial<Row<T>> = {},
+    userId = this.ownerId,
+  ): string {
+    const rowId =
+      values.id ??
+      (table === "callSheets" ? (values as Row<"callSheets">).shootDayId : randomUUID());
+    const rowValues =
+      table === "images" ? { width: 1600, height: 900, sortIndex: 0, ...values } : values;
     this.applyOperation({ kind: "create", table, rowId, values: rowValues }, userId);
     return rowId;
   }
@@ -60,10 +67,16 @@ export class TestProject {
   setRole(user: User, role: Role | null): void {
     const membership = this.tables.memberships.getAll().find(({ userId }) => userId === user.id);
     const { id: userId, displayName, email } = user;
-    const rowId = membership?.id ?? this.addRow("memberships", { userId, displayName, email, role: role ?? "viewer" });
+    const rowId =
+      membership?.id ??
+      this.addRow("memberships", { userId, displayName, email, role: role ?? "viewer" });
     if (role === null) {
       this.deleteRow("memberships", rowId);
-      this.server.emit("member:change", { projectId: this.id, epoch: this.epoch, updatedAt: this.updatedAt }, userId);
+      this.server.emit(
+        "member:change",
+        { projectId: this.id, epoch: this.epoch, updatedAt: this.updatedAt },
+        userId,
+      );
     } else if (membership) {
       this.addRow("memberships", { id: rowId });
       this.updateRow("memberships", rowId, { role });
@@ -71,31 +84,52 @@ export class TestProject {
   }
 
   applyOperation(operation: Operation, userId = this.ownerId): void {
-    this.write({ ...operation, id: randomUUID(), projectId: this.id, sequence: 0, editedAt: this.server.now() }, userId);
+    this.write(
+      {
+        ...operation,
+        id: randomUUID(),
+        projectId: this.id,
+        sequence: 0,
+        editedAt: this.server.now(),
+      },
+      userId,
+    );
   }
 
   /** Advances the project's clock, stamps the changed rows with it and publishes one event. */
   write(mutation: Mutation, userId: string): void {
     const updatedAfter = this.updatedAt;
-    this.updatedAt = new Date(Math.max(Date.parse(updatedAfter) + 1, this.server.now())).toISOString();
+    this.updatedAt = new Date(
+      Math.max(Date.parse(updatedAfter) + 1, this.server.now()),
+    ).toISOString();
 
-    applyMutation(this.tables, { ...mutation, editedAt: Math.min(mutation.editedAt, this.server.now()) }, userId);
+    applyMutation(
+      this.tables,
+      { ...mutation, editedAt: Math.min(mutation.editedAt, this.server.now()) },
+      userId,
+    );
     const changedRows = createTableRows((name) => {
       const table = this.tables[name] as RowTable<Row>;
-      const rows = table.getUncommittedIds().map((id) => ({ ...(table.get(id) as Row), updatedAt: this.updatedAt }));
+      const rows = table
+        .getUncommittedIds()
+        .map((id) => ({ ...(table.get(id) as Row), updatedAt: this.updatedAt }));
       for (const row of rows) table.set(row.id, row);
       return rows;
     });
     for (const name of TABLE_NAMES) this.tables[name].commit();
 
-    const eventName = mutation.kind === "takes" ? "shot:takes" : (EVENT_NAMES[mutation.table] ?? "plan:update");
+    const eventName =
+      mutation.kind === "takes" ? "shot:takes" : (EVENT_NAMES[mutation.table] ?? "plan:update");
     const changeSet = { ...this.getEnvelope(updatedAfter), ...changedRows };
-    for (const member of this.getRows("memberships")) this.server.emit(eventName, changeSet, member.userId);
+    for (const member of this.getRows("memberships"))
+      this.server.emit(eventName, changeSet, member.userId);
   }
 
   getChangeSet(updatedAfter: string | null): ChangeSet {
     const rows = createTableRows((name) =>
-      (this.tables[name].getAll() as Row[]).filter((row) => updatedAfter === null || row.updatedAt > updatedAfter),
+      (this.tables[name].getAll() as Row[]).filter(
+        (row) => updatedAfter === null || row.updatedAt > updatedAfter,
+      ),
     );
     return { ...this.getEnvelope(updatedAfter), ...rows };
   }
@@ -118,6 +152,12 @@ export class TestProject {
 
   private getEnvelope(updatedAfter: string | null) {
     const serverTime = new Date(this.server.now()).toISOString();
-    return { projectId: this.id, epoch: this.epoch, updatedAfter, updatedAt: this.updatedAt, serverTime };
+    return {
+      projectId: this.id,
+      epoch: this.epoch,
+      updatedAfter,
+      updatedAt: this.updatedAt,
+      serverTime,
+    };
   }
 }

@@ -35,7 +35,12 @@ export class TestServer {
   /** The account that `renderApp` signs in. */
   readonly user = this.addUser({ displayName: "Lena Okafor", email: "lena@takeboard.test" });
   isOnline = true;
-  private readonly routes: { method: string; pattern: RegExp; handler: RouteHandler; isPublic: boolean }[] = [];
+  private readonly routes: {
+    method: string;
+    pattern: RegExp;
+    handler: RouteHandler;
+    isPublic: boolean;
+  }[] = [];
 
   constructor(readonly now: () => number = () => Date.now()) {
     addProjectRoutes(this);
@@ -46,16 +51,34 @@ export class TestServer {
 
   addUser(values: Partial<User> = {}): User {
     const id = randomUUID();
-    const user: User = { id, email: `${id}@takeboard.test`, displayName: "Theo Marsh", locale: "system", ...values };
+    const user: User = {
+      id,
+      email: `${id}@takeboard.test`,
+      displayName: "Theo Marsh",
+      locale: "system",
+      ...values,
+    };
     this.usersByToken.set(user.id, user);
     return user;
   }
 
   /** `role` is the role of `this.user`. Any but "owner" creates another user as the owner. */
-  addProject({ role = "owner", owner = role === "owner" ? this.user : this.addUser(), shots = [], ...values }: ProjectOptions = {}): TestProject {
+  addProject({
+    role = "owner",
+    owner = role === "owner" ? this.user : this.addUser(),
+    shots = [],
+    ...values
+  }: ProjectOptions = {}): TestProject {
     const project = new TestProject(this, values.id ?? randomUUID(), owner.id);
     this.projects.set(project.id, project);
-    project.addRow("projects", { title: "Night Ferry", aspectRatio: "16:9", numbersLockedAt: null, ...values, id: project.id, ownerId: owner.id });
+    project.addRow("projects", {
+      title: "Night Ferry",
+      aspectRatio: "16:9",
+      numbersLockedAt: null,
+      ...values,
+      id: project.id,
+      ownerId: owner.id,
+    });
     project.setRole(owner, "owner");
     if (role !== "owner") project.setRole(this.user, role);
     for (const shot of shots) project.addRow("shots", shot);
@@ -78,11 +101,17 @@ export class TestServer {
   /** Returns the handler's result, or throws an `HttpError`. */
   handleRequest(request: ServerRequest): unknown {
     this.requests.push(request);
-    const route = this.routes.find(({ method, pattern }) => method === request.method && pattern.test(request.path));
+    const route = this.routes.find(
+      ({ method, pattern }) => method === request.method && pattern.test(request.path),
+    );
     if (!route) throw new HttpError(404, "not_found");
 
     const user = this.usersByToken.get(request.token ?? "");
     if (!user && !route.isPublic) throw new HttpError(401, "not_authenticated");
-    return route.handler({ ...request, params: route.pattern.exec(request.path)?.groups ?? {}, user: user as User });
+    return route.handler({
+      ...request,
+      params: route.pattern.exec(request.path)?.groups ?? {},
+      user: user as User,
+    });
   }
 }

@@ -20,7 +20,14 @@ type ChangeCardProps = {
   actions?: ReactNode;
 };
 
-export function ChangeCard({ leading, title, location, text, errorMessage, actions }: ChangeCardProps) {
+export function ChangeCard({
+  leading,
+  title,
+  location,
+  text,
+  errorMessage,
+  actions,
+}: ChangeCardProps) {
   const { t } = useTranslation("sync");
 
   async function copyText(): Promise<void> {
@@ -33,18 +40,36 @@ export function ChangeCard({ leading, title, location, text, errorMessage, actio
         {leading}
         <View className="flex-1 gap-0.5">
           <Text className="font-sans-semibold">{title}</Text>
-          {location ? <Text variant="secondary" numberOfLines={1}>{location}</Text> : null}
+          {location ? (
+            <Text variant="secondary" numberOfLines={1}>
+              {location}
+            </Text>
+          ) : null}
         </View>
       </View>
       {text ? (
         <View className="bg-background rounded-[10px] px-3 py-2.5">
-          <Text selectable numberOfLines={actions ? undefined : 3}>{text}</Text>
+          <Text selectable numberOfLines={actions ? undefined : 3}>
+            {text}
+          </Text>
         </View>
       ) : null}
-      {errorMessage ? <Text variant="secondary" className="text-destructive">{errorMessage}</Text> : null}
+      {errorMessage ? (
+        <Text variant="secondary" className="text-destructive">
+          {errorMessage}
+        </Text>
+      ) : null}
       {actions ? (
         <View className="flex-row flex-wrap justify-end gap-2">
-          {text ? <Button size="sm" variant="tint" icon={IconCopy} label={t("unsynced.copy")} onPress={copyText} /> : null}
+          {text ? (
+            <Button
+              size="sm"
+              variant="tint"
+              icon={IconCopy}
+              label={t("unsynced.copy")}
+              onPress={copyText}
+            />
+          ) : null}
           {actions}
         </View>
       ) : null}

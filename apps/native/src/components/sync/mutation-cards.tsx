@@ -6,11 +6,11 @@ import { ChangeCard } from "@/components/sync/change-card";
 import { Button } from "@/components/ui/button";
 import { useChangeLocation } from "@/hooks/use-change-location";
 import { useIsOnline } from "@/hooks/use-connection";
-import { confirmDiscard } from "@/lib/sync/confirm-discard";
 import { getApiErrorMessage, getErrorMessage } from "@/lib/error-messages";
 import { getAccountData } from "@/lib/sync/account-data";
 import { getChangeText } from "@/lib/sync/change-text";
 import { getChangeTitle } from "@/lib/sync/change-title";
+import { confirmDiscard } from "@/lib/sync/confirm-discard";
 import type { Mutation, Rejection } from "@/lib/sync/mutation";
 import { colors } from "@/lib/theme";
 
@@ -27,7 +27,8 @@ export function PendingCard({ mutation, error }: { mutation: Mutation; error: un
   const isFailing = useIsOnline() && error !== null;
 
   async function discard(): Promise<void> {
-    if (await confirmDiscard()) getAccountData()?.engine.getProject(mutation.projectId).discard(mutation);
+    if (await confirmDiscard())
+      getAccountData()?.engine.getProject(mutation.projectId).discard(mutation);
   }
 
   return (
@@ -37,7 +38,11 @@ export function PendingCard({ mutation, error }: { mutation: Mutation; error: un
       location={location}
       text={getChangeText([mutation])}
       errorMessage={isFailing ? getErrorMessage(error) : undefined}
-      actions={isFailing && <Button size="sm" variant="secondary" label={t("unsynced.discard")} onPress={discard} />}
+      actions={
+        isFailing && (
+          <Button size="sm" variant="secondary" label={t("unsynced.discard")} onPress={discard} />
+        )
+      }
     />
   );
 }
@@ -55,7 +60,9 @@ export function RejectionCard({ rejection }: { rejection: Rejection }) {
       location={location}
       text={getChangeText(rejection.mutations)}
       errorMessage={getApiErrorMessage(rejection)}
-      actions={<Button size="sm" variant="secondary" label={t("unsynced.dismiss")} onPress={dismiss} />}
+      actions={
+        <Button size="sm" variant="secondary" label={t("unsynced.dismiss")} onPress={dismiss} />
+      }
     />
   );
 }

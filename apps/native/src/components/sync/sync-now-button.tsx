@@ -16,5 +16,14 @@ export function SyncNowButton() {
     },
   });
 
-  return <Button size="sm" variant="ghost" icon={IconRefresh} label={t("unsynced.syncNow")} loading={sync.isPending} onPress={() => sync.mutate()} />;
+  return (
+    <Button
+      size="sm"
+      variant="ghost"
+      icon={IconRefresh}
+      label={t("unsynced.syncNow")}
+      loading={sync.isPending}
+      onPress={() => sync.mutate()}
+    />
+  );
 }

@@ -15,7 +15,13 @@ export function UnsyncedList() {
   const items = useAtomValue(unsyncedItemsAtom);
 
   if (items.length === 0) {
-    return <EmptyState icon={IconCloudCheck} title={t("unsynced.emptyTitle")} message={t("unsynced.emptyMessage")} />;
+    return (
+      <EmptyState
+        icon={IconCloudCheck}
+        title={t("unsynced.emptyTitle")}
+        message={t("unsynced.emptyMessage")}
+      />
+    );
   }
   return (
     <FlashList
@@ -32,7 +38,13 @@ function UnsyncedRow({ item }: { item: UnsyncedItem }) {
   const { t } = useTranslation("sync");
   switch (item.kind) {
     case "header":
-      return <Section className="pt-4 pb-3" title={t(`unsynced.${item.id}`)} action={item.id === "pendingSection" && <SyncNowButton />} />;
+      return (
+        <Section
+          className="pt-4 pb-3"
+          title={t(`unsynced.${item.id}`)}
+          action={item.id === "pendingSection" && <SyncNowButton />}
+        />
+      );
     case "rejection":
       return <RejectionCard rejection={item.rejection} />;
     case "upload":

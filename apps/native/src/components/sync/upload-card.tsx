@@ -6,11 +6,11 @@ import { ChangeCard } from "@/components/sync/change-card";
 import { Button } from "@/components/ui/button";
 import { useChangeLocation } from "@/hooks/use-change-location";
 import { useImageSource } from "@/hooks/use-images";
-import { confirmDiscard } from "@/lib/sync/confirm-discard";
 import { getApiErrorMessage } from "@/lib/error-messages";
 import { removeImage } from "@/lib/images/image-actions";
 import type { Upload } from "@/lib/images/upload-queue";
 import { getAccountData } from "@/lib/sync/account-data";
+import { confirmDiscard } from "@/lib/sync/confirm-discard";
 
 export function UploadCard({ upload: { id, projectId, shotId, failure } }: { upload: Upload }) {
   const { t } = useTranslation("sync");
@@ -35,7 +35,12 @@ export function UploadCard({ upload: { id, projectId, shotId, failure } }: { upl
       actions={
         failure && (
           <>
-            <Button size="sm" variant="tint" label={t("unsynced.retry")} onPress={() => getAccountData()?.uploads.retry(id)} />
+            <Button
+              size="sm"
+              variant="tint"
+              label={t("unsynced.retry")}
+              onPress={() => getAccountData()?.uploads.retry(id)}
+            />
             <Button size="sm" variant="secondary" label={t("unsynced.remove")} onPress={remove} />
           </>
         )

@@ -12,7 +12,10 @@ export type UnsyncedItem =
   /** `error` is set on the first mutation of a queue whose last attempt failed. */
   | { kind: "mutation"; id: string; mutation: Mutation; error: unknown };
 
-function createSection(id: "failedSection" | "pendingSection", items: UnsyncedItem[]): UnsyncedItem[] {
+function createSection(
+  id: "failedSection" | "pendingSection",
+  items: UnsyncedItem[],
+): UnsyncedItem[] {
   return items.length > 0 ? [{ kind: "header", id }, ...items] : [];
 }
 
@@ -28,13 +31,28 @@ export const unsyncedItemsAtom = atom((get): UnsyncedItem[] => {
 
   const mutations = get(pendingMutationsAtom).map((mutation): UnsyncedItem => {
     const { queue, error } = account.engine.getProject(mutation.projectId);
-    return { kind: "mutation", id: mutation.id, mutation, error: queue.items[0] === mutation ? error : null };
+    return {
+      kind: "mutation",
+      id: mutation.id,
+      mutation,
+      error: queue.items[0] === mutation ? error : null,
+    };
   });
-  const rejections = get(rejectionsAtom).map((rejection): UnsyncedItem => ({ kind: "rejection", id: `rejection.${rejection.id}`, rejection }));
+  const rejections = get(rejectionsAtom).map((rejection): UnsyncedItem => ({
+    kind: "rejection",
+    id: `rejection.${rejection.id}`,
+    rejection,
+  }));
   const uploads = get(uploadsAtom);
 
   return [
-    ...createSection("failedSection", [...rejections, ...uploads.filter(({ failure }) => failure).map(toUploadItem)]),
-    ...createSection("pendingSection", [...mutations, ...uploads.filter(({ failure }) => !failure).map(toUploadItem)]),
+    ...createSection("failedSection", [
+      ...rejections,
+      ...uploads.filter(({ failure }) => failure).map(toUploadItem),
+    ]),
+    ...createSection("pendingSection", [
+      ...mutations,
+      ...uploads.filter(({ failure }) => !failure).map(toUploadItem),
+    ]),
   ];
 });
