@@ -12,7 +12,7 @@ import { startSession } from "@/lib/session";
 import { setSession } from "@/lib/session-state";
 import { deviceStorage } from "@/lib/storage";
 
-import { connectNetwork, setNetworkOnline } from "./mocks/network";
+import { API_URL, connectNetwork, setNetworkOnline } from "./mocks/network";
 import { TestServer } from "./server/test-server";
 
 export { HttpError } from "./server/http-error";
@@ -26,7 +26,7 @@ type RenderAppOptions = {
   services?: Partial<Services>;
 };
 
-const DEFAULT_SERVICES = { push: unavailablePush };
+const DEFAULT_SERVICES = { apiUrl: API_URL, push: unavailablePush, MapPicker: null };
 
 beforeEach(() => {
   jest.clearAllMocks();

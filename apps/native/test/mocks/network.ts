@@ -1,7 +1,11 @@
 import { EventEmitter } from "node:events";
 
+import { setApiUrl } from "@/lib/api/client";
+
 import { HttpError } from "../server/http-error";
 import type { EventListener, TestServer } from "../server/test-server";
+
+export const API_URL = "http://takeboard.test";
 
 let server: TestServer;
 const sockets = new Set<TestSocket>();
@@ -43,7 +47,7 @@ function parseBody(body: unknown): unknown {
 
 async function fetchFromServer({ url, method, headers, body }: TestRequest) {
   if (!server.isOnline) throw new TypeError("Network request failed");
-  const { pathname, searchParams } = new URL(url, "http://takeboard.test");
+  const { pathname, searchParams } = new URL(url);
   try {
     const result = await server.handleRequest({
       method,
@@ -106,6 +110,7 @@ export function io(_url: string, { auth }: { auth: { token: string } }): TestSoc
 export function connectNetwork(nextServer: TestServer): void {
   server = nextServer;
   Object.assign(globalThis, { fetch: fetchFromServer, Request: TestRequest });
+  setApiUrl(API_URL);
 }
 
 export function setNetworkOnline(isOnline: boolean): void {

@@ -45,6 +45,7 @@ export class TestServer {
   constructor(readonly now: () => number = () => Date.now()) {
     addProjectRoutes(this);
     this.addRoute("GET", "/me", ({ user }) => user);
+    this.addRoute("GET", "/notifications", () => ({ results: [], nextCursor: null, unreadCount: 0 }));
     this.addRoute("PATCH", "/me", ({ user, body }) => Object.assign(user, body));
     this.addRoute("POST", "/auth/sign-out", ({ user }) => void this.usersByToken.delete(user.id));
   }
