@@ -5,6 +5,7 @@ import type { ReactNode } from "react";
 import { Alert } from "react-native";
 
 import type { User } from "@/lib/api/types";
+import { unavailableBilling } from "@/lib/billing/unavailable-billing";
 import { setIsOnline } from "@/lib/connection-state";
 import { unavailablePush } from "@/lib/push/unavailable-push";
 import { type Services, ServicesContext } from "@/lib/services";
@@ -26,7 +27,12 @@ type RenderAppOptions = {
   services?: Partial<Services>;
 };
 
-const DEFAULT_SERVICES = { apiUrl: API_URL, push: unavailablePush, MapPicker: null };
+const DEFAULT_SERVICES: Services = {
+  apiUrl: API_URL,
+  billing: unavailableBilling,
+  push: unavailablePush,
+  MapPicker: null,
+};
 
 beforeEach(() => {
   jest.clearAllMocks();
@@ -50,7 +56,7 @@ export async function renderApp({
   connectNetwork(server);
   if (user) startSession({ token: user.id, user: { ...user } });
 
-  const value = { ...DEFAULT_SERVICES, ...services } as Services;
+  const value = { ...DEFAULT_SERVICES, ...services };
   const wrapper = ({ children }: { children: ReactNode }) => (
     <ServicesContext value={value}>{children}</ServicesContext>
   );

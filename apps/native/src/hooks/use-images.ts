@@ -1,9 +1,9 @@
-import { useEffect, useMemo, useState } from "react";
+import { useEffect, useMemo, useSyncExternalStore } from "react";
 
 import { useIsOnline } from "@/hooks/use-connection";
 import { useProjectAtom } from "@/hooks/use-project-data";
-import { cacheImage, getLoadedImageUri, loadImageUri } from "@/lib/images/image-cache";
-import { getOtherSize, type ImageSize } from "@/lib/images/image-path";
+import type { ImageSize } from "@/lib/images/image-path";
+import { getImageUri, loadImageUri, subscribeToImageUris } from "@/lib/images/image-uris";
 import type { ShotImage } from "@/lib/sync/project-atoms";
 
 export type { ShotImage, UploadState } from "@/lib/sync/project-atoms";
@@ -26,34 +26,13 @@ export function useImageSource({
   size,
 }: ImageSourceOptions): { uri: string } | null {
   const isOnline = useIsOnline();
-  const [loadedImage, setLoadedImage] = useState<{ imageId: string; uri: string } | null>(null);
+  const uri = useSyncExternalStore(subscribeToImageUris, () =>
+    imageId ? getImageUri({ projectId, imageId, size }) : null,
+  );
 
   useEffect(() => {
-    if (!imageId) return;
-    const image = { projectId, imageId, size };
-    let isCurrent = true;
-
-    const showStoredImage = async (): Promise<boolean> => {
-      // The other size stands in for a thumbnail that is not uploaded yet, or for an unfinished download.
-      const uri =
-        (await loadImageUri(image)) ?? (await loadImageUri({ ...image, size: getOtherSize(size) }));
-      if (uri && isCurrent) setLoadedImage({ imageId, uri });
-      return getLoadedImageUri(image) !== null || (uri !== null && size === "thumbnail");
-    };
-    const loadImage = async (): Promise<void> => {
-      if ((await showStoredImage()) || !isOnline || !isCurrent) return;
-      await cacheImage(image);
-      await showStoredImage();
-    };
-
-    // The frame keeps its diagram after a failure, and the next reconnect tries again.
-    if (!getLoadedImageUri(image)) loadImage().catch(() => {});
-    return () => {
-      isCurrent = false;
-    };
+    if (imageId) return loadImageUri({ projectId, imageId, size });
   }, [projectId, imageId, size, isOnline]);
 
-  const stateUri = loadedImage && loadedImage.imageId === imageId ? loadedImage.uri : null;
-  const uri = (imageId && getLoadedImageUri({ projectId, imageId, size })) || stateUri;
   return useMemo(() => (uri ? { uri } : null), [uri]);
 }

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 
-import type { Project, Role, Shot, User } from "@/lib/api/types";
+import type { Project, Role, Schemas, Shot, User } from "@/lib/api/types";
 
 import { HttpError } from "./http-error";
 import { addProjectRoutes } from "./project-routes";
@@ -19,6 +19,18 @@ export type ServerRequest = {
 export type RouteRequest = ServerRequest & { params: Record<string, string>; user: User };
 export type RouteHandler = (request: RouteRequest) => unknown;
 export type EventListener = (name: string, payload: unknown, userId: string) => void;
+
+export const FREE_ENTITLEMENT: Schemas["Entitlement"] = {
+  tier: "free",
+  status: "free",
+  plan: null,
+  expiresAt: null,
+  willRenew: false,
+  trialUsed: false,
+  isTrialEligible: true,
+  manageUrl: "",
+  freeProjectLimit: 3,
+};
 
 type ProjectOptions = Partial<Project> & { owner?: User; role?: Role; shots?: Partial<Shot>[] };
 
@@ -45,7 +57,13 @@ export class TestServer {
   constructor(readonly now: () => number = () => Date.now()) {
     addProjectRoutes(this);
     this.addRoute("GET", "/me", ({ user }) => user);
-    this.addRoute("GET", "/notifications", () => ({ results: [], nextCursor: null, unreadCount: 0 }));
+    this.addRoute("GET", "/notifications", () => ({
+      results: [],
+      nextCursor: null,
+      unreadCount: 0,
+    }));
+    this.addRoute("GET", "/invites", () => []);
+    this.addRoute("GET", "/entitlement", () => FREE_ENTITLEMENT);
     this.addRoute("PATCH", "/me", ({ user, body }) => Object.assign(user, body));
     this.addRoute("POST", "/auth/sign-out", ({ user }) => void this.usersByToken.delete(user.id));
   }

@@ -16,7 +16,6 @@ export class ImagePrefetcher {
   private readonly finishedKeys = new Set<string>();
   private readonly loop = new RetryLoop({
     runStep: () => this.downloadBatch(),
-    onSettled: () => {},
     clock: systemClock,
   });
 

@@ -40,7 +40,6 @@ export class UploadQueue {
     this.queue = new StoredQueue(dependencies.storage, "uploads", uploadSchema);
     this.loop = new RetryLoop({
       runStep: () => dependencies.runExclusive("uploads", () => this.runStep()),
-      onSettled: () => {},
       clock: dependencies.clock,
     });
   }

@@ -1,5 +1,5 @@
 import { deleteDirectory } from "@/lib/images/file-store";
-import { forgetImageUris } from "@/lib/images/image-cache";
+import { forgetImageUris } from "@/lib/images/image-uris";
 import { getAccountStorage } from "@/lib/storage";
 import { createRowCache } from "@/lib/sync/row-cache";
 

@@ -8,7 +8,7 @@ type RetryLoopOptions = {
   /** Does one unit of work and returns whether there may be more. */
   runStep: () => Promise<boolean>;
   /** Called when the loop runs out of work or a step fails. */
-  onSettled: () => void;
+  onSettled?: () => void;
   clock: Clock;
 };
 
@@ -65,7 +65,7 @@ export class RetryLoop {
       if (!isUnauthorized(error) && !this.isStopped) this.scheduleRetry();
     }
     this.currentRun = null;
-    if (!this.isStopped) this.options.onSettled();
+    if (!this.isStopped) this.options.onSettled?.();
   }
 
   private scheduleRetry(): void {
