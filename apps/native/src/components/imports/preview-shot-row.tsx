@@ -1,0 +1,72 @@
+import IconAlertTriangle from "@tabler/icons-react-native/IconAlertTriangle";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { Frame } from "@/components/frame/frame";
+import { Text } from "@/components/ui/text";
+import { formatDuration } from "@/lib/format/duration";
+import type { ImportShot, ImportWarning } from "@/lib/imports/import-api";
+import { colors } from "@/lib/theme";
+import { cn } from "@/utils/cn";
+
+type PreviewShotRowProps = {
+  shot: ImportShot;
+  sceneTitle: string | null;
+  warnings: ImportWarning[];
+};
+
+export function PreviewShotRow({ shot, sceneTitle, warnings }: PreviewShotRowProps) {
+  const { t } = useTranslation(["imports", "film"]);
+  const values = [
+    shot.number,
+    t(`film:size.${shot.shotSize}`),
+    t(`film:movement.${shot.movement}`),
+    shot.focalLengthMm && `${shot.focalLengthMm}mm`,
+    formatDuration(shot.durationSec),
+  ];
+
+  return (
+    <View>
+      {sceneTitle !== null && (
+        <Text role="heading" className="bg-card font-sans-semibold px-4 py-2">
+          {sceneTitle}
+        </Text>
+      )}
+      <View
+        accessible
+        testID="import-shot"
+        className="border-border flex-row gap-3 border-b px-4 py-2.5"
+      >
+        <Frame shotSize={shot.shotSize} className="h-10 w-18 rounded-md" />
+        <View className="flex-1 gap-0.5">
+          <Text numberOfLines={3} className={cn(!shot.content && "text-muted")}>
+            {shot.content || t("film:untitledShot")}
+          </Text>
+          <Text variant="mono" className="text-muted">
+            {values.filter(Boolean).join(" · ")}
+          </Text>
+          {shot.dialogue !== "" && (
+            <Text
+              variant="secondary"
+              numberOfLines={2}
+              className="font-sans-italic"
+            >{`“${shot.dialogue}”`}</Text>
+          )}
+          {shot.notes !== "" && (
+            <Text variant="caption" numberOfLines={3}>
+              {t("notes", { notes: shot.notes.replaceAll("\n", " · ") })}
+            </Text>
+          )}
+          {warnings.map(({ code, row, value }, index) => (
+            <View key={index} className="flex-row gap-1.5 pt-1">
+              <IconAlertTriangle size={15} color={colors.primary} />
+              <Text variant="caption" numberOfLines={4} className="text-primary flex-1">
+                {t(`warning.${code}`, { row, value })}
+              </Text>
+            </View>
+          ))}
+        </View>
+      </View>
+    </View>
+  );
+}

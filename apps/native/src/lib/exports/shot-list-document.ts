@@ -1,0 +1,130 @@
+import type { AspectRatio, ShotStatus } from "@/lib/api/types";
+import { type Html, html } from "@/lib/documents/html";
+import { renderPrintDocument } from "@/lib/documents/print-document";
+import { renderPrintFrame } from "@/lib/documents/print-frame";
+import { renderPrintIcon } from "@/lib/documents/print-icon";
+import {
+  type ExportData,
+  type ExportShot,
+  groupSceneRuns,
+  type SceneRun,
+} from "@/lib/exports/export-data";
+import { formatExportSummary, formatSceneDetail, formatSceneTitle } from "@/lib/exports/labels";
+import type { Thumbnails } from "@/lib/exports/thumbnails";
+import { formatDate } from "@/lib/format/date";
+import { formatDuration, formatRuntime } from "@/lib/format/duration";
+import { parseAspectRatio } from "@/lib/frame/aspect-ratio";
+import { i18n } from "@/lib/i18n";
+import { calculateTotals } from "@/lib/shots/totals";
+
+const CIRCLE = "M3 12a9 9 0 1 0 18 0a9 9 0 1 0-18 0";
+const STATUS_ICON_PATHS: Record<ShotStatus, string> = {
+  draft: CIRCLE,
+  ready: `${CIRCLE}M11 12a1 1 0 1 0 2 0a1 1 0 1 0-2 0`,
+  shot: `${CIRCLE}M9 12l2 2l4-4`,
+  dropped: `${CIRCLE}M5.7 5.7l12.6 12.6`,
+};
+
+const STYLES = `
+  th, td { padding-left: 5px; padding-right: 5px; }
+  th { white-space: nowrap; }
+  td { padding-top: 4px; padding-bottom: 4px; }
+  .scene { break-after: avoid; }
+  .scene td { padding-top: 5px; padding-bottom: 5px; background: var(--fill); }
+  .scene strong + span { margin-left: 8px; }
+  .value { font-family: var(--mono); font-size: 10.5px; }
+  .dialogue { font-style: italic; }
+  .notes { font-size: 10px; }
+  .status { font-size: 11px; font-weight: 600; white-space: nowrap; }
+  .status-draft .icon { stroke-dasharray: 2 5; }
+  .dropped .content { color: var(--muted); text-decoration: line-through; }
+`;
+
+type RowOptions = { aspectRatio: AspectRatio; thumbnails: Thumbnails; language: string };
+
+function renderHeaderRow({ aspectRatio, language }: RowOptions): Html {
+  const t = i18n.getFixedT(language, ["exports", "film"]);
+  const frameWidth = parseAspectRatio(aspectRatio) > 1 ? 14 : 9;
+  return html`<tr>
+    <th style="width: 6%">#</th>
+    <th style="width: ${frameWidth}%">${t("column.frame")}</th>
+    <th>${t("column.contentAndDialogue")}</th>
+    <th style="width: 7.5%">${t("film:shortField.shotSize")}</th>
+    <th style="width: 9.5%">${t("column.movement")}</th>
+    <th style="width: 7%" class="right">${t("film:shortField.focalLength")}</th>
+    <th style="width: 8%" class="right">${t("column.shortDuration")}</th>
+    <th style="width: 7.5%" class="right">${t("film:field.takes")}</th>
+    <th style="width: 11%">${t("film:field.status")}</th>
+  </tr>`;
+}
+
+function renderSceneRow({ scene, shots }: SceneRun, language: string): Html {
+  return html`<tr class="scene">
+    <td colspan="5">
+      <strong>${formatSceneTitle(scene, language)}</strong
+      ><span class="muted">${formatSceneDetail(scene, language)}</span>
+    </td>
+    <td colspan="2" class="value right">
+      <strong>${formatDuration(calculateTotals(shots).durationSec)}</strong>
+    </td>
+    <td colspan="2"></td>
+  </tr>`;
+}
+
+function renderShotRow(shot: ExportShot, { aspectRatio, thumbnails, language }: RowOptions): Html {
+  const t = i18n.getFixedT(language, "film");
+  const imageUri = thumbnails.get(shot.id) ?? null;
+  return html`<tr class="${shot.status}">
+    <td class="mono"><strong>${shot.number}</strong></td>
+    <td>${renderPrintFrame({ imageUri, shotSize: shot.shotSize, aspectRatio })}</td>
+    <td>
+      <p class="content multiline ${shot.content ? "" : "muted"}">
+        ${shot.content || t("untitledShot")}
+      </p>
+      <p class="dialogue multiline muted">${shot.dialogue && `“${shot.dialogue}”`}</p>
+      <p class="notes multiline muted">${shot.notes}</p>
+    </td>
+    <td class="value">${t(`size.${shot.shotSize}`)}</td>
+    <td class="value">${t(`movement.${shot.movement}`)}</td>
+    <td class="value right">${shot.focalLengthMm === null ? "–" : `${shot.focalLengthMm}mm`}</td>
+    <td class="value right">${formatDuration(shot.durationSec)}</td>
+    <td class="value right">${shot.takes || "–"}</td>
+    <td class="status status-${shot.status}" style="color: var(--${shot.status})">
+      ${renderPrintIcon(STATUS_ICON_PATHS[shot.status])} ${t(`status.${shot.status}`)}
+    </td>
+  </tr>`;
+}
+
+type DocumentOptions = { thumbnails: Thumbnails; language: string; exportedAt: Date };
+
+export function renderShotListDocument(
+  data: ExportData,
+  { thumbnails, language, exportedAt }: DocumentOptions,
+): string {
+  const t = i18n.getFixedT(language, ["exports", "film", "common"]);
+  const options = { aspectRatio: data.project.aspectRatio, thumbnails, language };
+  const hasScenes = data.shots.some((shot) => shot.scene);
+  const rows = groupSceneRuns(data.shots).map((run) => [
+    hasScenes && renderSceneRow(run, language),
+    run.shots.map((shot) => renderShotRow(shot, options)),
+  ]);
+
+  return renderPrintDocument({
+    language,
+    kind: t("common:navigation.shotList"),
+    title: data.project.title,
+    summary: html`${t("film:runtime")}
+      <span class="mono">${formatRuntime(calculateTotals(data.shots).durationSec)}</span>`,
+    detail: formatExportSummary(data, language),
+    issueNote: t("exportedOn", { date: formatDate(exportedAt.toISOString(), language) }),
+    styles: STYLES,
+    body: html`<table>
+      <thead>
+        ${renderHeaderRow(options)}
+      </thead>
+      <tbody>
+        ${rows}
+      </tbody>
+    </table>`,
+  });
+}
