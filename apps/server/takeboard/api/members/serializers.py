@@ -21,7 +21,7 @@ class InviteCreateSerializer(MemberRoleSerializer):
         return email.lower()
 
 
-class InviteSerializer(serializers.Serializer[Invite]):
+class InviteSerializer(serializers.Serializer[Any]):
     id = serializers.UUIDField()
     email = serializers.EmailField()
     role = serializers.ChoiceField(INVITE_ROLE_CHOICES)
@@ -38,7 +38,7 @@ class InviteSerializer(serializers.Serializer[Invite]):
         return get_invite_status(invite)
 
 
-class ReceivedInviteSerializer(serializers.Serializer[Invite]):
+class ReceivedInviteSerializer(serializers.Serializer[Any]):
     token = serializers.CharField()
     role = serializers.ChoiceField(INVITE_ROLE_CHOICES)
     project_title = serializers.CharField(source="project.title")
@@ -55,5 +55,5 @@ class InvitePreviewSerializer(serializers.Serializer[InvitePreview]):
     joined_project_id = serializers.UUIDField(allow_null=True)
 
 
-class AcceptedInviteSerializer(serializers.Serializer[Invite]):
+class AcceptedInviteSerializer(serializers.Serializer[Any]):
     project_id = serializers.UUIDField()
