@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import type { ShootDay } from "@/lib/api/types";
+import type { Scene, ShootDay } from "@/lib/api/types";
 import { toWallClockDate } from "@/lib/format/date";
 import { addDays } from "@/lib/plan/wall-clock";
 import { createTextSchema, TIMES_OF_DAY } from "@/lib/shots/fields";
@@ -29,8 +29,18 @@ export const daySchema = z.object({
   date: z.iso.date().nullable(),
 });
 
+export type SceneValues = z.infer<typeof sceneSchema>;
+export type DayValues = z.infer<typeof daySchema>;
+
+/** A new scene takes the integer after the highest scene number. */
+export function getNewSceneValues(scenes: readonly Scene[]): SceneValues {
+  const highestNumber = Math.max(0, ...scenes.map(({ number }) => parseInt(number, 10) || 0));
+  const number = String(highestNumber + 1);
+  return { number, name: "", locationNote: "", timeOfDay: "day", shootDayId: null };
+}
+
 /** A new day follows the latest dated one, and is never before tomorrow. */
-export function getNewDayValues(days: readonly ShootDay[]): z.infer<typeof daySchema> {
+export function getNewDayValues(days: readonly ShootDay[]): DayValues {
   const latestDate = days.reduce(
     (latest, { date }) => (date && date > latest ? date : latest),
     toWallClockDate(new Date()),

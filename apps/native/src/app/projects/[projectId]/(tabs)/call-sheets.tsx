@@ -1,0 +1,5 @@
+import { CallSheetList } from "@/components/call-sheets/list/call-sheet-list";
+
+export default function CallSheetsScreen() {
+  return <CallSheetList />;
+}

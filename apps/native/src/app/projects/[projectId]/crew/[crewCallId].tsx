@@ -1,0 +1,9 @@
+import { useLocalSearchParams } from "expo-router";
+
+import { EditableSheetGuard } from "@/components/call-sheets/editable-sheet-guard";
+import { CrewCallSheet } from "@/components/call-sheets/crew/crew-call-sheet";
+
+export default function CrewCallScreen() {
+  const { dayId, crewCallId } = useLocalSearchParams<{ dayId: string; crewCallId: string }>();
+  return <EditableSheetGuard dayId={dayId}>{(props) => <CrewCallSheet {...props} crewCallId={crewCallId} />}</EditableSheetGuard>;
+}

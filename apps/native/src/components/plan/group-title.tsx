@@ -1,0 +1,32 @@
+import IconPencil from "@tabler/icons-react-native/IconPencil";
+import { Pressable, View } from "react-native";
+
+import { Text } from "@/components/ui/text";
+import { colors } from "@/lib/theme";
+
+type GroupTitleProps = { title: string; detail: string; onPress?: () => void };
+
+export function GroupTitle({ title, detail, onPress }: GroupTitleProps) {
+  const content = (
+    <View className="shrink flex-row flex-wrap items-baseline gap-x-2">
+      <Text variant="heading" role="heading" numberOfLines={1} className="max-w-full">
+        {title}
+      </Text>
+      <Text variant="secondary">{detail}</Text>
+    </View>
+  );
+
+  if (!onPress) return <View className="min-h-11 flex-1 flex-row items-center">{content}</View>;
+  return (
+    <Pressable
+      role="button"
+      className="min-h-11 flex-1 flex-row items-center gap-1.5 active:opacity-70"
+      onPress={onPress}
+    >
+      {content}
+      <View className="pt-1">
+        <IconPencil size={14} color={colors.muted} />
+      </View>
+    </Pressable>
+  );
+}

@@ -1,0 +1,58 @@
+import IconMovie from "@tabler/icons-react-native/IconMovie";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { SceneBadge } from "@/components/frame/scene-badge";
+import { ShotFrame } from "@/components/frame/shot-frame";
+import { TimeOfDayLabel } from "@/components/frame/time-of-day-label";
+import { SceneProgress } from "@/components/plan/scene-totals";
+import { Text } from "@/components/ui/text";
+import type { Scene, Shot } from "@/lib/api/types";
+import { getSceneLabel } from "@/lib/plan/scene-label";
+import { calculateTotals } from "@/lib/shots/totals";
+import { colors } from "@/lib/theme";
+
+type SceneSummaryProps = {
+  /** Null for the shots that have no scene. */
+  scene: Scene | null;
+  shots: readonly Shot[];
+};
+
+export function SceneSummary({ scene, shots }: SceneSummaryProps) {
+  const { t, i18n } = useTranslation(["plan", "film"]);
+  const coverShot = shots.find((shot) => shot.status !== "dropped");
+  const subtitle = scene ? scene.locationNote : t("noSceneHint");
+
+  return (
+    <View className="flex-row items-center gap-3 p-3">
+      <View className="h-18 w-26 items-center justify-center overflow-hidden rounded-lg bg-surface-elevated">
+        {coverShot ? (
+          <ShotFrame shotId={coverShot.id} size="thumbnail" isCropped className="size-full" />
+        ) : (
+          <IconMovie size={26} color={colors.input} strokeWidth={1.5} />
+        )}
+        {scene && (
+          <View className="absolute top-1 left-1">
+            <SceneBadge number={scene.number} />
+          </View>
+        )}
+      </View>
+      <View className="min-h-18 flex-1 justify-between gap-1">
+        <View>
+          <View className="flex-row items-center gap-2">
+            <Text variant="input" numberOfLines={1} className="flex-1 font-sans-semibold">
+              {scene ? getSceneLabel(scene, i18n.language) : t("film:noScene")}
+            </Text>
+            {scene && <TimeOfDayLabel timeOfDay={scene.timeOfDay} />}
+          </View>
+          {subtitle !== "" && (
+            <Text variant="secondary" numberOfLines={1}>
+              {subtitle}
+            </Text>
+          )}
+        </View>
+        <SceneProgress totals={calculateTotals(shots)} />
+      </View>
+    </View>
+  );
+}
