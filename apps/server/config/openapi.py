@@ -30,5 +30,7 @@ SPECTACULAR_SETTINGS = {
         "ShotSize": "takeboard.shots.models.ShotSize",
         "ShotStatus": "takeboard.shots.models.ShotStatus",
         "TimeOfDay": "takeboard.shots.models.TimeOfDay",
+        "WeatherStatus": "takeboard.schedule.forecasts.WeatherStatus",
+        "WeatherSummary": "takeboard.schedule.weather.WeatherSummary",
     },
 }

@@ -20,12 +20,7 @@ export function HarbourDrawing({ width, height }: { width: number; height: numbe
       <Path d={`${COAST}H${EXTENT}V${-EXTENT}z`} fill="#12293F" />
       <Path d="M-22-10L8 30M10-28L42 10" stroke="#2F3542" strokeWidth={11} />
       <Path d={COAST} transform="translate(-9 -8)" fill="none" stroke="#464E60" strokeWidth={6} />
-      <Path
-        d="M16 36Q110 70 220-10T900-200"
-        fill="none"
-        stroke="#4B7DA8"
-        strokeDasharray="4 5"
-      />
+      <Path d="M16 36Q110 70 220-10T900-200" fill="none" stroke="#4B7DA8" strokeDasharray="4 5" />
     </Svg>
   );
 }

@@ -79,7 +79,11 @@ export function DayScenesSheet({ dayId }: { dayId: string }) {
   );
 
   return (
-    <SheetScreen title={t("dayScenes.title", { day: day.title })} scrollable={false} footer={footer}>
+    <SheetScreen
+      title={t("dayScenes.title", { day: day.title })}
+      scrollable={false}
+      footer={footer}
+    >
       {scenes.length === 0 ? (
         <EmptyState
           icon={IconMovie}

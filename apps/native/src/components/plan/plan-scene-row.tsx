@@ -20,10 +20,15 @@ import { haptics } from "@/utils/haptics";
 function AssignDayMenu({ scene }: { scene: Scene }) {
   const { t, i18n } = useTranslation("plan");
   const { updateRow } = useProjectActions();
-  const items = useDayMenuItems(null, (shootDayId) => updateRow("scenes", scene.id, { shootDayId }));
+  const items = useDayMenuItems(null, (shootDayId) =>
+    updateRow("scenes", scene.id, { shootDayId }),
+  );
 
   return (
-    <Menu items={items} label={t("assignSceneToDay", { scene: getSceneLabel(scene, i18n.language) })}>
+    <Menu
+      items={items}
+      label={t("assignSceneToDay", { scene: getSceneLabel(scene, i18n.language) })}
+    >
       <ActionRow icon={IconCalendarPlus} label={t("assignToDay")} />
     </Menu>
   );

@@ -5,8 +5,8 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Button } from "@/components/ui/button";
-import { MenuButton } from "@/components/ui/menu-button";
 import type { MenuItem } from "@/components/ui/menu";
+import { MenuButton } from "@/components/ui/menu-button";
 import { useProjectActions } from "@/hooks/use-project-actions";
 
 type RowActionsProps = {

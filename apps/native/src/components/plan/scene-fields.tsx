@@ -35,7 +35,9 @@ export function SceneFields({ form }: { form: RowForm<SceneValues> }) {
           autoCorrect={false}
           value={values.number}
           maxCodePoints={SCENE_TEXT_LIMITS.number}
-          error={form.isInvalid("number") && !values.number.trim() ? t("scene.numberRequired") : null}
+          error={
+            form.isInvalid("number") && !values.number.trim() ? t("scene.numberRequired") : null
+          }
           onChangeText={(number) => setValues({ number })}
         />
         <TextField

@@ -15,7 +15,11 @@ test.each(["warm", "61", "-91", "1e1"])("the temperature %j is invalid", (text) 
 });
 
 test("the maximum temperature cannot be below the minimum", () => {
-  const result = manualWeatherSchema.safeParse({ weatherSummary: "", tempMinC: "9", tempMaxC: "2" });
+  const result = manualWeatherSchema.safeParse({
+    weatherSummary: "",
+    tempMinC: "9",
+    tempMaxC: "2",
+  });
 
   expect(result.error.issues[0].path).toEqual(["tempMaxC"]);
 });

@@ -36,13 +36,19 @@ test("a fresh sheet needs no write", () => {
 });
 
 test("stale weather is replaced", () => {
-  const sheet = applyForecast(createFilledSheet(), { weather: RAIN, fetchedAt: "2027-05-13T12:00Z" });
+  const sheet = applyForecast(createFilledSheet(), {
+    weather: RAIN,
+    fetchedAt: "2027-05-13T12:00Z",
+  });
 
   expect(sheet.weatherSummary).toBe("rain");
 });
 
 test("an older forecast never replaces a newer one", () => {
-  const sheet = applyForecast(createFilledSheet(), { weather: RAIN, fetchedAt: "2027-05-13T06:00Z" });
+  const sheet = applyForecast(createFilledSheet(), {
+    weather: RAIN,
+    fetchedAt: "2027-05-13T06:00Z",
+  });
 
   expect(sheet.weatherSummary).toBe("clear");
 });

@@ -1,9 +1,5 @@
 import type { CallSheet } from "@/lib/api/types";
-import {
-  createSunKey,
-  createWeatherKey,
-  getCurrentWeather,
-} from "@/lib/call-sheets/conditions";
+import { createSunKey, createWeatherKey, getCurrentWeather } from "@/lib/call-sheets/conditions";
 import type { SheetValues } from "@/lib/call-sheets/fields";
 import type { Forecast } from "@/lib/call-sheets/queries";
 

@@ -14,7 +14,9 @@ test.each([
 });
 
 test("a weather code is translated", () => {
-  expect(formatWeatherSummary("partly_cloudy", i18n.getFixedT("zh-Hant", "callSheets"))).toBe("多雲");
+  expect(formatWeatherSummary("partly_cloudy", i18n.getFixedT("zh-Hant", "callSheets"))).toBe(
+    "多雲",
+  );
 });
 
 test("a manual summary stays as typed", () => {

@@ -25,16 +25,14 @@ export type SceneMove = { scene: Scene; shootDayId: string | null; afterId?: str
 export function createPlanRows(groups: readonly SceneGroup[]): PlanRow[] {
   return groups.flatMap(({ day, scenes }, dayIndex): PlanRow[] => [
     { type: "header", key: day?.id ?? "unscheduled", day, dayIndex, sceneCount: scenes.length },
-    ...scenes.map(
-      (scene, index): SceneRow => ({
-        type: "scene",
-        key: scene.id,
-        scene,
-        isScheduled: day !== null,
-        isFirst: index === 0,
-        isLast: index === scenes.length - 1,
-      }),
-    ),
+    ...scenes.map((scene, index): SceneRow => ({
+      type: "scene",
+      key: scene.id,
+      scene,
+      isScheduled: day !== null,
+      isFirst: index === 0,
+      isLast: index === scenes.length - 1,
+    })),
   ]);
 }
 

@@ -5,5 +5,9 @@ import { LocationEditor } from "@/components/call-sheets/location/location-edito
 
 export default function LocationScreen() {
   const { dayId } = useLocalSearchParams<{ dayId: string }>();
-  return <EditableSheetGuard dayId={dayId}>{(props) => <LocationEditor {...props} />}</EditableSheetGuard>;
+  return (
+    <EditableSheetGuard dayId={dayId}>
+      {(props) => <LocationEditor {...props} />}
+    </EditableSheetGuard>
+  );
 }

@@ -5,5 +5,9 @@ import { TimeZonePicker } from "@/components/call-sheets/weather/time-zone-picke
 
 export default function TimeZoneScreen() {
   const { dayId } = useLocalSearchParams<{ dayId: string }>();
-  return <EditableSheetGuard dayId={dayId}>{(props) => <TimeZonePicker {...props} />}</EditableSheetGuard>;
+  return (
+    <EditableSheetGuard dayId={dayId}>
+      {(props) => <TimeZonePicker {...props} />}
+    </EditableSheetGuard>
+  );
 }

@@ -5,5 +5,7 @@ import { WeatherEditor } from "@/components/call-sheets/weather/weather-editor";
 
 export default function WeatherScreen() {
   const { dayId } = useLocalSearchParams<{ dayId: string }>();
-  return <EditableSheetGuard dayId={dayId}>{(props) => <WeatherEditor {...props} />}</EditableSheetGuard>;
+  return (
+    <EditableSheetGuard dayId={dayId}>{(props) => <WeatherEditor {...props} />}</EditableSheetGuard>
+  );
 }
