@@ -124,6 +124,54 @@ paths:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
           description: Error
+  /forecast:
+    get:
+      operationId: forecastRetrieve
+      parameters:
+      - in: query
+        name: date
+        schema:
+          type: string
+          format: date
+        required: true
+      - in: query
+        name: lat
+        schema:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        required: true
+      - in: query
+        name: lng
+        schema:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        required: true
+      - in: query
+        name: timeZone
+        schema:
+          type: string
+        description: Looked up from the location when absent or blank
+      tags:
+      - forecast
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Forecast'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: Error
   /invites:
     get:
       operationId: invitesList
@@ -349,6 +397,36 @@ paths:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
           description: Error
+  /places:
+    get:
+      operationId: placesList
+      parameters:
+      - in: query
+        name: query
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 100
+        required: true
+      tags:
+      - places
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Place'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: Error
   /projects:
     get:
       operationId: projectsList
@@ -459,6 +537,136 @@ paths:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
           description: Error
+  /projects/{projectId}/call-sheets:
+    post:
+      operationId: projectsCallSheetsCreate
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+      - in: path
+        name: projectId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: updatedAfter
+        schema:
+          type: string
+          format: date-time
+      tags:
+      - projects
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CallSheetCreateRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ChangeSet'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: Error
+  /projects/{projectId}/call-sheets/{id}:
+    patch:
+      operationId: projectsCallSheetsPartialUpdate
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: projectId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: updatedAfter
+        schema:
+          type: string
+          format: date-time
+      tags:
+      - projects
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedCallSheetUpdateRequest'
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ChangeSet'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: Error
+    delete:
+      operationId: projectsCallSheetsDestroy
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: projectId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: updatedAfter
+        schema:
+          type: string
+          format: date-time
+      tags:
+      - projects
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ChangeSet'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: Error
   /projects/{projectId}/changes:
     get:
       operationId: projectsChangesRetrieve
@@ -536,6 +744,136 @@ paths:
   /projects/{projectId}/comments/{id}:
     delete:
       operationId: projectsCommentsDestroy
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: projectId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: updatedAfter
+        schema:
+          type: string
+          format: date-time
+      tags:
+      - projects
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ChangeSet'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: Error
+  /projects/{projectId}/crew-calls:
+    post:
+      operationId: projectsCrewCallsCreate
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+      - in: path
+        name: projectId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: updatedAfter
+        schema:
+          type: string
+          format: date-time
+      tags:
+      - projects
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CrewCallCreateRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ChangeSet'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: Error
+  /projects/{projectId}/crew-calls/{id}:
+    patch:
+      operationId: projectsCrewCallsPartialUpdate
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: projectId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: updatedAfter
+        schema:
+          type: string
+          format: date-time
+      tags:
+      - projects
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedCrewCallUpdateRequest'
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ChangeSet'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: Error
+    delete:
+      operationId: projectsCrewCallsDestroy
       parameters:
       - in: header
         name: Idempotency-Key
@@ -1232,6 +1570,184 @@ paths:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
           description: Error
+  /projects/{projectId}/shoot-days:
+    post:
+      operationId: projectsShootDaysCreate
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+      - in: path
+        name: projectId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: updatedAfter
+        schema:
+          type: string
+          format: date-time
+      tags:
+      - projects
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ShootDayCreateRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ChangeSet'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: Error
+  /projects/{projectId}/shoot-days/{id}:
+    patch:
+      operationId: projectsShootDaysPartialUpdate
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: projectId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: updatedAfter
+        schema:
+          type: string
+          format: date-time
+      tags:
+      - projects
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedShootDayUpdateRequest'
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ChangeSet'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: Error
+    delete:
+      operationId: projectsShootDaysDestroy
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: projectId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: updatedAfter
+        schema:
+          type: string
+          format: date-time
+      tags:
+      - projects
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ChangeSet'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: Error
+  /projects/{projectId}/shoot-days/{id}/move:
+    post:
+      operationId: projectsShootDaysMoveCreate
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: projectId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: updatedAfter
+        schema:
+          type: string
+          format: date-time
+      tags:
+      - projects
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MoveRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ChangeSet'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: Error
   /projects/{projectId}/shot-numbers:
     post:
       operationId: projectsShotNumbersCreate
@@ -1679,6 +2195,26 @@ paths:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
           description: Error
+  /time-zones:
+    get:
+      operationId: timeZonesRetrieve
+      tags:
+      - time-zones
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TimeZoneList'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: Error
 components:
   schemas:
     AcceptedInvite:
@@ -1824,6 +2360,81 @@ components:
       - weatherFetchedAt
       - weatherKey
       - weatherSummary
+    CallSheetCreateRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        shootDayId:
+          type: string
+          format: uuid
+        placeName:
+          type: string
+          maxLength: 200
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+          nullable: true
+        lng:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+          nullable: true
+        timeZone:
+          type: string
+          maxLength: 64
+        generalCall:
+          type: string
+          format: time
+        weatherSummary:
+          type: string
+          maxLength: 200
+        tempMinC:
+          type: number
+          format: double
+          maximum: 60
+          minimum: -90
+          nullable: true
+        tempMaxC:
+          type: number
+          format: double
+          maximum: 60
+          minimum: -90
+          nullable: true
+        isWeatherManual:
+          type: boolean
+        weatherFetchedAt:
+          type: string
+          format: date-time
+          nullable: true
+        weatherKey:
+          type: string
+          maxLength: 160
+        sunKey:
+          type: string
+          maxLength: 160
+        sunrise:
+          type: string
+          format: time
+          nullable: true
+        sunset:
+          type: string
+          format: time
+          nullable: true
+        dayType:
+          allOf:
+          - $ref: '#/components/schemas/DayType'
+          nullable: true
+        notes:
+          type: string
+          maxLength: 2000
+      required:
+      - id
+      - shootDayId
     ChangeSet:
       type: object
       properties:
@@ -2010,6 +2621,45 @@ components:
       - role
       - sortIndex
       - updatedAt
+    CrewCallCreateRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        callSheetId:
+          type: string
+          format: uuid
+        name:
+          type: string
+          maxLength: 80
+        role:
+          type: string
+          maxLength: 80
+        phone:
+          type: string
+          maxLength: 40
+        callTime:
+          type: string
+          format: time
+      required:
+      - callSheetId
+      - id
+    DailyWeather:
+      type: object
+      properties:
+        summary:
+          $ref: '#/components/schemas/WeatherSummary'
+        tempMinC:
+          type: number
+          format: double
+        tempMaxC:
+          type: number
+          format: double
+      required:
+      - summary
+      - tempMaxC
+      - tempMinC
     DayType:
       enum:
       - normal
@@ -2098,6 +2748,38 @@ components:
       required:
       - errors
       - type
+    Forecast:
+      type: object
+      properties:
+        timeZone:
+          type: string
+        sunrise:
+          type: string
+          format: time
+          nullable: true
+        sunset:
+          type: string
+          format: time
+          nullable: true
+        dayType:
+          $ref: '#/components/schemas/DayType'
+        status:
+          $ref: '#/components/schemas/WeatherStatus'
+        weather:
+          allOf:
+          - $ref: '#/components/schemas/DailyWeather'
+          nullable: true
+        fetchedAt:
+          type: string
+          format: date-time
+      required:
+      - dayType
+      - fetchedAt
+      - status
+      - sunrise
+      - sunset
+      - timeZone
+      - weather
     ImageUploadRequest:
       type: object
       properties:
@@ -2608,6 +3290,95 @@ components:
       - projectTitle
       - shot
       - shotId
+    PatchedCallSheetUpdateRequest:
+      type: object
+      properties:
+        editedAt:
+          type: integer
+          minimum: 0
+          description: Epoch milliseconds
+        placeName:
+          type: string
+          maxLength: 200
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+          nullable: true
+        lng:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+          nullable: true
+        timeZone:
+          type: string
+          maxLength: 64
+        generalCall:
+          type: string
+          format: time
+        weatherSummary:
+          type: string
+          maxLength: 200
+        tempMinC:
+          type: number
+          format: double
+          maximum: 60
+          minimum: -90
+          nullable: true
+        tempMaxC:
+          type: number
+          format: double
+          maximum: 60
+          minimum: -90
+          nullable: true
+        isWeatherManual:
+          type: boolean
+        weatherFetchedAt:
+          type: string
+          format: date-time
+          nullable: true
+        weatherKey:
+          type: string
+          maxLength: 160
+        sunKey:
+          type: string
+          maxLength: 160
+        sunrise:
+          type: string
+          format: time
+          nullable: true
+        sunset:
+          type: string
+          format: time
+          nullable: true
+        dayType:
+          allOf:
+          - $ref: '#/components/schemas/DayType'
+          nullable: true
+        notes:
+          type: string
+          maxLength: 2000
+    PatchedCrewCallUpdateRequest:
+      type: object
+      properties:
+        editedAt:
+          type: integer
+          minimum: 0
+          description: Epoch milliseconds
+        name:
+          type: string
+          maxLength: 80
+        role:
+          type: string
+          maxLength: 80
+        phone:
+          type: string
+          maxLength: 40
+        callTime:
+          type: string
+          format: time
     PatchedMemberRoleRequest:
       type: object
       properties:
@@ -2648,6 +3419,20 @@ components:
           type: string
           format: uuid
           nullable: true
+    PatchedShootDayUpdateRequest:
+      type: object
+      properties:
+        editedAt:
+          type: integer
+          minimum: 0
+          description: Epoch milliseconds
+        date:
+          type: string
+          format: date
+          nullable: true
+        label:
+          type: string
+          maxLength: 80
     PatchedShotUpdateRequest:
       type: object
       properties:
@@ -2698,6 +3483,31 @@ components:
           maxLength: 40
         locale:
           $ref: '#/components/schemas/Locale'
+    Place:
+      type: object
+      properties:
+        id:
+          type: integer
+        name:
+          type: string
+        nearestCity:
+          type: string
+          nullable: true
+        country:
+          type: string
+        lat:
+          type: number
+          format: double
+        lng:
+          type: number
+          format: double
+      required:
+      - country
+      - id
+      - lat
+      - lng
+      - name
+      - nearestCity
     Plan:
       enum:
       - monthly
@@ -3113,6 +3923,21 @@ components:
       - label
       - sortIndex
       - updatedAt
+    ShootDayCreateRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        date:
+          type: string
+          format: date
+          nullable: true
+        label:
+          type: string
+          maxLength: 80
+      required:
+      - id
     Shot:
       type: object
       properties:
@@ -3324,6 +4149,15 @@ components:
       - dawn
       - dusk
       type: string
+    TimeZoneList:
+      type: object
+      properties:
+        timeZones:
+          type: array
+          items:
+            type: string
+      required:
+      - timeZones
     User:
       type: object
       properties:
@@ -3357,6 +4191,25 @@ components:
       required:
       - code
       - email
+    WeatherStatus:
+      enum:
+      - available
+      - unavailable
+      - failed
+      - not_configured
+      type: string
+    WeatherSummary:
+      enum:
+      - clear
+      - partly_cloudy
+      - overcast
+      - fog
+      - showers
+      - rain
+      - thunderstorm
+      - snow
+      - windy
+      type: string
   securitySchemes:
     sessionToken:
       type: http

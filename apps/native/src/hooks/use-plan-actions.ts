@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 
 import { usePlanRoutes } from "@/hooks/use-plan-routes";
 import { useProjectActions } from "@/hooks/use-project-actions";
-import { useCallSheets, useShootDays } from "@/hooks/use-schedule";
+import { useShootDays } from "@/hooks/use-schedule";
 import { DEFAULT_SHEET_VALUES } from "@/lib/call-sheets/fields";
 import { getNewDayValues, MAX_DAYS_PER_PROJECT } from "@/lib/plan/fields";
 import { toast } from "@/lib/toast";
@@ -17,8 +17,7 @@ type PlanActions = {
 export function usePlanActions(): PlanActions {
   const { t } = useTranslation("plan");
   const days = useShootDays();
-  const sheets = useCallSheets();
-  const { createRow } = useProjectActions();
+  const { createRow, updateRow } = useProjectActions();
   const { openDayRoute } = usePlanRoutes();
 
   function addDay(): string | null {
@@ -28,9 +27,9 @@ export function usePlanActions(): PlanActions {
   }
 
   function createCallSheet(dayId: string): void {
-    if (!sheets.some((sheet) => sheet.id === dayId)) {
-      createRow("callSheets", { ...DEFAULT_SHEET_VALUES, id: dayId, shootDayId: dayId });
-    }
+    if (!createRow("callSheets", { shootDayId: dayId })) return;
+    // Creating a sheet that was deleted revives its row, with the old values.
+    updateRow("callSheets", dayId, DEFAULT_SHEET_VALUES);
     openDayRoute("call-sheet", dayId);
   }
 

@@ -7,8 +7,11 @@ import { useGoBack } from "@/hooks/use-go-back";
 type RowFormOptions<Input, Output> = {
   initialValues: Input;
   schema: z.ZodType<Output, Input>;
-  /** `changes` omits the untouched fields, so a save never reverts another member's edit. */
-  onSave: (values: Output, changes: Partial<Output>) => void;
+  /**
+   * `changes` omits the untouched fields, so a save never reverts another member's edit.
+   * Returns the result of a project action; the editor stays open after a failed one.
+   */
+  onSave: (values: Output, changes: Partial<Output>) => string | boolean | null;
 };
 
 export type RowForm<Input> = {
@@ -45,8 +48,7 @@ export function useRowForm<Input extends object, Output extends Record<keyof Inp
     setHasTriedToSave(true);
     if (!data) return;
     const changes = Object.fromEntries(changedFields.map((field) => [field, data[field]]));
-    onSave(data, changes as Partial<Output>);
-    close();
+    if (onSave(data, changes as Partial<Output>)) close();
   }
 
   return {

@@ -3,7 +3,10 @@ import type { CallSheet } from "@/lib/api/types";
 /** What weather and sun times depend on. A null `date` or location has neither. */
 export type Target = Pick<CallSheet, "lat" | "lng" | "timeZone"> & { date: string | null };
 
-export type Weather = Pick<CallSheet, "weatherSummary" | "tempMinC" | "tempMaxC">;
+export type Weather = Pick<
+  CallSheet,
+  "weatherSummary" | "tempMinC" | "tempMaxC" | "isWeatherManual" | "weatherFetchedAt"
+>;
 export type SunTimes = Pick<CallSheet, "sunrise" | "sunset" | "dayType">;
 
 // The date and the location are edited independently, possibly offline. Stored values therefore

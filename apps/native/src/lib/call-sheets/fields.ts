@@ -4,7 +4,7 @@ import type { CallSheet } from "@/lib/api/types";
 import { createTextSchema } from "@/lib/shots/fields";
 
 /** In Unicode code points. */
-export const SHEET_TEXT_LIMITS = { placeName: 200, weatherSummary: 80, notes: 4000 } as const;
+export const SHEET_TEXT_LIMITS = { placeName: 200, weatherSummary: 200, notes: 2000 } as const;
 export const CREW_TEXT_LIMITS = { name: 80, role: 80, phone: 40 } as const;
 export const MAX_CREW_PER_SHEET = 200;
 export const TEMPERATURE_RANGE_C = { min: -90, max: 60 } as const;
@@ -40,6 +40,8 @@ export const crewCallSchema = z.object({
   phone: createTextSchema(CREW_TEXT_LIMITS.phone).trim(),
   callTime: z.iso.time(),
 });
+
+export const notesSchema = createTextSchema(SHEET_TEXT_LIMITS.notes);
 
 export const locationSchema = z.object({
   placeName: createTextSchema(SHEET_TEXT_LIMITS.placeName).trim(),

@@ -1,6 +1,8 @@
 import type { TFunction } from "i18next";
 
+import type { CallSheet } from "@/lib/api/types";
 import type { SunTimes, Weather } from "@/lib/call-sheets/conditions";
+import { formatCoordinate, getCoordinate } from "@/lib/map/coordinate";
 import callSheetStrings from "@/locales/en/call-sheets";
 
 export type WeatherCode = keyof typeof callSheetStrings.weather.code;
@@ -31,4 +33,9 @@ export function formatSunset({ sunrise, sunset }: SunTimes, t: TFunction<"callSh
 
 export function formatTimeZone(timeZone: string): string {
   return timeZone.replaceAll("_", " ");
+}
+
+export function formatPlace(sheet: CallSheet, t: TFunction<"callSheets">): string {
+  const pin = getCoordinate(sheet);
+  return sheet.placeName || (pin ? formatCoordinate(pin) : t("location.none"));
 }

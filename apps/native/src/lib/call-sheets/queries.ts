@@ -1,12 +1,11 @@
 import { keepPreviousData, queryOptions, skipToken } from "@tanstack/react-query";
 
 import { api, unwrapResponse } from "@/lib/api/client";
-import type { components } from "@/lib/api/schema";
+import type { Schemas } from "@/lib/api/types";
 import type { Target } from "@/lib/call-sheets/conditions";
-import type { Language } from "@/lib/i18n/language";
 
-export type Forecast = components["schemas"]["Forecast"];
-export type Place = components["schemas"]["Place"];
+export type Forecast = Schemas["Forecast"];
+export type Place = Schemas["Place"];
 
 const FORECAST_STALE_TIME_MS = 5 * 60_000;
 const MAX_QUERY_CODE_POINTS = 100;
@@ -31,19 +30,18 @@ export function getForecastQuery(target: Target) {
             return forecast;
           },
     staleTime: ({ state }) => (state.data?.status === "failed" ? 0 : FORECAST_STALE_TIME_MS),
-    retry: false,
   });
 }
 
-export function getPlacesQuery(text: string, language: Language) {
+export function getPlacesQuery(text: string, language: string) {
   const query = Array.from(text.trim()).slice(0, MAX_QUERY_CODE_POINTS).join("");
   return queryOptions({
+    // The names follow the Accept-Language header.
     queryKey: ["places", query, language],
     queryFn: ({ signal }) =>
-      unwrapResponse(api.GET("/places", { params: { query: { query, language } }, signal })),
+      unwrapResponse(api.GET("/places", { params: { query: { query } }, signal })),
     placeholderData: keepPreviousData,
     staleTime: Infinity,
-    retry: false,
   });
 }
 

@@ -1,5 +1,5 @@
 import type { CallSheet } from "@/lib/api/types";
-import { getCurrentWeather } from "@/lib/call-sheets/conditions";
+import { getCurrentWeather, type SunTimes, type Weather } from "@/lib/call-sheets/conditions";
 import type { Forecast } from "@/lib/call-sheets/queries";
 
 /** Why a sheet's weather is missing or not up to date. */
@@ -12,6 +12,13 @@ export type WeatherStatus =
   | "notConfigured"
   | "failed"
   | "outdated";
+
+export type Conditions = {
+  weather: Weather | null;
+  sunTimes: SunTimes | null;
+  timeZone: string;
+  status: WeatherStatus | null;
+};
 
 type WeatherState = {
   sheet: CallSheet;

@@ -6,7 +6,7 @@ import { addDays } from "@/lib/plan/wall-clock";
 import { createTextSchema, TIMES_OF_DAY } from "@/lib/shots/fields";
 
 /** In Unicode code points. */
-export const SCENE_TEXT_LIMITS = { number: 8, name: 80, locationNote: 200 } as const;
+export const SCENE_TEXT_LIMITS = { number: 12, name: 80, locationNote: 200 } as const;
 export const DAY_TEXT_LIMITS = { label: 80 } as const;
 export const MAX_DAYS_PER_PROJECT = 365;
 export const DATE_RANGE = { min: "1900-01-01", max: "2099-12-31" } as const;

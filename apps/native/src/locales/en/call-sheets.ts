@@ -41,6 +41,7 @@ export default {
     callTime: "Call time",
     callTimeOf: "Call time for {{name}}",
     dial: "Phone {{name}}",
+    dialFailed: "This device can’t make calls.",
     remove: "Remove from sheet",
     removed: "Removed {{name}}",
     missing: "This person was removed",
@@ -58,7 +59,6 @@ export default {
     directions: "Directions",
     directionsFailed: "No map app could open this location.",
     search: "Search for a town or city",
-    clearSearch: "Clear search",
     searchOffline: "Search needs a connection. You can still set a pin or type the address.",
     searchFailed: "Search didn’t work.",
     noResults: "No town by that name. Try a larger one nearby, or type the address below.",
@@ -71,7 +71,6 @@ export default {
     positionFailed: "Your position couldn’t be found. Search or set the pin instead.",
     removePin: "Remove pin",
     name: "Name or address",
-    save: "Use this location",
   },
   timeZone: {
     title: "Time zone",
@@ -83,6 +82,7 @@ export default {
   weather: {
     title: "Weather",
     edit: "Edit weather",
+    none: "No weather for this sheet",
     updated: "Updated {{time}}",
     manual: "Entered by hand",
     summary: "Conditions",
@@ -121,8 +121,8 @@ export default {
     sunset: "Sunset",
     upAtCall: "Sun at call",
     downAtCall: "Sun down at call",
-    polar_day: "The sun doesn’t set",
-    polar_night: "The sun doesn’t rise",
+    polarDay: "The sun doesn’t set",
+    polarNight: "The sun doesn’t rise",
     nextDay: "{{time}} +1",
   },
   pdf: {

@@ -40,6 +40,7 @@ export default {
     callTime: "到场时间",
     callTimeOf: "{{name}}的到场时间",
     dial: "致电{{name}}",
+    dialFailed: "此设备无法拨打电话。",
     remove: "从通告单移除",
     removed: "已移除{{name}}",
     missing: "该人员已被移除",
@@ -57,7 +58,6 @@ export default {
     directions: "导航",
     directionsFailed: "没有可以打开此地点的地图应用。",
     search: "搜索城市或乡镇",
-    clearSearch: "清除搜索",
     searchOffline: "搜索需要联网。你仍可以标记位置或输入地址。",
     searchFailed: "搜索失败。",
     noResults: "没有找到这个地名。试试附近较大的城镇，或在下方输入地址。",
@@ -70,7 +70,6 @@ export default {
     positionFailed: "无法获取当前位置。请改用搜索或标记位置。",
     removePin: "移除标记",
     name: "名称或地址",
-    save: "使用此地点",
   },
   timeZone: {
     title: "时区",
@@ -82,6 +81,7 @@ export default {
   weather: {
     title: "天气",
     edit: "编辑天气",
+    none: "暂无天气信息",
     updated: "更新于 {{time}}",
     manual: "手动填写",
     summary: "天气状况",
@@ -120,8 +120,8 @@ export default {
     sunset: "日落",
     upAtCall: "集合时的太阳",
     downAtCall: "集合时无日照",
-    polar_day: "极昼，太阳不落",
-    polar_night: "极夜，太阳不升",
+    polarDay: "极昼，太阳不落",
+    polarNight: "极夜，太阳不升",
     nextDay: "次日 {{time}}",
   },
   pdf: {

@@ -40,6 +40,7 @@ export default {
     callTime: "通告時間",
     callTimeOf: "{{name}}的通告時間",
     dial: "打電話給{{name}}",
+    dialFailed: "此裝置無法撥打電話。",
     remove: "從通告單移除",
     removed: "已移除{{name}}",
     missing: "這位人員已被移除",
@@ -57,7 +58,6 @@ export default {
     directions: "導航",
     directionsFailed: "沒有可以開啟此地點的地圖 App。",
     search: "搜尋城市或鄉鎮",
-    clearSearch: "清除搜尋",
     searchOffline: "搜尋需要網路連線。你仍可以標記位置或輸入地址。",
     searchFailed: "搜尋失敗。",
     noResults: "找不到這個地名。試試附近較大的城鎮，或在下方輸入地址。",
@@ -70,7 +70,6 @@ export default {
     positionFailed: "無法取得目前位置。請改用搜尋或標記位置。",
     removePin: "移除標記",
     name: "名稱或地址",
-    save: "使用此地點",
   },
   timeZone: {
     title: "時區",
@@ -82,6 +81,7 @@ export default {
   weather: {
     title: "天氣",
     edit: "編輯天氣",
+    none: "尚無天氣資訊",
     updated: "更新於 {{time}}",
     manual: "手動填寫",
     summary: "天氣狀況",
@@ -120,8 +120,8 @@ export default {
     sunset: "日落",
     upAtCall: "集合時的太陽",
     downAtCall: "集合時無日照",
-    polar_day: "永晝，太陽不落",
-    polar_night: "永夜，太陽不升",
+    polarDay: "永晝，太陽不落",
+    polarNight: "永夜，太陽不升",
     nextDay: "隔日 {{time}}",
   },
   pdf: {

@@ -32,6 +32,7 @@ def search(user_client, cities):
         ("hang zh", "en", "Hangzhou"),
         ("台北", "zh-Hans", "台北"),
         ("臺北", "zh-Hant", "台北"),
+        ("橫店", "zh-Hant", "横店"),
         ("Zurich", "en", "Zürich"),
         ("Zürich", "en", "Zürich"),
         ("ＺＵＥＲＩＣＨ", "en", "Zürich"),
