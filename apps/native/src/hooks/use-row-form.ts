@@ -47,8 +47,9 @@ export function useRowForm<Input extends object, Output extends Record<keyof Inp
   function save(): void {
     setHasTriedToSave(true);
     if (!data) return;
-    const changes = Object.fromEntries(changedFields.map((field) => [field, data[field]]));
-    if (onSave(data, changes as Partial<Output>)) close();
+    const changes: Partial<Output> = {};
+    for (const field of changedFields) changes[field] = data[field];
+    if (onSave(data, changes)) close();
   }
 
   return {

@@ -4,12 +4,12 @@ import { useEffect, useEffectEvent } from "react";
 import { useIsOnline } from "@/hooks/use-connection";
 import { usePermissions } from "@/hooks/use-project";
 import { useProjectActions } from "@/hooks/use-project-actions";
+import { useToday } from "@/hooks/use-today";
 import type { CallSheet } from "@/lib/api/types";
 import { getCurrentSunTimes, getCurrentWeather } from "@/lib/call-sheets/conditions";
 import { getForecastChanges } from "@/lib/call-sheets/forecast-changes";
 import { getForecastQuery } from "@/lib/call-sheets/queries";
 import { type Conditions, getWeatherStatus } from "@/lib/call-sheets/weather-status";
-import { toWallClockDate } from "@/lib/format/date";
 
 export type SheetConditions = Conditions & { isFetching: boolean; retry: () => void };
 
@@ -21,6 +21,7 @@ export function useSheetConditions(storedSheet: CallSheet, date: string | null):
   const { canEdit } = usePermissions();
   const { updateRow } = useProjectActions();
   const isOnline = useIsOnline();
+  const today = useToday();
   const query = useQuery({ ...getForecastQuery({ ...storedSheet, date }), enabled: isOnline });
   const forecast = query.data;
   const changes = forecast ? getForecastChanges({ sheet: storedSheet, date, forecast }) : {};
@@ -39,7 +40,7 @@ export function useSheetConditions(storedSheet: CallSheet, date: string | null):
     status: getWeatherStatus({
       sheet,
       date,
-      today: toWallClockDate(new Date()),
+      today,
       forecast,
       isOnline,
       hasRequestFailed: query.isError,

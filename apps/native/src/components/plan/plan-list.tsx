@@ -1,6 +1,5 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { Gesture } from "react-native-gesture-handler";
 import ReorderableList from "react-native-reorderable-list";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -10,6 +9,7 @@ import { PlanFooter } from "@/components/plan/plan-footer";
 import { PlanSceneRow } from "@/components/plan/plan-scene-row";
 import { READING_WIDTH } from "@/components/ui/scroll-screen";
 import { useProjectActions } from "@/hooks/use-project-actions";
+import { useReorderGesture } from "@/hooks/use-reorder-gesture";
 import { useScenes } from "@/hooks/use-scenes";
 import { useShootDays } from "@/hooks/use-schedule";
 import { useShots } from "@/hooks/use-shots";
@@ -32,6 +32,7 @@ export function PlanList() {
   const shotsByScene = groupShotsByScene(useShots(), scenes);
   const rows = createPlanRows(groupScenesByDay(days, scenes));
   const { moveRow, updateRow } = useProjectActions();
+  const panGesture = useReorderGesture();
   const insets = useSafeAreaInsets();
 
   function handleReorder(indexes: { from: number; to: number }): void {
@@ -57,7 +58,7 @@ export function PlanList() {
       keyExtractor={(row) => row.key}
       renderItem={renderRow}
       onReorder={handleReorder}
-      panGesture={Gesture.Pan().activeOffsetY([-10, 10])}
+      panGesture={panGesture}
       ListFooterComponent={<PlanFooter shotsWithoutScene={shotsByScene.get(null) ?? []} />}
       contentContainerStyle={{
         width: "100%",

@@ -1,12 +1,14 @@
 import type { CallSheet, CrewCall, Project, Scene, ShootDay } from "@/lib/api/types";
 import type { Conditions } from "@/lib/call-sheets/weather-status";
 import { groupShotsByScene } from "@/lib/plan/scene-shots";
-import { getMinuteOffset } from "@/lib/plan/wall-clock";
+import { addMinutes, getMinutesUntil } from "@/lib/plan/wall-clock";
 import { calculateTotals, type Totals } from "@/lib/shots/totals";
 import type { ProjectSnapshot } from "@/lib/sync/project-snapshot";
 
 // A call sheet is sent to phones, so the strip of images must stay small.
 const MAX_FRAME_COUNT = 42;
+// Crew is listed from this long before the general call, so that 00:30 follows 23:00 at night.
+const MAX_PRE_CALL_MINUTES = 8 * 60;
 
 export type CallSheetSource = {
   snapshot: ProjectSnapshot;
@@ -38,8 +40,8 @@ export function getCallSheetData({ snapshot, dayId, conditions }: CallSheetSourc
   const shotsByScene = groupShotsByScene(snapshot.shots, scenes);
   const getShots = (scene: Scene) => shotsByScene.get(scene.id) ?? [];
   const shots = scenes.flatMap(getShots).filter(({ status }) => status !== "dropped");
-  // Relative to the general call, so that 00:30 follows 23:00 on a night shoot.
-  const getCallOffset = ({ callTime }: CrewCall) => getMinuteOffset(sheet.generalCall, callTime);
+  const earliestCall = addMinutes(sheet.generalCall, -MAX_PRE_CALL_MINUTES);
+  const getCallOffset = ({ callTime }: CrewCall) => getMinutesUntil(earliestCall, callTime);
 
   return {
     project,
