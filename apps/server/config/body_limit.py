@@ -4,7 +4,7 @@ from typing import Any
 import orjson
 from django.conf import settings
 
-type AsgiApplication = Callable[[dict[str, Any], Any, Any], Awaitable[None]]
+type AsgiApplication = Callable[[Any, Any, Any], Awaitable[None]]
 
 
 def limit_request_body(application: AsgiApplication) -> AsgiApplication:

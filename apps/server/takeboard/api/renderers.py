@@ -12,7 +12,7 @@ class CamelCaseDict(dict[str, Any]):
     """Response data whose keys are camelCase already, so that the renderer need not walk it."""
 
 
-class JSONRenderer(ORJSONRenderer):
+class JSONRenderer(ORJSONRenderer):  # type: ignore[misc]
     def render(self, data: Any, media_type: str | None = None, renderer_context: Any = None) -> bytes:
         content: bytes = super().render(data if isinstance(data, CamelCaseDict) else camelize(data))
         return content

@@ -20,7 +20,7 @@ class ErrorResponseSerializer(serializers.Serializer[Any]):
 
 class ApiSchema(AutoSchema):
     def _get_response_bodies(self, direction: Any = "response") -> Any:
-        error_response = self._get_response_for_code(ErrorResponseSerializer, "default")
+        error_response = self._get_response_for_code(ErrorResponseSerializer, "default")  # type: ignore[no-untyped-call]
         return {**super()._get_response_bodies(direction), "default": {**error_response, "description": "Error"}}
 
 

@@ -52,7 +52,7 @@ def create_policies(
         statements.append(f"GRANT {command}{columns} ON {table} TO {API_ROLE}")
         statements.append(f"CREATE POLICY allow_{command.lower()} ON {table} FOR {command} TO {API_ROLE} {clause}")
         reverse_statements.append(f"DROP POLICY allow_{command.lower()} ON {table}")
-    return RunSQL(statements, reverse_statements)
+    return RunSQL(tuple(statements), tuple(reverse_statements))
 
 
 def create_content_policies(table: str) -> RunSQL:
