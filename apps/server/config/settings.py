@@ -60,6 +60,8 @@ DATABASES["default"].setdefault("OPTIONS", {}).update(
 SECURE_SSL_REDIRECT: bool = env.bool("HTTPS_ONLY", default=True)
 SECURE_HSTS_SECONDS = 365 * 24 * 60 * 60
 SECURE_REFERRER_POLICY = "strict-origin"
+# Apple sign-in returns in a popup, which must keep its opener.
+SECURE_CROSS_ORIGIN_OPENER_POLICY = None
 CORS_ALLOWED_ORIGINS: list[str] = env.list("CORS_ALLOWED_ORIGINS", default=[])
 CORS_ALLOW_HEADERS = (*default_headers, "idempotency-key")
 # Each view has its own, lower limit; see takeboard.api.parsers.
