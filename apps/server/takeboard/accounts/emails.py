@@ -27,8 +27,12 @@ SIGN_IN_TEMPLATES = {
 def send_sign_in_email(*, email: str, code: str, language: Language) -> None:
     """Send within the request, so that the code never enters the broker and the user learns of a failure."""
     subject, body = (template.format(code=code) for template in SIGN_IN_TEMPLATES[language])
+    send_email(email=email, subject=subject, body=body)
+
+
+def send_email(*, email: str, subject: str, body: str) -> None:
     try:
         send_mail(subject, body, None, [email])
     except OSError as error:
-        logger.exception("Sending a sign-in code failed")
+        logger.exception("Sending an e-mail failed")
         raise UnavailableError("email_unavailable", "The mail server did not accept the message.") from error

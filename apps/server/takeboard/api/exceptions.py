@@ -4,7 +4,7 @@ from typing import Any
 from django.core.exceptions import SuspiciousOperation
 from django.db import OperationalError
 from drf_standardized_errors.handler import ExceptionHandler
-from psycopg.errors import InsufficientPrivilege, UniqueViolation
+from psycopg.errors import CheckViolation, DataError, InsufficientPrivilege, UniqueViolation
 from rest_framework import status
 from rest_framework.exceptions import APIException, ParseError, PermissionDenied
 from rest_framework.response import Response
@@ -36,6 +36,10 @@ class ApiExceptionHandler(ExceptionHandler):
             return PermissionDenied()
         if isinstance(exc.__cause__, UniqueViolation):
             return _convert_domain_error(errors.ConflictError("already_exists", "A row with this id already exists."))
+        if isinstance(exc.__cause__, CheckViolation | DataError):
+            # A 5xx would make the client retry the write forever and block its queue.
+            logger.error("Validation admitted a value that the database rejects: %s", type(exc.__cause__).__name__)
+            return _convert_domain_error(errors.InvalidInputError("invalid", "A value is out of range."))
         if isinstance(exc, OperationalError):
             # Lock timeouts, deadlocks and lost connections: the client retries.
             return _convert_domain_error(errors.UnavailableError("server_busy", "The database is busy."))

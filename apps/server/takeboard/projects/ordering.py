@@ -2,8 +2,6 @@
 
 from uuid import UUID
 
-from django.db.models import Max, Min
-
 from takeboard.projects.models import OrderedRow
 from takeboard.projects.writes import ProjectWrite
 
@@ -12,7 +10,7 @@ MIN_SORT_INDEX_GAP = 1e-6
 
 
 def get_append_index(row: OrderedRow) -> float:
-    last_index: float | None = row.get_siblings().aggregate(index=Max("sort_index"))["index"]
+    last_index = row.get_siblings().order_by("sort_index").values_list("sort_index", flat=True).last()
     return (last_index or 0) + SORT_INDEX_STEP
 
 
@@ -22,13 +20,13 @@ def allocate_sort_index(write: ProjectWrite, row: OrderedRow, after_id: UUID | N
     None means first. An unknown `after_id` appends, so that one lost row never rejects the rows behind it.
     """
     siblings = row.get_siblings().exclude(id=row.id)
+    sort_indexes = siblings.order_by("sort_index").values_list("sort_index", flat=True)
     if after_id is None:
-        first_index: float | None = siblings.aggregate(index=Min("sort_index"))["index"]
+        first_index = sort_indexes.first()
         return SORT_INDEX_STEP if first_index is None else first_index - SORT_INDEX_STEP
 
     anchor_index = siblings.filter(id=after_id).values("sort_index")
-    indexes = siblings.filter(sort_index__gte=anchor_index).order_by("sort_index").values_list("sort_index", flat=True)
-    match list(indexes[:2]):
+    match list(sort_indexes.filter(sort_index__gte=anchor_index)[:2]):
         case [previous_index, next_index] if next_index - previous_index >= MIN_SORT_INDEX_GAP:
             return (previous_index + next_index) / 2
         case [_, _]:
