@@ -10,6 +10,7 @@ const expoPort = process.env.EXPO_PORT ?? "8081";
 
 runPython(["-m", "dev.check_database"]);
 runPython(["manage.py", "migrate", "--verbosity", "0"]);
+runPython(["manage.py", "load_places"]);
 runPython(["manage.py", "seed_demo"]);
 
 // Listen on every interface, so that a phone on the same network reaches the server.

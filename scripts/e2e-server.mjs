@@ -18,6 +18,7 @@ const environment = {
 
 runPython(["-m", "dev.recreate_database", databaseUrl.pathname.slice(1)]);
 runPython(["manage.py", "migrate", "--verbosity", "0"], environment);
+runPython(["manage.py", "load_places"], environment);
 runPython(["manage.py", "seed_demo"], environment);
 
 const server = startServer(["--port", port, "--timeout-graceful-shutdown", "1"], environment);

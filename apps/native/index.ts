@@ -1,4 +1,5 @@
 import "@expo/metro-runtime";
+import { googleMapPicker } from "@/components/map/google-map";
 import { getProductionApiUrl } from "@/lib/api-url";
 import { unavailableBilling } from "@/lib/billing/unavailable-billing";
 import { unavailablePush } from "@/lib/push/unavailable-push";
@@ -8,5 +9,5 @@ registerApp({
   apiUrl: getProductionApiUrl(),
   billing: unavailableBilling,
   push: unavailablePush,
-  MapPicker: null,
+  MapPicker: googleMapPicker,
 });

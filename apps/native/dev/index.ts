@@ -4,6 +4,7 @@ import { registerApp } from "@/register-app";
 import { getDevApiUrl } from "./api-url";
 import { fakeBilling } from "./billing/fake-billing";
 import { StorePanel } from "./billing/store-panel";
+import { OfflineMap } from "./map/offline-map";
 import { fakePush } from "./push/fake-push";
 import { DemoSignIn } from "./sign-in/demo-sign-in";
 
@@ -12,6 +13,6 @@ registerApp({
   billing: fakeBilling,
   push: fakePush,
   MeAccessory: StorePanel,
-  MapPicker: null,
+  MapPicker: OfflineMap,
   SignInAccessory: DemoSignIn,
 });
