@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen, userEvent } from "@testing-library/react-native";
 import { toast } from "burnt";
 import { renderRouter } from "expo-router/testing-library";
 import type { ReactNode } from "react";
@@ -81,7 +81,8 @@ export function setOnline(isOnline: boolean): Promise<void> {
 }
 
 export async function pressButton(name: string | RegExp): Promise<void> {
-  await fireEvent.press(await screen.findByRole("button", { name }));
+  // fireEvent awaits the handler, so it would deadlock on one that awaits an alert.
+  await userEvent.press(await screen.findByRole("button", { name }));
   await advanceTime();
 }
 
