@@ -138,3 +138,18 @@ export async function getShots(account: Account, projectId: string) {
     .filter((shot) => !shot.deletedAt)
     .sort((first, second) => first.sortIndex - second.sortIndex);
 }
+
+/** Add many shots in one request. A shot's `sceneIndex` refers to `scenes`. */
+export async function importShots(
+  account: Account,
+  projectId: string,
+  shots: object[],
+  scenes: object[] = [],
+): Promise<void> {
+  await callApi(account, "POST", `/projects/${projectId}/imports`, {
+    id: randomUUID(),
+    scenes,
+    shots,
+    keepNumbers: false,
+  });
+}
