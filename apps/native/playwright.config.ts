@@ -4,7 +4,7 @@ import { APP_URL, E2E_PORT, findChromium, PHONE_OPTIONS } from "./e2e/support/en
 
 export default defineConfig({
   testDir: "e2e",
-  timeout: 120_000,
+  timeout: 90_000,
   expect: { timeout: 15_000 },
   workers: process.env.E2E_APP_URL ? 1 : 2,
   fullyParallel: true,

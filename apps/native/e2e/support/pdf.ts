@@ -6,7 +6,6 @@ import type { Page } from "@playwright/test";
 export async function readPrintedPdf(page: Page): Promise<{ pdf: Buffer; pageTexts: string[] }> {
   const html = await page.locator("#print-frame").getAttribute("srcdoc");
   const printPage = await page.context().newPage();
-  await printPage.goto(new URL("/favicon.ico", page.url()).href);
   await printPage.setContent(html!);
   await printPage.evaluate(() => document.fonts.ready);
   const pdf = await printPage.pdf({ preferCSSPageSize: true });
