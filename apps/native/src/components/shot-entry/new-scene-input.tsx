@@ -7,10 +7,9 @@ import { EntryInput } from "@/components/shot-entry/entry-input";
 import { IconButton } from "@/components/ui/icon-button";
 import { useProjectActions } from "@/hooks/use-project-actions";
 import { useScenes } from "@/hooks/use-scenes";
+import { getNewSceneValues, SCENE_TEXT_LIMITS } from "@/lib/plan/fields";
 import { toast } from "@/lib/toast";
 import { countCodePoints } from "@/utils/count-code-points";
-
-const SCENE_TEXT_LIMITS = { name: 80 };
 
 type NewSceneInputProps = {
   /** Receives null when the name was left blank, which creates nothing. */
@@ -34,7 +33,7 @@ export function NewSceneInput({ onFinish, inputClassName }: NewSceneInputProps) 
     } else if (isTooLong) {
       toast.error(t("invalid.tooLong", { length: nameLength, limit: SCENE_TEXT_LIMITS.name }));
     } else {
-      const sceneId = createRow("scenes", { number: String(scenes.length + 1), name });
+      const sceneId = createRow("scenes", { ...getNewSceneValues(scenes), name });
       if (sceneId) onFinish(sceneId);
     }
   }

@@ -18,7 +18,7 @@ export function ShotTextInput({ className, ...props }: ShotTextInputProps) {
       cursorColor={colors.primary}
       selectionColor={colors.primary}
       className={cn(
-        "text-foreground web:caret-primary web:outline-none min-w-0 p-0 font-sans text-[17px]",
+        "text-foreground web:caret-primary web:resize-none web:outline-none min-w-0 p-0 font-sans text-[17px]",
         className,
       )}
       {...props}

@@ -1,10 +1,9 @@
 import { useSetAtom } from "jotai";
-import { useState } from "react";
-import { Gesture } from "react-native-gesture-handler";
 import type { ReorderableListProps } from "react-native-reorderable-list";
 import { scheduleOnRN } from "react-native-worklets";
 
 import { useProjectActions } from "@/hooks/use-project-actions";
+import { useReorderGesture } from "@/hooks/use-reorder-gesture";
 import { activeRowAtom } from "@/lib/shot-list/active-row";
 import type { ShotListItem } from "@/lib/shot-list/list-items";
 import { getDragTarget } from "@/lib/shot-list/move-target";
@@ -21,10 +20,7 @@ type DragProps = Pick<
 export function useShotDrag(items: readonly ShotListItem[]): DragProps {
   const { moveShot } = useProjectActions();
   const setActiveRow = useSetAtom(activeRowAtom);
-  // The list takes a builder gesture, but its types name the hook gesture of gesture-handler 3.
-  const [panGesture] = useState(
-    () => Gesture.Pan().activeOffsetY([-10, 10]) as unknown as DragProps["panGesture"],
-  );
+  const panGesture = useReorderGesture();
   const playSelectionHaptic = haptics.selection;
 
   function markRow(index: number, state: "dragged" | "selected"): void {

@@ -1,8 +1,11 @@
+import { useTranslation } from "react-i18next";
+
+import { ProjectTimeline } from "@/components/board/project-timeline";
 import { ReorderableShots } from "@/components/shot-list/reorderable-shots";
 import { ShotListEmpty } from "@/components/shot-list/shot-list-empty";
-import { ShotListTitle } from "@/components/shot-list/shot-list-title";
 import { TableHeading } from "@/components/shot-table/table-heading";
 import { TableRow } from "@/components/shot-table/table-row";
+import { ScreenTitle } from "@/components/ui/screen-title";
 import { useListItems } from "@/hooks/use-list-items";
 import type { ShotListItem } from "@/lib/shot-list/list-items";
 
@@ -16,11 +19,16 @@ function renderRow(item: ShotListItem, height: number) {
 
 /** The Shot List from tablet width up: nine columns, edited in place. */
 export function ShotTable() {
+  const { t } = useTranslation("shots");
   const items = useListItems({ hasSceneHeaders: false });
 
   return (
     <>
-      <ShotListTitle />
+      <ScreenTitle
+        title={t("title")}
+        className="px-6"
+        accessory={items.length > 0 && <ProjectTimeline className="w-56 xl:w-96" />}
+      />
       <TableHeading />
       {items.length === 0 ? (
         <ShotListEmpty />
