@@ -224,7 +224,8 @@ test("a shot inserted after the numbers are locked takes a letter", async ({
   await createShots(owner, projectId, toShots("Harbour", "Pier"));
   const page = await openDevice(owner, `/projects/${projectId}/shot-numbers`);
   await page.getByRole("button", { name: "Lock numbers" }).tap();
-  await page.getByRole("button", { name: "Close" }).last().tap();
+  await expect(page.getByText("Numbers are locked")).toBeVisible();
+  await page.goto(`/projects/${projectId}/shot-list`);
 
   await page.getByRole("button", { name: "Actions for shot 01" }).tap();
   await page.getByRole("button", { name: "Insert" }).tap();

@@ -1,13 +1,13 @@
-import i18next from "i18next";
 import { type RefObject, useEffect, useEffectEvent, useState } from "react";
 import type { ViewInstance } from "react-native";
 
+import { i18n } from "@/lib/i18n";
 import type { PickedImage } from "@/lib/shot-entry/pick-images";
 import { toast } from "@/lib/toast";
 
 function getImages(files: FileList): PickedImage[] {
   const imageFiles = [...files].filter((file) => file.type.startsWith("image/"));
-  if (imageFiles.length < files.length) toast.error(i18next.t("image.unreadable", { ns: "shots" }));
+  if (imageFiles.length < files.length) toast.error(i18n.t("image.unreadable", { ns: "shots" }));
   return imageFiles.map((file) => ({ uri: URL.createObjectURL(file) }));
 }
 

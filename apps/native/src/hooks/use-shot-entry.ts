@@ -83,7 +83,7 @@ export function useShotEntry(): ShotEntry {
     const previousShot = shot ?? lastShot;
     const { sceneId, shotSize } = createDraft(previousShot);
     updateDraft({
-      afterShotId: previousShot?.id === lastShot?.id ? null : previousShot?.id,
+      afterShotId: shot && shot !== lastShot ? shot.id : null,
       sceneId,
       ...(!getLatestDraft().isSizeChosen && { shotSize }),
     });

@@ -3,7 +3,7 @@ import { type FlatList, Platform, useWindowDimensions, View } from "react-native
 import { LinearTransition } from "react-native-reanimated";
 import ReorderableList from "react-native-reorderable-list";
 
-import { SwipeToDelete } from "@/components/shot-list/swipe-to-delete";
+import { SwipeScrollView } from "@/components/shot-list/swipe-scroll-view";
 import { useListViewport } from "@/components/shot-list/use-list-viewport";
 import { useShotDrag } from "@/components/shot-list/use-shot-drag";
 import { MAX_FONT_SCALE } from "@/components/ui/text";
@@ -42,42 +42,40 @@ export function ReorderableShots({
   const heightScale = Math.min(Math.max(fontScale, 1), MAX_FONT_SCALE);
   const getScaledHeight = (item: ShotListItem) => Math.round(getItemHeight(item) * heightScale);
   const layouts = buildItemLayouts(items.map(getScaledHeight), headerHeight);
-  const { scrollOffset, scrollProps } = useListViewport(listRef, items, layouts);
+  const scrollProps = useListViewport(listRef, items, layouts);
   const dragProps = useShotDrag(items);
 
   function getShotIdAt(y: number): string | undefined {
-    const contentY = y + scrollOffset.get();
-    const layout = layouts.find(
-      ({ offset, length }) => contentY >= offset && contentY < offset + length,
-    );
+    const layout = layouts.find(({ offset, length }) => y >= offset && y < offset + length);
     const item = layout && items[layout.index];
     return item?.type === "shot" ? item.shotId : undefined;
   }
 
   return (
-    <SwipeToDelete isEnabled={canEdit} getShotIdAt={getShotIdAt}>
-      <ReorderableList
-        ref={listRef}
-        testID="shot-list"
-        data={items}
-        keyExtractor={getCellKey}
-        getItemLayout={(_items, index) => layouts[index]}
-        renderItem={({ item }) => renderRow(item, getScaledHeight(item))}
-        ListHeaderComponent={
-          header && (
-            <View onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}>
-              {header}
-            </View>
-          )
-        }
-        initialNumToRender={12}
-        windowSize={3}
-        keyboardShouldPersistTaps="handled"
-        dragEnabled={canEdit}
-        itemLayoutAnimation={ROW_TRANSITION}
-        {...scrollProps}
-        {...dragProps}
-      />
-    </SwipeToDelete>
+    <ReorderableList
+      ref={listRef}
+      testID="shot-list"
+      data={items}
+      keyExtractor={getCellKey}
+      getItemLayout={(_items, index) => layouts[index]}
+      renderItem={({ item }) => renderRow(item, getScaledHeight(item))}
+      ListHeaderComponent={
+        header && (
+          <View onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}>
+            {header}
+          </View>
+        )
+      }
+      renderScrollComponent={(props) => (
+        <SwipeScrollView {...props} isEnabled={canEdit} getShotIdAt={getShotIdAt} />
+      )}
+      initialNumToRender={12}
+      windowSize={3}
+      keyboardShouldPersistTaps="handled"
+      dragEnabled={canEdit}
+      itemLayoutAnimation={ROW_TRANSITION}
+      {...scrollProps}
+      {...dragProps}
+    />
   );
 }

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import Animated, { css, useReducedMotion } from "react-native-reanimated";
 
-import { DELETE_DISTANCE, SwipeStyleContext } from "@/components/shot-list/swipe-to-delete";
+import { DELETE_DISTANCE, SwipeStyleContext } from "@/components/shot-list/swipe-scroll-view";
 import { Text } from "@/components/ui/text";
 import { useRowState } from "@/hooks/use-row-state";
 import type { RowState } from "@/lib/shot-list/active-row";
@@ -57,7 +57,7 @@ export function RowContainer({ shotId, height, children }: RowContainerProps) {
   const isMotionReduced = useReducedMotion();
 
   return (
-    <View testID="shot-row" className="web:touch-pan-y" style={{ height }}>
+    <View testID="shot-row" style={{ height }}>
       {state === "swiped" && <DeleteBackdrop />}
       <Animated.View
         style={[

@@ -19,7 +19,7 @@ export const SceneHeader = memo(function SceneHeader({ sceneId, height }: SceneH
     <View
       accessible
       role="heading"
-      className="bg-card web:touch-pan-y flex-row items-center gap-2 pr-4 pl-3"
+      className="bg-card flex-row items-center gap-2 pr-4 pl-3"
       style={{ height }}
     >
       {scene && <SceneBadge number={scene.number} />}

@@ -24,7 +24,7 @@ function renderRow(item: ShotListItem, height: number) {
 function ListHeader() {
   const { t } = useTranslation("shots");
   return (
-    <View className="web:touch-pan-y">
+    <View>
       <ShotListTitle />
       <View aria-hidden className="border-border flex-row border-b pt-2.5 pr-13 pb-2">
         <Text variant="label" maxFontSizeMultiplier={1.15} className="w-10.5 pl-4">

@@ -1,21 +1,14 @@
 import { useAtomValue } from "jotai";
 import { type RefObject, useLayoutEffect, useEffectEvent, useRef } from "react";
 import type { FlatList, FlatListProps } from "react-native";
-import {
-  type SharedValue,
-  useAnimatedScrollHandler,
-  useSharedValue,
-} from "react-native-reanimated";
+import { useAnimatedScrollHandler, useSharedValue } from "react-native-reanimated";
 
 import { activeRowAtom } from "@/lib/shot-list/active-row";
 import type { ShotListItem } from "@/lib/shot-list/list-items";
 import { getRevealOffset, type ItemLayout } from "@/lib/shot-list/list-layout";
 
-type ListViewport = {
-  scrollOffset: SharedValue<number>;
-  scrollProps: Pick<FlatListProps<ShotListItem>, "onLayout" | "onContentSizeChange"> & {
-    onScroll: ReturnType<typeof useAnimatedScrollHandler>;
-  };
+type ScrollProps = Pick<FlatListProps<ShotListItem>, "onLayout" | "onContentSizeChange"> & {
+  onScroll: ReturnType<typeof useAnimatedScrollHandler>;
 };
 
 /** Keeps the active row in view: when it is set, and when the keyboard or a toolbar resizes the list. */
@@ -23,7 +16,7 @@ export function useListViewport(
   listRef: RefObject<FlatList<ShotListItem> | null>,
   items: readonly ShotListItem[],
   layouts: readonly ItemLayout[],
-): ListViewport {
+): ScrollProps {
   const activeRow = useAtomValue(activeRowAtom);
   const scrollOffset = useSharedValue(0);
   const viewportHeightRef = useRef(0);
@@ -49,18 +42,15 @@ export function useListViewport(
   useLayoutEffect(() => handleActiveRowChange(), [activeRow]);
 
   return {
-    scrollOffset,
-    scrollProps: {
-      onScroll,
-      onLayout: ({ nativeEvent }) => {
-        viewportHeightRef.current = nativeEvent.layout.height;
-        revealActiveRow();
-      },
-      // A scroll is clamped to the content size, which may not include the saved row yet.
-      onContentSizeChange: () => {
-        if (isAwaitingContentRef.current) revealActiveRow();
-        isAwaitingContentRef.current = false;
-      },
+    onScroll,
+    onLayout: ({ nativeEvent }) => {
+      viewportHeightRef.current = nativeEvent.layout.height;
+      revealActiveRow();
+    },
+    // A scroll is clamped to the content size, which may not include the saved row yet.
+    onContentSizeChange: () => {
+      if (isAwaitingContentRef.current) revealActiveRow();
+      isAwaitingContentRef.current = false;
     },
   };
 }

@@ -1,9 +1,10 @@
-import { useSetAtom } from "jotai";
+import { useSetAtom, useStore } from "jotai";
 import type { ReorderableListProps } from "react-native-reorderable-list";
 import { scheduleOnRN } from "react-native-worklets";
 
 import { useProjectActions } from "@/hooks/use-project-actions";
 import { useReorderGesture } from "@/hooks/use-reorder-gesture";
+import { useTouchDragGuard } from "@/hooks/use-touch-drag-guard";
 import { activeRowAtom } from "@/lib/shot-list/active-row";
 import type { ShotListItem } from "@/lib/shot-list/list-items";
 import { getDragTarget } from "@/lib/shot-list/move-target";
@@ -22,6 +23,8 @@ export function useShotDrag(items: readonly ShotListItem[]): DragProps {
   const setActiveRow = useSetAtom(activeRowAtom);
   const panGesture = useReorderGesture();
   const playSelectionHaptic = haptics.selection;
+  const store = useStore();
+  useTouchDragGuard(() => store.get(activeRowAtom)?.state === "dragged");
 
   function markRow(index: number, state: "dragged" | "selected"): void {
     setActiveRow({ shotId: items[index].shotId, state });

@@ -1,8 +1,8 @@
 import * as ImagePicker from "expo-image-picker";
-import i18next from "i18next";
 import { Linking } from "react-native";
 
 import { confirm } from "@/lib/confirm";
+import { i18n } from "@/lib/i18n";
 import { MAX_IMAGES_PER_SHOT } from "@/lib/shots/fields";
 import { toast } from "@/lib/toast";
 
@@ -10,7 +10,7 @@ export type ImageOrigin = "library" | "camera";
 export type PickedImage = { uri: string };
 
 function showLimitError(): void {
-  toast.error(i18next.t("image.limit", { ns: "shots", limit: MAX_IMAGES_PER_SHOT }));
+  toast.error(i18n.t("image.limit", { ns: "shots", limit: MAX_IMAGES_PER_SHOT }));
 }
 
 /** Returns the `images` that fit beside `existingCount` others, and reports any that do not. */
@@ -21,7 +21,7 @@ export function limitImages(images: readonly PickedImage[], existingCount: numbe
 }
 
 async function explainDeniedCamera(): Promise<void> {
-  const t = i18next.getFixedT(null, "shots");
+  const t = i18n.getFixedT(null, "shots");
   const isConfirmed = await confirm({
     title: t("image.cameraDeniedTitle"),
     message: t("image.cameraDeniedMessage"),
@@ -65,7 +65,7 @@ export async function pickImages(
       : choosePhotos(MAX_IMAGES_PER_SHOT - existingCount));
   } catch {
     toast.error(
-      i18next.t(origin === "camera" ? "image.cameraUnavailable" : "image.unreadable", {
+      i18n.t(origin === "camera" ? "image.cameraUnavailable" : "image.unreadable", {
         ns: "shots",
       }),
     );

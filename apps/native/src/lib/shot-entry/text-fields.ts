@@ -1,5 +1,3 @@
-import i18next from "i18next";
-
 import type { Shot } from "@/lib/api/types";
 import { formatDuration } from "@/lib/format/duration";
 import {
@@ -29,29 +27,28 @@ export function parseFieldText(field: ShotTextField, text: string): ParsedField 
   if (field === "focalLengthMm") {
     const { success, data } = focalLengthInputSchema.safeParse(text);
     if (success) return { values: { focalLengthMm: data } };
-    return { error: i18next.t("invalid.focalLengthMm", { ns: "shots", ...FOCAL_LENGTH_RANGE_MM }) };
+    return { error: i18n.t("invalid.focalLengthMm", { ns: "shots", ...FOCAL_LENGTH_RANGE_MM }) };
   }
 
   if (field === "durationSec") {
     const { success, data } = durationInputSchema.safeParse(text);
     if (success) return { values: { durationSec: data } };
-    return { error: i18next.t("invalid.durationSec", { ns: "shots", ...DURATION_RANGE_SEC }) };
+    return { error: i18n.t("invalid.durationSec", { ns: "shots", ...DURATION_RANGE_SEC }) };
   }
 
   const value = text.trim();
   const length = countCodePoints(value);
   const limit = SHOT_TEXT_LIMITS[field];
-  if (length > limit)
-    return { error: i18next.t("invalid.tooLong", { ns: "shots", length, limit }) };
+  if (length > limit) return { error: i18n.t("invalid.tooLong", { ns: "shots", length, limit }) };
   return { values: { [field]: value } };
 }
 
 /** Like `parseFieldText`, and also rejects a blank number and one that is in `otherNumbers`. */
 export function parseShotNumber(text: string, otherNumbers: readonly string[]): ParsedField {
   const number = text.normalize("NFKC").trim().toUpperCase();
-  if (number === "") return { error: i18next.t("invalid.numberBlank", { ns: "shots" }) };
+  if (number === "") return { error: i18n.t("invalid.numberBlank", { ns: "shots" }) };
   if (otherNumbers.some((otherNumber) => otherNumber.toUpperCase() === number)) {
-    return { error: i18next.t("invalid.numberTaken", { ns: "shots", number }) };
+    return { error: i18n.t("invalid.numberTaken", { ns: "shots", number }) };
   }
   return parseFieldText("number", number);
 }

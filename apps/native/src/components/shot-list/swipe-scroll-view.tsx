@@ -1,6 +1,12 @@
 import { useSetAtom } from "jotai";
-import { createContext, type ReactNode, useRef } from "react";
-import { useWindowDimensions, View, type ViewStyle } from "react-native";
+import { createContext, useRef } from "react";
+import {
+  ScrollView,
+  type ScrollViewProps,
+  useWindowDimensions,
+  View,
+  type ViewStyle,
+} from "react-native";
 import { GestureDetector, usePanGesture } from "react-native-gesture-handler";
 import {
   type AnimatedStyle,
@@ -19,15 +25,22 @@ const SETTLE_TIMING = { duration: 160 };
 /** The translation of the row in the "swiped" state. */
 export const SwipeStyleContext = createContext<AnimatedStyle<ViewStyle> | undefined>(undefined);
 
-type SwipeToDeleteProps = {
+type SwipeScrollViewProps = ScrollViewProps & {
   isEnabled: boolean;
-  /** `y` is measured from the top of the list's viewport. */
+  /** `y` is measured from the top of the content. */
   getShotIdAt: (y: number) => string | undefined;
-  children: ReactNode;
 };
 
-/** One gesture serves every row, because a gesture for each row makes scrolling and entry slow. */
-export function SwipeToDelete({ isEnabled, getShotIdAt, children }: SwipeToDeleteProps) {
+/**
+ * The list's scroll view, in which swiping a row deletes it. One gesture on the content serves every
+ * row, because a gesture for each row makes scrolling and entry slow.
+ */
+export function SwipeScrollView({
+  isEnabled,
+  getShotIdAt,
+  children,
+  ...props
+}: SwipeScrollViewProps) {
   const { width } = useWindowDimensions();
   const setActiveRow = useSetAtom(activeRowAtom);
   const deleteShot = useDeleteShot();
@@ -50,7 +63,8 @@ export function SwipeToDelete({ isEnabled, getShotIdAt, children }: SwipeToDelet
 
   const gesture = usePanGesture({
     enabled: isEnabled,
-    activeOffsetX: -14,
+    activeOffsetX: -12,
+
     failOffsetY: [-10, 10],
     onActivate: (event) => {
       translateX.set(0);
@@ -69,9 +83,14 @@ export function SwipeToDelete({ isEnabled, getShotIdAt, children }: SwipeToDelet
 
   return (
     <SwipeStyleContext value={swipeStyle}>
-      <GestureDetector gesture={gesture} touchAction="pan-y">
-        <View className="flex-1 overflow-hidden">{children}</View>
-      </GestureDetector>
+      {/* Each gesture sets an inline `touch-action: none`, which would stop touch scrolling. */}
+      <ScrollView {...props} className="web:touch-pan-y!">
+        <GestureDetector gesture={gesture}>
+          <View collapsable={false} className="web:touch-pan-y!">
+            {children}
+          </View>
+        </GestureDetector>
+      </ScrollView>
     </SwipeStyleContext>
   );
 }
