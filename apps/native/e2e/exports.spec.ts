@@ -61,7 +61,7 @@ async function exportCsv(page: Page) {
 async function exportPdf(page: Page) {
   await page.getByRole("button", { name: "Export PDF" }).click();
   await page.getByRole("button", { name: "Not now" }).click();
-  return (await readPrintedPdf(page)).pageTexts;
+  return readPrintedPdf(page);
 }
 
 /** Return the image's size and how many distinct colors its lower half has. */

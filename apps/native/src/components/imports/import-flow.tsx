@@ -1,14 +1,16 @@
+import { useRouter } from "expo-router";
 import { useEffect, useEffectEvent, useState } from "react";
 
 import { ImportReview } from "@/components/imports/import-review";
 import { ImportSourceForm } from "@/components/imports/import-source-form";
 import { useDiscardGuard } from "@/hooks/use-discard-guard";
-import { useGoBack } from "@/hooks/use-go-back";
 import { useImportPreview } from "@/hooks/use-import";
+import { useProjectId } from "@/hooks/use-project";
 import { getPendingImportText, setPendingImportText } from "@/lib/imports/pending-import-text";
 
 export function ImportFlow() {
-  const goBack = useGoBack();
+  const router = useRouter();
+  const projectId = useProjectId();
   const previewState = useImportPreview();
   const [text, setText] = useState(getPendingImportText);
   const liftDiscardGuard = useDiscardGuard(text.trim() !== "");
@@ -19,13 +21,17 @@ export function ImportFlow() {
   });
   useEffect(() => previewPendingText(), []);
 
-  const closeScreen = (): void => {
+  const showShotList = (): void => {
     liftDiscardGuard();
-    goBack();
+    router.dismissTo(`/projects/${projectId}/shot-list`);
   };
 
   return previewState.draft ? (
-    <ImportReview draft={previewState.draft} previewState={previewState} onImported={closeScreen} />
+    <ImportReview
+      draft={previewState.draft}
+      previewState={previewState}
+      onImported={showShotList}
+    />
   ) : (
     <ImportSourceForm text={text} onChangeText={setText} previewState={previewState} />
   );
