@@ -1,5 +1,6 @@
 import type { Shot } from "@/lib/api/types";
 import { formatDuration } from "@/lib/format/duration";
+import { i18n } from "@/lib/i18n";
 import {
   DURATION_RANGE_SEC,
   durationInputSchema,
@@ -47,6 +48,8 @@ export function parseFieldText(field: ShotTextField, text: string): ParsedField 
 export function parseShotNumber(text: string, otherNumbers: readonly string[]): ParsedField {
   const number = text.normalize("NFKC").trim().toUpperCase();
   if (number === "") return { error: i18n.t("invalid.numberBlank", { ns: "shots" }) };
+  // The server derives later numbers from the leading digits, and accepts at most six.
+  if (/^\d{7}/.test(number)) return { error: i18n.t("invalid.numberTooLarge", { ns: "shots" }) };
   if (otherNumbers.some((otherNumber) => otherNumber.toUpperCase() === number)) {
     return { error: i18n.t("invalid.numberTaken", { ns: "shots", number }) };
   }

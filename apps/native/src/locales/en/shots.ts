@@ -36,6 +36,7 @@ export default {
     focalLengthMm: "Focal length is a whole number from {{min}} to {{max}} mm",
     durationSec: "Duration is {{min}} to {{max}} seconds, with one decimal at most",
     numberBlank: "A shot needs a number",
+    numberTooLarge: "A shot number has at most 6 digits",
     numberTaken: "Another shot is already {{number}}",
     notSaved: "Not saved. {{reason}}",
   },

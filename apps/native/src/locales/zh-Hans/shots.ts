@@ -36,6 +36,7 @@ export default {
     focalLengthMm: "焦距须为 {{min}} 至 {{max}} 毫米的整数",
     durationSec: "时长须为 {{min}} 至 {{max}} 秒，最多一位小数",
     numberBlank: "镜号不能为空",
+    numberTooLarge: "镜号最多 6 位数字",
     numberTaken: "镜号 {{number}} 已被其他镜头使用",
     notSaved: "未保存。{{reason}}",
   },

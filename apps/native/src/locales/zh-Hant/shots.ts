@@ -36,6 +36,7 @@ export default {
     focalLengthMm: "焦距須為 {{min}} 至 {{max}} 公釐的整數",
     durationSec: "時長須為 {{min}} 至 {{max}} 秒，最多一位小數",
     numberBlank: "鏡號不能空白",
+    numberTooLarge: "鏡號最多 6 位數字",
     numberTaken: "鏡號 {{number}} 已由其他鏡頭使用",
     notSaved: "未儲存。{{reason}}",
   },
