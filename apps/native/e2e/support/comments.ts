@@ -1,0 +1,11 @@
+import type { Page } from "@playwright/test";
+
+export const getThreadPath = (projectId: string, shotId?: string) =>
+  `/projects/${projectId}/comments${shotId ? `?shotId=${shotId}` : ""}`;
+
+export const getComposer = (page: Page) => page.getByRole("textbox", { name: "Comment" });
+
+export async function sendComment(page: Page, body: string): Promise<void> {
+  await getComposer(page).fill(body);
+  await page.getByRole("button", { name: "Send comment" }).click();
+}
