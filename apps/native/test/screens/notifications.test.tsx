@@ -1,0 +1,379 @@
+import { fireEvent, screen, within } from "@testing-library/react-native";
+import * as Notifications from "expo-notifications";
+import { AppState, Linking, Platform } from "react-native";
+
+import { unavailablePush } from "@/lib/push/unavailable-push";
+import { signOut, startSession } from "@/lib/session";
+import sync from "@/locales/en/sync";
+
+import {
+  advanceTime,
+  getToastTitles,
+  HttpError,
+  pressButton,
+  renderApp,
+  runOnServer,
+  setOnline,
+} from "../render-app";
+import { createInboxServer } from "../server/test-inbox";
+
+const createResponse = (data) => ({ notification: { request: { content: { data } } } });
+const getBadgeCount = () => jest.mocked(Notifications.setBadgeCountAsync).mock.lastCall[0];
+const getRegistrations = (server) => server.requests.filter(({ path }) => path === "/me/device-token");
+const signIn = (user) => runOnServer(() => startSession({ token: user.id, user }));
+
+function tapPush(data) {
+  const [listener] = jest.mocked(Notifications.addNotificationResponseReceivedListener).mock.lastCall;
+  return runOnServer(() => listener(createResponse(data)));
+}
+
+function setAppState(state) {
+  const { calls } = jest.mocked(AppState.addEventListener).mock;
+  return runOnServer(() => calls.forEach(([type, listener]) => type === "change" && listener(state)));
+}
+
+/** A provider's Push. `answer` is the user's answer to the system prompt. */
+function createPush({ permission = "granted", answer = "granted" } = {}) {
+  const push = {
+    ...unavailablePush,
+    permission,
+    getPermission: async () => push.permission,
+    requestPermission: jest.fn(async () => (push.permission = answer)),
+    register: async () => "device-token",
+    unregister: jest.fn(async () => {}),
+  };
+  return push;
+}
+
+afterEach(() => setAppState("active"));
+
+describe("Inbox", () => {
+  test("explains itself when it is empty", async () => {
+    await renderApp({ route: "/inbox" });
+
+    expect(screen.getByText("No mentions yet")).toBeOnTheScreen();
+  });
+
+  test("shows a skeleton while it loads", async () => {
+    const { server } = createInboxServer();
+    server.addRoute("GET", "/notifications", () => new Promise(() => {}));
+
+    await renderApp({ server, route: "/inbox" });
+
+    expect(screen.getAllByRole("progressbar", { name: "Loading" })).not.toHaveLength(0);
+  });
+
+  test("offers a retry when it fails to load", async () => {
+    const { server } = createInboxServer();
+    server.addRoute("GET", "/notifications", () => {
+      throw new HttpError(500, "error");
+    });
+    await renderApp({ server, route: "/inbox" });
+    server.addRoute("GET", "/notifications", () => ({ results: [], nextCursor: null, unreadCount: 0 }));
+
+    await pressButton("Try again");
+
+    expect(screen.getByText("No mentions yet")).toBeOnTheScreen();
+  });
+
+  test("shows a new mention live, without a push provider", async () => {
+    const { server, mention } = createInboxServer();
+    await renderApp({ server, route: "/inbox" });
+
+    await runOnServer(mention);
+
+    const name = "Unread, Theo Marsh, check framing, Night Ferry · Shot 01, Now";
+    expect(screen.getByRole("button", { name })).toBeOnTheScreen();
+    expect(getBadgeCount()).toBe(1);
+  });
+
+  test.each([
+    [{ shot: null }, "Night Ferry · Deleted shot"],
+    [{ shot: null, shotId: null }, "Night Ferry · Project comments"],
+  ])("labels a mention with %j as %j", async (values, expectedLabel) => {
+    const { server, mention } = createInboxServer();
+    mention(values);
+
+    await renderApp({ server, route: "/inbox" });
+
+    expect(screen.getByText(expectedLabel)).toBeOnTheScreen();
+  });
+
+  test("opens a mention at its comment and marks it read", async () => {
+    const { server, mention, notifications } = createInboxServer();
+    mention();
+    await renderApp({ server, route: "/inbox" });
+
+    await pressButton(/^Unread/);
+
+    expect(screen.getByTestId("linked-comment")).toHaveTextContent(/check framing/);
+    expect(notifications).toMatchObject([{ isRead: true }]);
+  });
+
+  test("clears the badge at once on Mark all read, also offline", async () => {
+    const { server, mention } = createInboxServer();
+    mention();
+    await renderApp({ server, route: "/inbox" });
+    await setOnline(false);
+
+    await pressButton("Mark all read");
+
+    expect(getBadgeCount()).toBe(0);
+  });
+
+  test("follows a read on another device", async () => {
+    const { server, mention, markRead } = createInboxServer();
+    mention();
+    await renderApp({ server, route: "/inbox" });
+
+    await runOnServer(markRead);
+
+    expect(screen.getByText("Earlier")).toBeOnTheScreen();
+    expect(getBadgeCount()).toBe(0);
+  });
+
+  test("keeps a mention unread while its thread is open in the background", async () => {
+    const { server, project, shotId, mention, notifications } = createInboxServer();
+    await renderApp({ server, route: `/projects/${project.id}/comments?shotId=${shotId}` });
+    await setAppState("background");
+
+    await runOnServer(mention);
+    expect(notifications).toMatchObject([{ isRead: false }]);
+    await setAppState("active");
+
+    expect(notifications).toMatchObject([{ isRead: true }]);
+  });
+});
+
+describe("a tapped push", () => {
+  const expectLinkedComment = () =>
+    expect(screen.getByTestId("linked-comment")).toHaveTextContent(/check framing/);
+
+  test("opens its comment from the foreground", async () => {
+    const { server, mention } = createInboxServer();
+    await renderApp({ server });
+
+    await tapPush(mention());
+
+    expectLinkedComment();
+  });
+
+  test("opens a comment that the app missed in the background", async () => {
+    const { server, project, mention } = createInboxServer();
+    await renderApp({ server, route: `/projects/${project.id}/comments` });
+    await setAppState("background");
+    server.eventListeners.clear();
+
+    await tapPush(mention());
+
+    expectLinkedComment();
+  });
+
+  test("opens its comment from a cold start, once", async () => {
+    const { server, mention } = createInboxServer();
+    jest.mocked(Notifications.getLastNotificationResponse).mockReturnValueOnce(createResponse(mention()));
+
+    await renderApp({ server });
+
+    expectLinkedComment();
+    expect(Notifications.clearLastNotificationResponse).toHaveBeenCalled();
+  });
+
+  test("waits for the sign-in", async () => {
+    const { server, mention } = createInboxServer();
+    const app = await renderApp({ server, user: null });
+
+    await tapPush(mention());
+    expect(app.getPathname()).toBe("/sign-in");
+    await signIn(server.user);
+    await advanceTime();
+
+    expectLinkedComment();
+  });
+
+  test("says so when it is for another account", async () => {
+    const { server, mention } = createInboxServer();
+    const app = await renderApp({ server, user: server.addUser() });
+
+    await tapPush(mention());
+
+    expect(getToastTitles()).toEqual(["That notification is for another account."]);
+    expect(app.getPathname()).toBe("/");
+  });
+
+  test("is ignored when its data is malformed", async () => {
+    const { server, mention } = createInboxServer();
+    const app = await renderApp({ server });
+
+    await tapPush({ ...mention(), projectId: "../me" });
+
+    expect(app.getPathname()).toBe("/");
+  });
+
+  test("explains a deleted shot", async () => {
+    const { server, project, shotId, mention } = createInboxServer();
+    const data = mention();
+    project.deleteRow("shots", shotId);
+    await renderApp({ server });
+
+    await tapPush(data);
+
+    expect(screen.getByText("This shot was deleted")).toBeOnTheScreen();
+  });
+
+  test("does not call a shot deleted when it is only newer than the offline cache", async () => {
+    const { server, project, mention } = createInboxServer();
+    await renderApp({ server, route: `/projects/${project.id}/comments` });
+    await setOnline(false);
+
+    await tapPush({ ...mention(), shotId: project.addRow("shots") });
+
+    expect(screen.getByText("This shot isn’t on this device")).toBeOnTheScreen();
+  });
+
+  test("explains a deleted comment", async () => {
+    const { server, project, mention } = createInboxServer();
+    const data = mention();
+    project.deleteRow("comments", data.commentId);
+    await renderApp({ server });
+
+    await tapPush(data);
+
+    expect(screen.getByText("That comment was deleted.")).toBeOnTheScreen();
+  });
+
+  test("explains a lost membership", async () => {
+    const { server, project, mention } = createInboxServer();
+    const data = mention();
+    project.setRole(server.user, null);
+    await renderApp({ server });
+
+    await tapPush(data);
+
+    expect(screen.getByText(sync.project.removedMessage)).toBeOnTheScreen();
+  });
+});
+
+describe("device token", () => {
+  test("is registered at sign-in, without a permission prompt", async () => {
+    const { server } = createInboxServer();
+    const push = createPush({ permission: "undetermined" });
+    await renderApp({ server, user: null, services: { push } });
+
+    await signIn(server.user);
+
+    expect(getRegistrations(server)).toMatchObject([{ body: { token: "device-token", platform: Platform.OS } }]);
+    expect(push.requestPermission).not.toHaveBeenCalled();
+  });
+
+  test("is registered again for the next account", async () => {
+    const { server } = createInboxServer();
+    const nextUser = server.addUser();
+    await renderApp({ server, services: { push: createPush() } });
+
+    await runOnServer(signOut);
+    await signIn(nextUser);
+
+    expect(getRegistrations(server).map(({ token }) => token)).toEqual([server.user.id, nextUser.id]);
+  });
+
+  test("is registered on reconnect after a failure", async () => {
+    const { server } = createInboxServer();
+    await renderApp({ server, user: null, services: { push: createPush() } });
+    await setOnline(false);
+    await signIn(server.user);
+
+    await setOnline(true);
+
+    expect(getRegistrations(server)).toHaveLength(1);
+  });
+
+  test("is invalidated at an offline sign-out, which also clears the badge", async () => {
+    const { server, mention } = createInboxServer();
+    const push = createPush();
+    mention();
+    await renderApp({ server, services: { push } });
+    await setOnline(false);
+
+    await runOnServer(signOut);
+
+    expect(push.unregister).toHaveBeenCalledTimes(1);
+    expect(getBadgeCount()).toBe(0);
+  });
+
+  test("is not sent without a provider", async () => {
+    const { server } = await renderApp();
+
+    expect(getRegistrations(server)).toEqual([]);
+  });
+});
+
+describe("permission", () => {
+  const renderWithPush = (push, route = "/inbox") =>
+    renderApp({ server: createInboxServer().server, route, services: { push } });
+  // Native tabs also mount Me, which has the same buttons.
+  const pressPromptButton = async (name) => {
+    await fireEvent.press(within(screen.getByTestId("permission-prompt")).getByRole("button", { name }));
+    await advanceTime();
+  };
+
+  test("is requested from the Inbox prompt, which then disappears", async () => {
+    const push = createPush({ permission: "undetermined" });
+    await renderWithPush(push);
+
+    await pressPromptButton("Turn on");
+
+    expect(push.requestPermission).toHaveBeenCalledTimes(1);
+    expect(screen.queryByText("Know when the crew needs you")).toBeNull();
+  });
+
+  test("is offered in a thread only after the user comments", async () => {
+    const { server, project } = createInboxServer();
+    const services = { push: createPush({ permission: "undetermined" }) };
+    await renderApp({ server, services, route: `/projects/${project.id}/comments` });
+    expect(screen.queryByText("Know when the crew needs you")).toBeNull();
+
+    await fireEvent.changeText(screen.getByLabelText("Comment"), "Thoughts?");
+    await pressButton("Send comment");
+
+    expect(screen.getByText("Know when the crew needs you")).toBeOnTheScreen();
+  });
+
+  test("a refusal leads to the system settings", async () => {
+    const openSettings = jest.spyOn(Linking, "openSettings").mockResolvedValue();
+    await renderWithPush(createPush({ permission: "undetermined", answer: "denied" }));
+
+    await pressPromptButton("Turn on");
+    await pressPromptButton("Open Settings");
+
+    expect(openSettings).toHaveBeenCalled();
+  });
+
+  test("is read again on return from the system settings", async () => {
+    const push = createPush({ permission: "denied" });
+    await renderWithPush(push, "/me");
+    await setAppState("background");
+
+    push.permission = "granted";
+    await setAppState("active");
+
+    expect(screen.getByText("You get a notification when someone mentions you.")).toBeOnTheScreen();
+  });
+
+  test("a dismissed prompt stays dismissed after a restart", async () => {
+    const push = createPush({ permission: "undetermined" });
+    await renderWithPush(push);
+
+    await pressButton("Close");
+    await renderWithPush(push);
+
+    expect(screen.queryByText("Know when the crew needs you")).toBeNull();
+  });
+
+  test("Me says that a build without a provider has the Inbox only", async () => {
+    await renderApp({ route: "/me" });
+
+    expect(screen.getByText(/Push notifications aren’t available/)).toBeOnTheScreen();
+    expect(screen.queryByRole("button", { name: "Turn on" })).toBeNull();
+  });
+});
