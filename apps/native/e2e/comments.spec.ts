@@ -6,7 +6,11 @@ import { expect, test } from "./support/fixtures";
 const getUnreadCount = async (account) =>
   (await callApi(account, "GET", "/notifications")).unreadCount;
 
-test("a viewer's comment appears live on another device", async ({ owner, projectId, openDevice }) => {
+test("a viewer's comment appears live on another device", async ({
+  owner,
+  projectId,
+  openDevice,
+}) => {
   const viewer = await addMember(owner, projectId, "viewer");
   const ownerPage = await openDevice(owner, getThreadPath(projectId));
   await expect(ownerPage.getByText("No comments yet")).toBeVisible();
@@ -17,7 +21,11 @@ test("a viewer's comment appears live on another device", async ({ owner, projec
   await expect(ownerPage.getByTestId("comment")).toContainText("Looks great");
 });
 
-test("a comment written offline shows at once and is sent on reconnect", async ({ owner, projectId, openDevice }) => {
+test("a comment written offline shows at once and is sent on reconnect", async ({
+  owner,
+  projectId,
+  openDevice,
+}) => {
   const member = await addMember(owner, projectId, "editor", "Theo");
   const page = await openDevice(owner, getThreadPath(projectId));
   await expect(getComposer(page)).toBeVisible();
@@ -30,7 +38,11 @@ test("a comment written offline shows at once and is sent on reconnect", async (
   await expect.poll(() => getUnreadCount(member)).toBe(1);
 });
 
-test("the picker tells two members with one name apart", async ({ owner, projectId, openDevice }) => {
+test("the picker tells two members with one name apart", async ({
+  owner,
+  projectId,
+  openDevice,
+}) => {
   const namesake = await addMember(owner, projectId, "editor", "李娜");
   const member = await addMember(owner, projectId, "editor", "李娜");
   const page = await openDevice(owner, getThreadPath(projectId));
@@ -45,7 +57,11 @@ test("the picker tells two members with one name apart", async ({ owner, project
   expect(await getUnreadCount(namesake)).toBe(0);
 });
 
-test("the keyboard picks a member in the middle of the text, then sends", async ({ owner, projectId, openDevice }) => {
+test("the keyboard picks a member in the middle of the text, then sends", async ({
+  owner,
+  projectId,
+  openDevice,
+}) => {
   await addMember(owner, projectId, "editor", "Tara");
   await addMember(owner, projectId, "editor", "Theo");
   const page = await openDevice(owner, getThreadPath(projectId), DESKTOP_OPTIONS);
@@ -81,7 +97,11 @@ test("an unsent comment survives a reload", async ({ owner, projectId, openDevic
   await expect(getComposer(page)).toHaveValue("Half a thought");
 });
 
-test("a comment that its author deletes disappears from another device", async ({ owner, projectId, openDevice }) => {
+test("a comment that its author deletes disappears from another device", async ({
+  owner,
+  projectId,
+  openDevice,
+}) => {
   const author = await addMember(owner, projectId, "viewer", "Tara");
   await createRow(author, projectId, "comments", { body: "Wrong project" });
   const ownerPage = await openDevice(owner, getThreadPath(projectId));
@@ -95,7 +115,11 @@ test("a comment that its author deletes disappears from another device", async (
   await expect(ownerPage.getByText("No comments yet")).toBeVisible();
 });
 
-test("a long thread opens at its end and follows a new comment", async ({ owner, projectId, openDevice }) => {
+test("a long thread opens at its end and follows a new comment", async ({
+  owner,
+  projectId,
+  openDevice,
+}) => {
   for (let index = 1; index <= 40; index++) {
     await createRow(owner, projectId, "comments", { body: `Note ${index}` });
   }

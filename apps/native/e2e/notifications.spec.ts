@@ -1,10 +1,20 @@
 import sync from "../src/locales/en/sync";
-import { addMember, callApi, createProject, createRow, createShots, getOutbox, getSignInCode, signIn } from "./support/api";
+import {
+  addMember,
+  callApi,
+  createProject,
+  createRow,
+  createShots,
+  getOutbox,
+  getSignInCode,
+  signIn,
+} from "./support/api";
 import { getThreadPath, sendComment } from "./support/comments";
 import { expect, test as baseTest } from "./support/fixtures";
 
 const test = baseTest.extend<{ member; shotId; mentionMember; openRegisteredDevice }>({
-  member: async ({ owner, projectId }, provide) => provide(await addMember(owner, projectId, "viewer", "B")),
+  member: async ({ owner, projectId }, provide) =>
+    provide(await addMember(owner, projectId, "viewer", "B")),
   shotId: async ({ owner, projectId }, provide) => {
     const shots = [{ content: "Wide of the pier" }, { content: "Door opens" }];
     await provide((await createShots(owner, projectId, shots))[1]);
@@ -22,7 +32,8 @@ const test = baseTest.extend<{ member; shotId; mentionMember; openRegisteredDevi
 
 const isRegistration = (response) =>
   response.url().endsWith("/me/device-token") && response.request().method() === "PUT";
-const getPush = (page) => page.getByTestId("push-banner").getByRole("button", { name: "mentioned you" });
+const getPush = (page) =>
+  page.getByTestId("push-banner").getByRole("button", { name: "mentioned you" });
 const getInboxTab = (page) => page.getByRole("tab", { name: "Inbox" });
 const getPushedTokens = async (account) =>
   (await getOutbox()).pushMessages
@@ -30,7 +41,12 @@ const getPushedTokens = async (account) =>
     .map(({ token }) => token);
 
 test("acceptance 9: a mention sends a push whose tap opens that shot's thread", async ({
-  owner, member, projectId, shotId, openDevice, openRegisteredDevice,
+  owner,
+  member,
+  projectId,
+  shotId,
+  openDevice,
+  openRegisteredDevice,
 }) => {
   const deviceB = await openRegisteredDevice(member);
   const deviceA = await openDevice(owner, `/projects/${projectId}/shots/${shotId}`);
@@ -46,7 +62,12 @@ test("acceptance 9: a mention sends a push whose tap opens that shot's thread", 
 });
 
 test("a tap scrolls a long thread to the comment", async ({
-  owner, member, projectId, shotId, mentionMember, openRegisteredDevice,
+  owner,
+  member,
+  projectId,
+  shotId,
+  mentionMember,
+  openRegisteredDevice,
 }) => {
   const page = await openRegisteredDevice(member);
   for (let index = 0; index < 60; index++) {
@@ -59,7 +80,11 @@ test("a tap scrolls a long thread to the comment", async ({
   await expect(page.getByTestId("linked-comment")).toBeInViewport({ ratio: 1 });
 });
 
-test("a tap inside another project opens the mention's project", async ({ member, mentionMember, openRegisteredDevice }) => {
+test("a tap inside another project opens the mention's project", async ({
+  member,
+  mentionMember,
+  openRegisteredDevice,
+}) => {
   const otherProjectId = await createProject(member, { title: "First Pour" });
   const page = await openRegisteredDevice(member, getThreadPath(otherProjectId));
   await mentionMember();
@@ -69,7 +94,11 @@ test("a tap inside another project opens the mention's project", async ({ member
   await expect(page.getByTestId("linked-comment")).toContainText("@B check framing");
 });
 
-test("a tap while signed out opens the thread after signing in", async ({ member, mentionMember, openRegisteredDevice }) => {
+test("a tap while signed out opens the thread after signing in", async ({
+  member,
+  mentionMember,
+  openRegisteredDevice,
+}) => {
   const page = await openRegisteredDevice(member, "/me");
   await mentionMember();
   await expect(getPush(page)).toBeVisible();
@@ -86,7 +115,12 @@ test("a tap while signed out opens the thread after signing in", async ({ member
 });
 
 test("a tap on a deleted shot's mention explains it", async ({
-  owner, member, projectId, shotId, mentionMember, openRegisteredDevice,
+  owner,
+  member,
+  projectId,
+  shotId,
+  mentionMember,
+  openRegisteredDevice,
 }) => {
   const page = await openRegisteredDevice(member);
   await mentionMember();
@@ -97,7 +131,13 @@ test("a tap on a deleted shot's mention explains it", async ({
   await expect(page.getByText("This shot was deleted")).toBeVisible();
 });
 
-test("a tap after a lost membership explains it", async ({ owner, member, projectId, mentionMember, openRegisteredDevice }) => {
+test("a tap after a lost membership explains it", async ({
+  owner,
+  member,
+  projectId,
+  mentionMember,
+  openRegisteredDevice,
+}) => {
   const page = await openRegisteredDevice(member);
   await mentionMember();
   const { memberships } = await callApi(owner, "GET", `/projects/${projectId}/changes`);
@@ -109,7 +149,11 @@ test("a tap after a lost membership explains it", async ({ owner, member, projec
   await expect(page.getByRole("heading", { name: sync.project.removedTitle })).toBeVisible();
 });
 
-test("a signed-out device gets no push", async ({ member, mentionMember, openRegisteredDevice }) => {
+test("a signed-out device gets no push", async ({
+  member,
+  mentionMember,
+  openRegisteredDevice,
+}) => {
   const page = await openRegisteredDevice(member, "/me");
   await Promise.all([
     page.waitForResponse("**/auth/sign-out"),
@@ -121,7 +165,11 @@ test("a signed-out device gets no push", async ({ member, mentionMember, openReg
   expect(await getPushedTokens(member)).toEqual([]);
 });
 
-test("the badge and the unread state follow the account across devices", async ({ member, mentionMember, openDevice }) => {
+test("the badge and the unread state follow the account across devices", async ({
+  member,
+  mentionMember,
+  openDevice,
+}) => {
   const phone = await openDevice(member, "/inbox");
   const tablet = await openDevice(await signIn(member.user.email), "/");
   await expect(phone.getByText("No mentions yet")).toBeVisible();
@@ -134,7 +182,11 @@ test("the badge and the unread state follow the account across devices", async (
   await expect(getInboxTab(tablet)).not.toContainText("1");
 });
 
-test("Mark all read works offline and reaches the server on reconnect", async ({ member, mentionMember, openDevice }) => {
+test("Mark all read works offline and reaches the server on reconnect", async ({
+  member,
+  mentionMember,
+  openDevice,
+}) => {
   await mentionMember();
   const page = await openDevice(member, "/inbox");
   await expect(getInboxTab(page)).toContainText("1");
@@ -144,5 +196,7 @@ test("Mark all read works offline and reaches the server on reconnect", async ({
   await expect(page.getByRole("heading", { name: "Earlier" })).toBeVisible();
   await page.context().setOffline(false);
 
-  await expect.poll(async () => (await callApi(member, "GET", "/notifications")).unreadCount).toBe(0);
+  await expect
+    .poll(async () => (await callApi(member, "GET", "/notifications")).unreadCount)
+    .toBe(0);
 });

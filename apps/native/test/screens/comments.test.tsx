@@ -112,7 +112,9 @@ describe("composer", () => {
     await typeComment(" Agreed. ");
     await pressButton("Send comment");
 
-    expect(thread.project.getRows("comments")).toMatchObject([{ shotId: thread.shotId, body: "Agreed." }]);
+    expect(thread.project.getRows("comments")).toMatchObject([
+      { shotId: thread.shotId, body: "Agreed." },
+    ]);
     expect(getComposer()).toHaveTextContent("");
   });
 

@@ -19,17 +19,21 @@ import { createInboxServer } from "../server/test-inbox";
 
 const createResponse = (data) => ({ notification: { request: { content: { data } } } });
 const getBadgeCount = () => jest.mocked(Notifications.setBadgeCountAsync).mock.lastCall[0];
-const getRegistrations = (server) => server.requests.filter(({ path }) => path === "/me/device-token");
+const getRegistrations = (server) =>
+  server.requests.filter(({ path }) => path === "/me/device-token");
 const signIn = (user) => runOnServer(() => startSession({ token: user.id, user }));
 
 function tapPush(data) {
-  const [listener] = jest.mocked(Notifications.addNotificationResponseReceivedListener).mock.lastCall;
+  const [listener] = jest.mocked(Notifications.addNotificationResponseReceivedListener).mock
+    .lastCall;
   return runOnServer(() => listener(createResponse(data)));
 }
 
 function setAppState(state) {
   const { calls } = jest.mocked(AppState.addEventListener).mock;
-  return runOnServer(() => calls.forEach(([type, listener]) => type === "change" && listener(state)));
+  return runOnServer(() =>
+    calls.forEach(([type, listener]) => type === "change" && listener(state)),
+  );
 }
 
 /** A provider's Push. `answer` is the user's answer to the system prompt. */
@@ -69,7 +73,11 @@ describe("Inbox", () => {
       throw new HttpError(500, "error");
     });
     await renderApp({ server, route: "/inbox" });
-    server.addRoute("GET", "/notifications", () => ({ results: [], nextCursor: null, unreadCount: 0 }));
+    server.addRoute("GET", "/notifications", () => ({
+      results: [],
+      nextCursor: null,
+      unreadCount: 0,
+    }));
 
     await pressButton("Try again");
 
@@ -171,7 +179,9 @@ describe("a tapped push", () => {
 
   test("opens its comment from a cold start, once", async () => {
     const { server, mention } = createInboxServer();
-    jest.mocked(Notifications.getLastNotificationResponse).mockReturnValueOnce(createResponse(mention()));
+    jest
+      .mocked(Notifications.getLastNotificationResponse)
+      .mockReturnValueOnce(createResponse(mention()));
 
     await renderApp({ server });
 
@@ -262,7 +272,9 @@ describe("device token", () => {
 
     await signIn(server.user);
 
-    expect(getRegistrations(server)).toMatchObject([{ body: { token: "device-token", platform: Platform.OS } }]);
+    expect(getRegistrations(server)).toMatchObject([
+      { body: { token: "device-token", platform: Platform.OS } },
+    ]);
     expect(push.requestPermission).not.toHaveBeenCalled();
   });
 
@@ -274,7 +286,10 @@ describe("device token", () => {
     await runOnServer(signOut);
     await signIn(nextUser);
 
-    expect(getRegistrations(server).map(({ token }) => token)).toEqual([server.user.id, nextUser.id]);
+    expect(getRegistrations(server).map(({ token }) => token)).toEqual([
+      server.user.id,
+      nextUser.id,
+    ]);
   });
 
   test("is registered on reconnect after a failure", async () => {
@@ -313,7 +328,9 @@ describe("permission", () => {
     renderApp({ server: createInboxServer().server, route, services: { push } });
   // Native tabs also mount Me, which has the same buttons.
   const pressPromptButton = async (name) => {
-    await fireEvent.press(within(screen.getByTestId("permission-prompt")).getByRole("button", { name }));
+    await fireEvent.press(
+      within(screen.getByTestId("permission-prompt")).getByRole("button", { name }),
+    );
     await advanceTime();
   };
 

@@ -23,7 +23,10 @@ export function PermissionPrompt({ className }: { className?: string }) {
   if (permission !== "undetermined" && permission !== "denied") return null;
   if (permission === dismissedState) return null;
   return (
-    <Card testID="permission-prompt" className={cn("flex-row items-start gap-3 p-3 pr-0", className)}>
+    <Card
+      testID="permission-prompt"
+      className={cn("flex-row items-start gap-3 p-3 pr-0", className)}
+    >
       <IconCircle icon={permission === "denied" ? IconBellOff : IconBellRinging} variant="tint" />
       <View className="flex-1 items-start gap-2.5">
         <View className="w-full gap-0.5">

@@ -1,7 +1,9 @@
 import { getDayHeading } from "@/lib/comments/day-heading";
 
 const now = new Date(2026, 4, 14, 9);
-const createComment = (day, hour = 8) => ({ createdAt: new Date(2026, 4, day, hour).toISOString() });
+const createComment = (day, hour = 8) => ({
+  createdAt: new Date(2026, 4, day, hour).toISOString(),
+});
 
 test.each([
   { case: "a thread that starts today", day: 14, previousDay: null, expected: null },

@@ -1,4 +1,9 @@
-import { applyRead, getInboxRows, getNotifications, getUnreadCount } from "@/lib/notifications/inbox";
+import {
+  applyRead,
+  getInboxRows,
+  getNotifications,
+  getUnreadCount,
+} from "@/lib/notifications/inbox";
 
 const createNotification = (id, hour, isRead = false) => ({
   id,
