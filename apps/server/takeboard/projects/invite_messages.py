@@ -1,18 +1,13 @@
 """The link, the e-mail and the realtime event of an invite."""
 
-import logging
-
 from django.conf import settings
-from django.core.mail import send_mail
 
+from takeboard.accounts.emails import send_email
 from takeboard.accounts.languages import get_user_language
 from takeboard.accounts.models import Language, User
-from takeboard.core.errors import UnavailableError
 from takeboard.core.events import MEMBER_CHANGE_EVENT, publish_user_event
 from takeboard.core.row_security import bypass_row_security
 from takeboard.projects.models import Invite
-
-logger = logging.getLogger(__name__)
 
 INVITE_TEMPLATES = {
     Language.ENGLISH: (
@@ -47,11 +42,7 @@ def send_invite_email(invite: Invite) -> None:
         "email": invite.email,
     }
     subject, body = (template.format(**values) for template in INVITE_TEMPLATES[language])
-    try:
-        send_mail(subject, body, None, [invite.email])
-    except OSError as error:
-        logger.exception("Sending an invite failed")
-        raise UnavailableError("email_unavailable", "The mail server did not accept the message.") from error
+    send_email(email=invite.email, subject=subject, body=body)
 
 
 def publish_invite_change(invite: Invite) -> None:

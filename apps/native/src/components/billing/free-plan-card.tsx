@@ -21,13 +21,13 @@ export function FreePlanCard({ entitlement }: { entitlement: Entitlement }) {
       }
     : {
         subtitle: usage ? t("subscription.projectsUsed", usage) : undefined,
+        meter: { filled: usage?.used ?? 0, total: freeProjectLimit },
         note: t("subscription.invitedNote"),
       };
 
   return (
     <PlanCard
       title={t(`status.${status}`)}
-      meter={{ filled: usage?.used ?? 0, total: freeProjectLimit }}
       action={
         <Button
           label={t("subscription.upgrade")}

@@ -12,14 +12,13 @@ export function LegalLinks() {
   ];
 
   return (
-    <View className="flex-row justify-center gap-5">
+    <View className="-mt-4 -mb-2 flex-row justify-center">
       {links.map(({ label, url }) =>
         url ? (
           <Pressable
             key={label}
             role="link"
-            hitSlop={{ top: 20, bottom: 8, left: 10, right: 10 }}
-            className="active:opacity-70"
+            className="min-h-11 justify-center px-2.5 active:opacity-70"
             onPress={() => openBrowserAsync(url)}
           >
             <Text variant="caption" className="underline">

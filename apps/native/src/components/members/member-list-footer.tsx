@@ -59,7 +59,7 @@ export function MemberListFooter({ isOwnerAlone, onRetryInvites }: MemberListFoo
             title={t("leave.action")}
             icon={IconLogout}
             disabled={!isOnline || isLeaving}
-            onPress={leaveProject}
+            onPress={() => void leaveProject()}
           />
         </Card>
       )}

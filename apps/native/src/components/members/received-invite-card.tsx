@@ -65,7 +65,7 @@ export function ReceivedInviteCard({ invite }: { invite: ReceivedInvite }) {
         icon={IconX}
         label={t("received.declineProject", { title })}
         disabled={disabled}
-        onPress={declineInvite}
+        onPress={() => void declineInvite()}
       />
     </Card>
   );
