@@ -200,3 +200,32 @@ test("Mark all read works offline and reaches the server on reconnect", async ({
     .poll(async () => (await callApi(member, "GET", "/notifications")).unreadCount)
     .toBe(0);
 });
+
+test("Back returns from a mention's thread to the Inbox", async ({
+  member,
+  mentionMember,
+  openDevice,
+}) => {
+  await mentionMember();
+  const page = await openDevice(member, "/inbox");
+  await page.getByRole("button", { name: /^Unread/ }).click();
+
+  await page.getByRole("button", { name: "Back" }).click();
+
+  await expect(page.getByRole("heading", { name: "Earlier" })).toBeVisible();
+});
+
+test("the thread's thumbnail opens its shot", async ({
+  member,
+  shotId,
+  mentionMember,
+  openDevice,
+}) => {
+  await mentionMember();
+  const page = await openDevice(member, "/inbox");
+  await page.getByRole("button", { name: /^Unread/ }).click();
+
+  await page.getByRole("button", { name: "Open shot 02" }).click();
+
+  await expect(page).toHaveURL(new RegExp(`/shots/${shotId}`));
+});

@@ -53,10 +53,10 @@ def resolve_mentions(
                 ranges.append(picked)
         elif start == previous_end or not _EMAIL_SIGN_PATTERN.match(body, start):
             next_picked_start = min((s for s in picked_by_start if s > start), default=len(body))
-            if name := _find_name(folded_body[start + 1 : next_picked_start], names):
-                previous_end = start + 1 + len(name)
-                user_id, *namesake_ids = user_ids_by_name[name]
-                if not namesake_ids:
+            if typed_name := _find_name(folded_body[start + 1 : next_picked_start], names):
+                previous_end = start + 1 + len(typed_name)
+                user_id, *same_name_ids = user_ids_by_name[typed_name]
+                if not same_name_ids:
                     ranges.append({"userId": user_id, "start": start, "end": previous_end})
     return ranges
 

@@ -4,6 +4,7 @@ from dataclasses import dataclass
 from typing import Protocol
 
 from django.conf import settings
+from django.core.exceptions import ImproperlyConfigured
 from django.utils.module_loading import import_string
 
 
@@ -31,5 +32,7 @@ def is_push_configured() -> bool:
 
 
 def get_push() -> Push:
+    if not settings.PUSH_BACKEND:
+        raise ImproperlyConfigured("PUSH_BACKEND is not set in this process.")
     push: Push = import_string(settings.PUSH_BACKEND)()
     return push

@@ -83,7 +83,7 @@ export function CommentComposer({ ref, threadId, onSend }: CommentComposerProps)
           onPick={pickMember}
         />
       )}
-      <View className="border-border gap-1.5 border-t px-2.5 py-2">
+      <View className="border-border gap-1.5 border-t px-2.5 py-2 md:border-t-0 md:pb-5">
         {isTooLong && (
           <Text variant="secondary" role="alert" className="text-destructive px-1">
             {t("common:tooLong", { max: MAX_COMMENT_LENGTH })} {length}/{MAX_COMMENT_LENGTH}
