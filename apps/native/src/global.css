@@ -58,3 +58,27 @@
   font-family: var(--font-mono);
   font-weight: 600;
 }
+
+/* Browser defaults that have no equivalent on a phone. */
+@layer base {
+  :root {
+    @variant web {
+      color-scheme: dark;
+      scrollbar-color: var(--color-selected) transparent;
+      /* Chinese has no italic face, and a slanted one is hard to read. */
+      font-synthesis-style: none;
+    }
+  }
+
+  textarea {
+    @variant web {
+      resize: none;
+    }
+  }
+
+  :focus-visible {
+    @variant web {
+      outline-color: var(--color-primary);
+    }
+  }
+}

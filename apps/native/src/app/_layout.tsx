@@ -13,9 +13,6 @@ import { useLanguageSync } from "@/hooks/use-language-sync";
 
 export { CrashScreen as ErrorBoundary } from "@/components/navigation/crash-screen";
 
-// Puts Projects below a screen that a link or a reload opened, so that Back has a destination.
-export const unstable_settings = { anchor: "(tabs)" };
-
 export default function RootLayout() {
   useLanguageSync();
 

@@ -1,4 +1,5 @@
 import { type NativeStackNavigationOptions, Stack } from "expo-router";
+import { useNavigationState } from "expo-router/react-navigation";
 
 import { BackButton } from "@/components/navigation/back-button";
 import { renderScreenFrame } from "@/components/navigation/screen-frame";
@@ -8,22 +9,29 @@ import {
   STACK_OPTIONS,
 } from "@/components/navigation/screen-options";
 
-// The first screen of a nested native stack gets no system Back button.
-const FIRST_SCREEN_OPTIONS: NativeStackNavigationOptions = {
-  ...STACK_OPTIONS,
+const BACK_BUTTON_OPTIONS: NativeStackNavigationOptions = {
   headerLeft: () => <BackButton />,
   unstable_headerLeftItems: () => [
     { type: "custom", element: <BackButton />, hidesSharedBackground: true },
   ],
 };
 
+/** The first screen of a nested native stack gets no system Back button. */
+function FirstScreenBackButton({ routeKey }: { routeKey: string }) {
+  const isFirstScreen = useNavigationState((state) => state.routes[0].key === routeKey);
+  return isFirstScreen && <Stack.Screen options={BACK_BUTTON_OPTIONS} />;
+}
+
 export function ProjectStack() {
   return (
     <Stack
-      screenLayout={renderScreenFrame}
-      screenOptions={({ navigation, route }) =>
-        navigation.getState().routes[0]?.key === route.key ? FIRST_SCREEN_OPTIONS : STACK_OPTIONS
-      }
+      screenOptions={STACK_OPTIONS}
+      screenLayout={(props) => (
+        <>
+          <FirstScreenBackButton routeKey={props.route.key} />
+          {renderScreenFrame(props)}
+        </>
+      )}
     >
       <Stack.Screen name="(tabs)" />
       <Stack.Screen name="shots/[shotId]" />

@@ -11,6 +11,10 @@ import { useDeferredLink } from "@/hooks/use-deferred-link";
 import { useSession } from "@/hooks/use-session";
 import type { Session } from "@/lib/session-state";
 
+// Puts Projects below a screen that a link or a reload opened, so that Back has a destination.
+// A layout anchor would do the same, but must not be a protected route.
+const ABOVE_TABS = { unstable_requiredScreensBelow: ["(tabs)"] };
+
 function getEntryRoute(session: Session | null) {
   if (!session) return "sign-in";
   return session.user.displayName ? "(tabs)" : "display-name";
@@ -24,11 +28,11 @@ export function RootStack() {
     <Stack screenLayout={renderScreenFrame} screenOptions={STACK_OPTIONS}>
       <Stack.Protected guard={entryRoute === "(tabs)"} redirectTo={entryRoute}>
         <Stack.Screen name="(tabs)" options={HEADERLESS_OPTIONS} />
-        <Stack.Screen name="projects/[projectId]" options={HEADERLESS_OPTIONS} />
-        <Stack.Screen name="unsynced-changes" />
-        <Stack.Screen name="new-project" options={getSheetOptions()} />
-        <Stack.Screen name="account" options={getSheetOptions()} />
-        <Stack.Screen name="paywall" options={MODAL_OPTIONS} />
+        <Stack.Screen name="projects/[projectId]" {...ABOVE_TABS} options={HEADERLESS_OPTIONS} />
+        <Stack.Screen name="unsynced-changes" {...ABOVE_TABS} />
+        <Stack.Screen name="new-project" {...ABOVE_TABS} options={getSheetOptions()} />
+        <Stack.Screen name="account" {...ABOVE_TABS} options={getSheetOptions()} />
+        <Stack.Screen name="paywall" {...ABOVE_TABS} options={MODAL_OPTIONS} />
       </Stack.Protected>
 
       <Stack.Protected guard={entryRoute === "sign-in"} redirectTo={entryRoute}>

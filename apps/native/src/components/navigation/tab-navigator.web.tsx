@@ -13,7 +13,7 @@ export function TabNavigator({ tabs }: { tabs: Tab[] }) {
   return (
     <SafeAreaInsetsContext value={{ ...insets, bottom: 0 }}>
       <Tabs
-        backBehavior="history"
+        backBehavior="initialRoute"
         screenOptions={{ headerShown: false }}
         tabBar={(props) =>
           !isWide && <BottomTabBar {...props} tabs={tabs} bottomInset={insets.bottom} />
