@@ -13,7 +13,9 @@ async function signInThroughForm(page, email) {
   await page.getByRole("textbox", { name: "6-digit code" }).fill(code);
 }
 
-test("a new user signs in with a code, gives a name and creates a project", async ({ openDevice }) => {
+test("a new user signs in with a code, gives a name and creates a project", async ({
+  openDevice,
+}) => {
   const page = await openDevice(null, "/");
 
   await signInThroughForm(page, createEmailAddress());
@@ -50,7 +52,10 @@ test("a project link continues after sign-in", async ({ openDevice, owner, proje
   await expect(page.getByRole("textbox", { name: "Title" })).toHaveValue("Night Ferry");
 });
 
-test("acceptance 11: switching to English changes the menus and keeps the project name", async ({ openDevice, owner }) => {
+test("acceptance 11: switching to English changes the menus and keeps the project name", async ({
+  openDevice,
+  owner,
+}) => {
   await createProject(owner, { title: "夜戏" });
   const page = await openDevice(owner, "/", { locale: "zh-CN" });
   await expect(page.getByRole("button", { name: "夜戏, 所有者" })).toBeVisible();
@@ -66,7 +71,10 @@ test("acceptance 11: switching to English changes the menus and keeps the projec
   await expect(page.getByRole("menuitem", { name: "Settings" })).toBeVisible();
 });
 
-test("a language chosen offline reaches the account's other device", async ({ openDevice, owner }) => {
+test("a language chosen offline reaches the account's other device", async ({
+  openDevice,
+  owner,
+}) => {
   const page = await openDevice(owner, "/me");
   await expect(page.getByRole("radio", { name: "System" })).toBeChecked();
 
@@ -98,7 +106,10 @@ test("signing out returns to the sign-in form", async ({ openDevice, owner }) =>
   await expect(page.getByRole("button", { name: "Send me a code" })).toBeVisible();
 });
 
-test("deleting the account lists the owned projects and erases them", async ({ openDevice, owner }) => {
+test("deleting the account lists the owned projects and erases them", async ({
+  openDevice,
+  owner,
+}) => {
   await createProject(owner, { title: "First Pour" });
   const page = await openDevice(owner, "/account");
 

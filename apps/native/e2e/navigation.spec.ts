@@ -2,7 +2,11 @@ import { createProject } from "./support/api";
 import { DESKTOP_OPTIONS } from "./support/environment";
 import { expect, test } from "./support/fixtures";
 
-test("Back leads from a reloaded screen to its project, then to Projects", async ({ openDevice, owner, projectId }) => {
+test("Back leads from a reloaded screen to its project, then to Projects", async ({
+  openDevice,
+  owner,
+  projectId,
+}) => {
   const page = await openDevice(owner, `/projects/${projectId}/settings`);
   await expect(page.getByRole("heading", { name: "Settings" })).toBeVisible();
 
@@ -25,7 +29,11 @@ test("the browser's Back returns to the previous tab", async ({ openDevice, owne
   await expect(page.getByRole("tab", { name: "Board" })).toHaveAttribute("aria-selected", "true");
 });
 
-test("the sidebar reaches every tab from a pushed screen", async ({ openDevice, owner, projectId }) => {
+test("the sidebar reaches every tab from a pushed screen", async ({
+  openDevice,
+  owner,
+  projectId,
+}) => {
   const page = await openDevice(owner, `/projects/${projectId}/settings`, DESKTOP_OPTIONS);
 
   for (const name of ["Members", "Board", "Inbox", "Me", "Projects"]) {
@@ -65,7 +73,11 @@ test("a closed menu returns the focus to its button", async ({ openDevice, owner
   await expect(menuButton).toBeFocused();
 });
 
-test("the owner deletes a project by typing its title", async ({ openDevice, owner, projectId }) => {
+test("the owner deletes a project by typing its title", async ({
+  openDevice,
+  owner,
+  projectId,
+}) => {
   const page = await openDevice(owner, `/projects/${projectId}/settings`);
   const deleteButton = page.getByRole("button", { name: "Delete project" });
 

@@ -1,6 +1,7 @@
+import { createHash } from "node:crypto";
+
 import { fireEvent, screen } from "@testing-library/react-native";
 import { openAuthSessionAsync } from "expo-web-browser";
-import { createHash } from "node:crypto";
 import { Alert } from "react-native";
 
 import { getSession } from "@/lib/session";

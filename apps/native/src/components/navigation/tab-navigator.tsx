@@ -13,7 +13,7 @@ export function TabNavigator({ tabs }: { tabs: Tab[] }) {
     // content under the bar and gives each tab its own provider, whose inset includes the bar.
     <SafeAreaInsetsContext value={{ ...insets, bottom: 0 }}>
       <NativeTabs
-backBehavior="initialRoute"
+        backBehavior="initialRoute"
         backgroundColor={colors.surfaceNavigation}
         iconColor={{ default: colors.muted, selected: colors.primary }}
         labelStyle={{

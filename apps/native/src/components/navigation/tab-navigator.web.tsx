@@ -13,7 +13,8 @@ export function TabNavigator({ tabs }: { tabs: Tab[] }) {
   return (
     <SafeAreaInsetsContext value={{ ...insets, bottom: 0 }}>
       <Tabs
-        backBehavior="initialRoute"
+        // Only "history" gives each tab a browser history entry. The anchor just picks the first tab.
+        backBehavior="history"
         screenOptions={{ headerShown: false }}
         tabBar={(props) =>
           !isWide && <BottomTabBar {...props} tabs={tabs} bottomInset={insets.bottom} />
