@@ -15,7 +15,7 @@ function createCamera(center: Coordinate, zoom: number): Camera {
   return { center: toLatLng(center), zoom, heading: 0, pitch: 0 };
 }
 
-function GoogleMap({ pin, center, onPick }: MapPickerProps) {
+export function GoogleMap({ pin, center, onPick }: MapPickerProps) {
   const mapRef = useRef<MapView>(null);
   const isInteractive = onPick !== undefined;
 

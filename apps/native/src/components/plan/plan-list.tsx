@@ -57,6 +57,7 @@ export function PlanList() {
       data={rows}
       keyExtractor={(row) => row.key}
       renderItem={renderRow}
+      shouldUpdateActiveItem
       onReorder={handleReorder}
       panGesture={panGesture}
       ListFooterComponent={<PlanFooter shotsWithoutScene={shotsByScene.get(null) ?? []} />}

@@ -1,7 +1,7 @@
 import IconCalendarPlus from "@tabler/icons-react-native/IconCalendarPlus";
 import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
-import { useReorderableDrag } from "react-native-reorderable-list";
+import { useIsActive, useReorderableDrag } from "react-native-reorderable-list";
 
 import { ActionRow } from "@/components/plan/action-row";
 import { SceneSummary } from "@/components/plan/scene-summary";
@@ -40,6 +40,7 @@ export function PlanSceneRow({ row, shots }: { row: SceneRow; shots: readonly Sh
   const { canEdit } = usePermissions();
   const { openScene } = usePlanRoutes();
   const startDrag = useReorderableDrag();
+  const isDragged = useIsActive();
 
   function handleLongPress(): void {
     haptics.selection();
@@ -49,7 +50,7 @@ export function PlanSceneRow({ row, shots }: { row: SceneRow; shots: readonly Sh
   return (
     <View className={cn("px-4", !isScheduled && "pb-2.5")}>
       <View
-        testID={`scene-${scene.number}`}
+        testID={isDragged ? "dragged-scene" : `scene-${scene.number}`}
         className={cn(
           "overflow-hidden",
           isScheduled
@@ -57,6 +58,7 @@ export function PlanSceneRow({ row, shots }: { row: SceneRow; shots: readonly Sh
             : "rounded-xl border border-dashed border-input bg-background",
           isFirst && "rounded-t-xl border-t",
           isLast && "rounded-b-xl",
+          isDragged && "rounded-xl border border-solid border-primary",
         )}
       >
         <Pressable
