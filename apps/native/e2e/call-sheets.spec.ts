@@ -22,7 +22,11 @@ async function getSunTime(page: Page, name: RegExp): Promise<string> {
   return page.getByRole("img", { name }).innerText();
 }
 
-test("acceptance 6: a map pin fills in weather and sun times", async ({ owner, projectId, openDevice }) => {
+test("acceptance 6: a map pin fills in weather and sun times", async ({
+  owner,
+  projectId,
+  openDevice,
+}) => {
   const { route } = await createSheet(owner, projectId, getDateAfter(1));
   const page = await openDevice(owner, route);
   const conditions = page.getByTestId("conditions");
@@ -43,17 +47,31 @@ test("acceptance 6: a map pin fills in weather and sun times", async ({ owner, p
   await expect(page.getByRole("img", { name: /^Sunrise \d\d:\d\d$/ })).toBeVisible();
 });
 
-test("acceptance 7: the PDF lists the whole call sheet", async ({ owner, projectId, openDevice }) => {
+test("acceptance 7: the PDF lists the whole call sheet", async ({
+  owner,
+  projectId,
+  openDevice,
+}) => {
   const date = getDateAfter(1);
-  const { dayId, route } = await createSheet(owner, projectId, date, { ...PIER, generalCall: "17:30", notes: "Park at the north gate." });
-  const sceneId = await createRow(owner, projectId, "scenes", { number: "1", name: "The Pier", timeOfDay: "dusk", shootDayId: dayId });
+  const { dayId, route } = await createSheet(owner, projectId, date, {
+    ...PIER,
+    generalCall: "17:30",
+    notes: "Park at the north gate.",
+  });
+  const sceneId = await createRow(owner, projectId, "scenes", {
+    number: "1",
+    name: "The Pier",
+    timeOfDay: "dusk",
+    shootDayId: dayId,
+  });
   await createShots(owner, projectId, [{ sceneId, content: "Mara runs", durationSec: 4.5 }]);
   const crew = [
     { name: "Lena Okafor", role: "Director", callTime: "17:00" },
     { name: "Theo Marsh", role: "Cinematographer", callTime: "16:30" },
     { name: "Inês Duarte", role: "Cast", callTime: "18:15" },
   ];
-  for (const values of crew) await createRow(owner, projectId, "crew-calls", { callSheetId: dayId, ...values });
+  for (const values of crew)
+    await createRow(owner, projectId, "crew-calls", { callSheetId: dayId, ...values });
   const page = await openDevice(owner, route);
   const summary = await page.getByText(SUMMARIES).innerText();
   const temperatures = await page.getByText(TEMPERATURES).innerText();
@@ -69,14 +87,21 @@ test("acceptance 7: the PDF lists the whole call sheet", async ({ owner, project
     expect(pages[0]).toContain(text);
   }
   expect(pages[0]).toMatch(/The Pier\s+Dusk\s+1\s+4\.5s/);
-  expect(pages[0]).toMatch(/Theo Marsh\s+Cinematographer\s+16:30\s+Lena Okafor\s+Director\s+17:00\s+Inês Duarte\s+Cast\s+18:15/);
+  expect(pages[0]).toMatch(
+    /Theo Marsh\s+Cinematographer\s+16:30\s+Lena Okafor\s+Director\s+17:00\s+Inês Duarte\s+Cast\s+18:15/,
+  );
   expect(pages[0]).toMatch(/Park at the north gate\.[^]*Issued /);
 });
 
-test("a PDF with 60 crew rows repeats the table header on each page", async ({ owner, projectId, openDevice }) => {
+test("a PDF with 60 crew rows repeats the table header on each page", async ({
+  owner,
+  projectId,
+  openDevice,
+}) => {
   const { dayId, route } = await createSheet(owner, projectId, "2031-05-14", PIER);
   const names = Array.from({ length: 60 }, (_, index) => `Grip ${index + 100}`);
-  for (const name of names) await createRow(owner, projectId, "crew-calls", { callSheetId: dayId, name });
+  for (const name of names)
+    await createRow(owner, projectId, "crew-calls", { callSheetId: dayId, name });
   const page = await openDevice(owner, route);
 
   await page.getByRole("button", { name: "Export PDF" }).tap();
@@ -89,7 +114,11 @@ test("a PDF with 60 crew rows repeats the table header on each page", async ({ o
   }
 });
 
-test("an English PDF prints Chinese and markup as typed", async ({ owner, projectId, openDevice }) => {
+test("an English PDF prints Chinese and markup as typed", async ({
+  owner,
+  projectId,
+  openDevice,
+}) => {
   const values = { placeName: "横店影视城", notes: "<b>Bring</b> boots & 雨衣" };
   const { route } = await createSheet(owner, projectId, "2031-05-14", values);
   const page = await openDevice(owner, route);
@@ -102,7 +131,11 @@ test("an English PDF prints Chinese and markup as typed", async ({ owner, projec
 });
 
 for (const timezoneId of ["Pacific/Auckland", "America/Los_Angeles"]) {
-  test(`the date and the times read the same in ${timezoneId}`, async ({ owner, projectId, openDevice }) => {
+  test(`the date and the times read the same in ${timezoneId}`, async ({
+    owner,
+    projectId,
+    openDevice,
+  }) => {
     const kashgar = { lat: 39.47, lng: 75.99, generalCall: "00:30" };
     const { route } = await createSheet(owner, projectId, "2020-12-21", kashgar);
 
@@ -115,7 +148,11 @@ for (const timezoneId of ["Pacific/Auckland", "America/Los_Angeles"]) {
   });
 }
 
-test("place search tells the two 横店 apart and sets the time zone", async ({ owner, projectId, openDevice }) => {
+test("place search tells the two 横店 apart and sets the time zone", async ({
+  owner,
+  projectId,
+  openDevice,
+}) => {
   const { route } = await createSheet(owner, projectId, getDateAfter(1));
   const page = await openDevice(owner, route);
 
@@ -130,7 +167,11 @@ test("place search tells the two 横店 apart and sets the time zone", async ({ 
     .toMatchObject({ placeName: "横店", lat: 29.15698, timeZone: "Asia/Shanghai" });
 });
 
-test("an offline edit reaches a viewer's sheet after reconnecting", async ({ owner, projectId, openDevice }) => {
+test("an offline edit reaches a viewer's sheet after reconnecting", async ({
+  owner,
+  projectId,
+  openDevice,
+}) => {
   const { route } = await createSheet(owner, projectId, getDateAfter(1));
   const viewerPage = await openDevice(await addMember(owner, projectId, "viewer"), route);
   const page = await openDevice(owner, route);

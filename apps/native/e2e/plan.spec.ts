@@ -2,7 +2,11 @@ import { callApi, createRow } from "./support/api";
 import { DESKTOP_OPTIONS } from "./support/environment";
 import { expect, test } from "./support/fixtures";
 
-test("a new scene is assigned to a new day and appears on its call sheet", async ({ owner, projectId, openDevice }) => {
+test("a new scene is assigned to a new day and appears on its call sheet", async ({
+  owner,
+  projectId,
+  openDevice,
+}) => {
   const page = await openDevice(owner, `/projects/${projectId}/plan`);
 
   await page.getByRole("button", { name: "Add scene" }).tap();
@@ -15,10 +19,17 @@ test("a new scene is assigned to a new day and appears on its call sheet", async
   await expect(page.getByTestId("call-sheet").getByText("The Pier")).toBeVisible();
 });
 
-test("dragging a scene under another day schedules it there", async ({ owner, projectId, openDevice }) => {
+test("dragging a scene under another day schedules it there", async ({
+  owner,
+  projectId,
+  openDevice,
+}) => {
   const firstDayId = await createRow(owner, projectId, "shoot-days", {});
   const secondDayId = await createRow(owner, projectId, "shoot-days", {});
-  const sceneId = await createRow(owner, projectId, "scenes", { number: "1", shootDayId: firstDayId });
+  const sceneId = await createRow(owner, projectId, "scenes", {
+    number: "1",
+    shootDayId: firstDayId,
+  });
   await createRow(owner, projectId, "scenes", { number: "2", shootDayId: secondDayId });
   const page = await openDevice(owner, `/projects/${projectId}/plan`, DESKTOP_OPTIONS);
   const target = await page.getByTestId("scene-2").boundingBox();

@@ -23,7 +23,7 @@ export function createSheetProject({ role = "editor", sheet = {}, crew = [] } = 
   const forecast = { ...FORECAST };
   server.addRoute("GET", "/forecast", ({ query }) => ({
     ...forecast,
-    timeZone: query.get("timeZone") || forecast.timeZone,
+    timeZone: query.timeZone || forecast.timeZone,
   }));
   const project = server.addProject({ role, title: "Night Ferry" });
   const dayId = project.addRow("shootDays", { date: DATE });

@@ -13,12 +13,14 @@ export async function readPrintedPdf(page: Page): Promise<string[]> {
 
   // The fonts load only from the app's origin.
   const printPage = await page.context().newPage();
-  await printPage.route(printUrl, (route) => route.fulfill({ contentType: "text/html", body: html }));
+  await printPage.route(printUrl, (route) =>
+    route.fulfill({ contentType: "text/html", body: html }),
+  );
   await printPage.goto(printUrl);
   await printPage.evaluate(() => document.fonts.ready);
   await printPage.pdf({ path: pdfPath, preferCSSPageSize: true });
   await printPage.close();
 
   const text = execFileSync("pdftotext", ["-layout", pdfPath, "-"], { encoding: "utf8" });
-  return text.split("\f").slice(0, -1);
+  return text.replace(/ +/g, " ").split("\f").slice(0, -1);
 }

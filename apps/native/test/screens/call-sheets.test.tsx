@@ -185,7 +185,11 @@ describe("export", () => {
 
     const [options] = jest.mocked(printToFileAsync).mock.lastCall;
     const [uri, { mimeType }] = jest.mocked(shareAsync).mock.lastCall;
-    expect(options).toMatchObject({ width: 595, height: 842, html: expect.stringContaining("12–18°C") });
+    expect(options).toMatchObject({
+      width: 595,
+      height: 842,
+      html: expect.stringContaining("12–18°C"),
+    });
     expect(decodeURI(uri)).toMatch(/\/Day 1 call sheet - Night Ferry\.pdf$/);
     expect(mimeType).toBe("application/pdf");
   });

@@ -130,7 +130,10 @@ test("a new day follows the last one", async () => {
   await pressButton("Add day");
   await pressButton("Add day");
 
-  expect(project.getRows("shootDays").map(({ date }) => date)).toEqual(["2031-05-14", "2031-05-15"]);
+  expect(project.getRows("shootDays").map(({ date }) => date)).toEqual([
+    "2031-05-14",
+    "2031-05-15",
+  ]);
 });
 
 test("the scenes of a deleted day become unscheduled", async () => {

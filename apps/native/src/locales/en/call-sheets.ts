@@ -65,6 +65,8 @@ export default {
     near: "Near {{city}} · {{country}}",
     credit: "Place data from GeoNames, CC BY 4.0",
     tapMap: "Tap the map to set the pin",
+    noPin: "No position yet",
+    noMapTitle: "Where is the shoot?",
     noMap: "Search for the nearest town, or use your position, to get weather and sun times.",
     useCurrent: "Use my position",
     permissionDenied: "Location access is off. Search or set the pin instead.",

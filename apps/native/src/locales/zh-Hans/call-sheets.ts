@@ -64,6 +64,8 @@ export default {
     near: "{{city}}附近 · {{country}}",
     credit: "地名数据来自 GeoNames，CC BY 4.0",
     tapMap: "点按地图标记位置",
+    noPin: "还没有位置",
+    noMapTitle: "在哪里拍摄？",
     noMap: "搜索最近的城镇或使用当前位置，即可获取天气和日出日落时间。",
     useCurrent: "使用当前位置",
     permissionDenied: "定位权限已关闭。请改用搜索或标记位置。",

@@ -64,6 +64,8 @@ export default {
     near: "{{city}}附近 · {{country}}",
     credit: "地名資料來自 GeoNames，CC BY 4.0",
     tapMap: "點一下地圖標記位置",
+    noPin: "還沒有位置",
+    noMapTitle: "在哪裡拍攝？",
     noMap: "搜尋最近的城鎮或使用目前位置，即可取得天氣和日出日落時間。",
     useCurrent: "使用目前位置",
     permissionDenied: "定位權限已關閉。請改用搜尋或標記位置。",

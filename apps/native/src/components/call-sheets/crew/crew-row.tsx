@@ -20,7 +20,7 @@ export function CrewRow({ crewCall }: { crewCall: CrewCall }) {
   const { updateRow } = useProjectActions();
   const { openCrewCall } = usePlanRoutes();
   const phoneUrl = getPhoneUrl(phone);
-  const detail = [role, phone].filter(Boolean).join(" · ");
+  const detail = [role, phone.replaceAll(" ", "\u00A0")].filter(Boolean).join(" · ");
   const time = <Text className="px-3 font-mono-semibold">{callTime}</Text>;
 
   return (

@@ -30,7 +30,12 @@ export function DeleteSheetButton({ sheetId }: { sheetId: string }) {
 
   return (
     <Card>
-      <ListRow destructive icon={IconTrash} title={t("delete")} onPress={confirmDelete} />
+      <ListRow
+        destructive
+        icon={IconTrash}
+        title={t("delete")}
+        onPress={() => void confirmDelete()}
+      />
     </Card>
   );
 }

@@ -21,7 +21,7 @@ export function NotesSection({ field }: { field: DraftField }) {
         multiline
         label={t("notes")}
         placeholder={t("notesPlaceholder")}
-        inputClassName="text-[15px] web:field-sizing-content"
+        inputClassName="text-[15px] web:field-sizing-content web:resize-none"
         maxCodePoints={SHEET_TEXT_LIMITS.notes}
         {...field}
       />

@@ -12,6 +12,7 @@ import { PlaceResults } from "@/components/call-sheets/location/place-results";
 import type { SheetProps } from "@/components/call-sheets/sheet-props";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
+import { EmptyState } from "@/components/ui/empty-state";
 import { HeaderActions } from "@/components/ui/header-actions";
 import { Screen } from "@/components/ui/screen";
 import { READING_WIDTH } from "@/components/ui/scroll-screen";
@@ -21,7 +22,6 @@ import { useLocationForm } from "@/hooks/use-location-form";
 import { useServices } from "@/hooks/use-services";
 import { SHEET_TEXT_LIMITS } from "@/lib/call-sheets/fields";
 import type { Place } from "@/lib/call-sheets/queries";
-import { colors } from "@/lib/theme";
 
 export function LocationEditor({ sheet }: SheetProps) {
   const { t } = useTranslation(["callSheets", "common"]);
@@ -68,7 +68,11 @@ export function LocationEditor({ sheet }: SheetProps) {
               {MapPicker ? (
                 <MapPicker pin={pin} center={center} onPick={setPin} />
               ) : (
-                <IconMapSearch size={56} color={colors.input} strokeWidth={1.25} />
+                <EmptyState
+                  icon={IconMapSearch}
+                  title={t("location.noMapTitle")}
+                  message={t("location.noMap")}
+                />
               )}
               <View className="absolute inset-x-2.5 top-2.5" style={{ pointerEvents: "box-none" }}>
                 <CurrentPositionButton onFound={movePin} />
@@ -76,7 +80,7 @@ export function LocationEditor({ sheet }: SheetProps) {
             </Card>
             <PinRow
               pin={pin}
-              hint={t(MapPicker ? "location.tapMap" : "location.noMap")}
+              hint={t(MapPicker ? "location.tapMap" : "location.noPin")}
               onRemove={() => form.setValues({ pin: null })}
             />
             {isOnline && searchText.trim() !== "" && (
