@@ -1,5 +1,4 @@
 import { act, fireEvent, screen, userEvent } from "@testing-library/react-native";
-import { toast } from "burnt";
 import { renderRouter } from "expo-router/testing-library";
 import type { ReactNode } from "react";
 import { Alert } from "react-native";
@@ -16,6 +15,7 @@ import { deviceStorage } from "@/lib/storage";
 import { API_URL, connectNetwork, setNetworkOnline } from "./mocks/network";
 import { TestServer } from "./server/test-server";
 
+export { getToastTitles } from "./get-toast-titles";
 export { HttpError } from "./server/http-error";
 export { TestServer };
 
@@ -102,8 +102,4 @@ export async function pressAlertButton(label: string): Promise<void> {
   if (!button) throw new Error(`The last alert has no button "${label}".`);
   await act(async () => button.onPress?.());
   await advanceTime();
-}
-
-export function getToastTitles(): string[] {
-  return jest.mocked(toast).mock.calls.map(([{ title }]) => title);
 }

@@ -57,14 +57,10 @@ export class ProjectReplica {
   }
 
   /** `mutationId` names the queued mutation that `changeSet` acknowledges. */
-  async apply(
-    changeSet: ChangeSet,
-    { serverOffsetMs, mutationId }: Pick<Cursor, "serverOffsetMs" | "mutationId">,
-  ): Promise<void> {
+  async apply(changeSet: ChangeSet, mutationId: string | null): Promise<void> {
     const cursor = {
       epoch: changeSet.epoch,
       updatedAt: changeSet.updatedAt,
-      serverOffsetMs,
       mutationId,
     };
     const isComplete = changeSet.updatedAfter === null;

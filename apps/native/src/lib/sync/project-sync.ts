@@ -6,6 +6,7 @@ import type { MutationQueue } from "@/lib/sync/mutation-queue";
 import { ProjectReplica } from "@/lib/sync/project-replica";
 import { ProjectView } from "@/lib/sync/project-view";
 import { RetryLoop } from "@/lib/sync/retry-loop";
+import { getServerNow, recordServerTime } from "@/lib/sync/server-clock";
 
 // A rebase replays the whole queue, so a long queue is rebased once per this many responses.
 const REBASE_INTERVAL = 25;
@@ -98,7 +99,7 @@ export class ProjectSync {
 
   /** An edit must outrank the value that the user saw, even on a slow device clock. */
   private getEditedAt(operation: Operation): number {
-    const serverNow = this.dependencies.clock.now() + (this.replica.cursor?.serverOffsetMs ?? 0);
+    const serverNow = getServerNow(this.dependencies);
     const row = this.view.tables[operation.table].get(operation.rowId);
     if (operation.kind !== "update" || !row || !("fieldEditedAt" in row)) return serverNow;
     return Math.max(
@@ -168,17 +169,15 @@ export class ProjectSync {
   }
 
   private async applyResponse(response: ChangeSet, mutationId: string | null): Promise<void> {
-    const { transport, clock } = this.dependencies;
+    const { transport } = this.dependencies;
     // After a database restore the epoch differs. Without a cursor, a write returns only its own rows.
     const isUsable =
       this.replica.canApply(response) && (mutationId === null || this.replica.cursor !== null);
     const changeSet = isUsable ? response : await transport.fetchChanges(this.projectId, undefined);
     if (this.loop.isStopped) return;
 
-    await this.replica.apply(changeSet, {
-      serverOffsetMs: Date.parse(changeSet.serverTime) - clock.now(),
-      mutationId,
-    });
+    recordServerTime(this.dependencies, changeSet.serverTime);
+    await this.replica.apply(changeSet, mutationId);
     this.isRemoved = false;
     if (mutationId) this.queue.remove(mutationId);
   }
@@ -192,8 +191,8 @@ export class ProjectSync {
     )
       return;
 
-    if (cursor && "shots" in event && event.updatedAfter !== null && this.replica.canApply(event)) {
-      await this.replica.apply(event, { serverOffsetMs: cursor.serverOffsetMs, mutationId: null });
+    if ("shots" in event && event.updatedAfter !== null && this.replica.canApply(event)) {
+      await this.replica.apply(event, null);
     } else {
       this.needsFetch = true;
     }

@@ -17,13 +17,12 @@ export const CURSOR_KEY = `v${FORMAT_VERSION}.cursor`;
 const cursorSchema = z.object({
   epoch: z.string(),
   updatedAt: z.string(),
-  /** The server's clock minus this device's. */
-  serverOffsetMs: z.number(),
   /** The last mutation that the rows include. A crash can leave it in the queue. */
   mutationId: z.string().nullable(),
 });
 
-const rowSchema = z.object({ id: z.string(), deletedAt: z.string().nullable() }).loose();
+// Rows are the server's own output, and a check of each field would slow the start of a large project.
+const rowSchema = z.custom<Row>((row) => typeof (row as Row | null)?.id === "string");
 
 export type Cursor = z.infer<typeof cursorSchema>;
 export type CachedProject = { cursor: Cursor | null; rows: TableRows };
@@ -54,7 +53,7 @@ export function parseCacheEntries(entries: CacheEntry[]): CachedProject {
       .filter(([key]) => key.startsWith(prefix))
       .map(([, json]) => parseJson(json, rowSchema));
     if (tableRows.includes(undefined)) cursor = null;
-    return tableRows.filter((row) => row !== undefined) as Row[];
+    return tableRows.filter((row) => row !== undefined);
   });
   return { cursor, rows };
 }
