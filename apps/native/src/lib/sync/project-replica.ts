@@ -11,7 +11,7 @@ function isSamePosition(a: Cursor, b: Cursor | null): boolean {
 /** Keeps one project's confirmed rows and cursor in memory and in the row cache. */
 export class ProjectReplica {
   cursor: Cursor | null = null;
-  private hasReadCache = false;
+  hasReadCache = false;
   /** The last cursor that this instance read from or wrote to the cache. */
   private cachedCursor: Cursor | null = null;
   /** Whether the cache holds exactly the confirmed rows, so that a partial write is safe. */

@@ -31,7 +31,11 @@ export class ProjectSync {
     this.view = new ProjectView(dependencies.userId);
     this.replica = new ProjectReplica(projectId, this.view, dependencies);
     this.loop = new RetryLoop({
-      runStep: () => this.runExclusive(() => this.runStep()),
+      runStep: async () => {
+        // Outside the lock, which another tab can hold for a whole request timeout.
+        if (!this.replica.hasReadCache) await this.loadStoredState();
+        return this.runExclusive(() => this.runStep());
+      },
       onSettled: () => this.rebase(),
       clock: dependencies.clock,
     });
