@@ -38,7 +38,7 @@ export function JumpTile({ shotId, isCurrent, onPress }: JumpTileProps) {
             <Text variant="mono" className="ml-auto text-muted">{`×${shot.takes}`}</Text>
           )}
         </View>
-        <ShotContent shot={shot} variant="caption" numberOfLines={1} />
+        <ShotContent shot={shot} variant="caption" numberOfLines={2} />
       </StoryboardCard>
       {isCurrent && <View className="absolute inset-0 rounded-xl border-2 border-primary" />}
     </PressableScale>

@@ -16,12 +16,14 @@ export const SIDE_PANEL_WIDTH = 400;
 const WIDE_MIN_WIDTH = 720;
 const COMPACT_MAX_HEIGHT = 640;
 const MIN_FRAME_HEIGHT = 120;
-const SPLIT_FRAME_WIDTH_FRACTION = 0.48;
+const SPLIT_FRAME_WIDTH_FRACTION = 0.6;
+const SPLIT_MIN_DETAILS_WIDTH = 172;
+const GUTTER = 16;
 const WIDE_PADDING = 24;
 // The next-shot hint, the take buttons and "Mark shot", with their spacing.
 const CONTROLS_HEIGHT = { regular: 256, compact: 204 };
 // One line each of heading, content and dialogue, and the camera fields. More than that scrolls.
-const DETAILS_HEIGHT = { regular: 176, compact: 164 };
+const DETAILS_HEIGHT = { regular: 180, compact: 172 };
 
 /** Gives the frame the space of `page` that the details and the controls leave. */
 export function getPageLayout(page: Size, aspectRatio: AspectRatio): PageLayout {
@@ -39,7 +41,13 @@ export function getPageLayout(page: Size, aspectRatio: AspectRatio): PageLayout 
     return createLayout("wide", width, page.height - WIDE_PADDING);
   }
   if (parseAspectRatio(aspectRatio) < 1) {
-    return createLayout("split", page.width * SPLIT_FRAME_WIDTH_FRACTION, bodyHeight);
+    const maxWidth = page.width - GUTTER - SPLIT_MIN_DETAILS_WIDTH;
+    const width = Math.min(page.width * SPLIT_FRAME_WIDTH_FRACTION, maxWidth);
+    return createLayout("split", width, bodyHeight);
   }
-  return createLayout("stacked", page.width, bodyHeight - DETAILS_HEIGHT[density]);
+
+  // A frame spans the page or stays inside the gutters.
+  const height = bodyHeight - DETAILS_HEIGHT[density];
+  const isFullBleed = height * parseAspectRatio(aspectRatio) >= page.width;
+  return createLayout("stacked", page.width - (isFullBleed ? 0 : GUTTER * 2), height);
 }

@@ -1,0 +1,50 @@
+import { createShots, uploadImage } from "./support/api";
+import { DESKTOP_OPTIONS } from "./support/environment";
+import { expect, test } from "./support/fixtures";
+
+const READY_COLOR = "rgb(108, 184, 255)";
+
+test("acceptance 3: a card shows the thumbnail, status color and duration", async ({
+  owner,
+  projectId,
+  openDevice,
+}) => {
+  const [shotId] = await createShots(owner, projectId, [
+    { content: "Door opens", durationSec: 4.5 },
+    { content: "She turns", durationSec: 2 },
+  ]);
+  await uploadImage(owner, projectId, shotId);
+
+  const page = await openDevice(owner, `/projects/${projectId}/board`);
+
+  const card = page.getByRole("button", { name: "Shot 01, Door opens" });
+  await expect(card).toContainText("4.5s");
+  await expect(card.getByTestId("status-bar")).toHaveCSS("background-color", READY_COLOR);
+  await expect
+    .poll(() => card.locator("img").evaluate((image: HTMLImageElement) => image.naturalWidth))
+    .toBeGreaterThan(0);
+  await expect(page.getByTestId("board-runtime")).toHaveText("0:06.5");
+});
+
+test("playback seeks by the timeline and by the arrow keys", async ({
+  owner,
+  projectId,
+  openDevice,
+}) => {
+  await createShots(owner, projectId, [
+    { content: "Door opens", durationSec: 300 },
+    { content: "She turns", durationSec: 300, dialogue: "Not this time." },
+  ]);
+  const page = await openDevice(owner, `/projects/${projectId}/board`, DESKTOP_OPTIONS);
+  await page.getByRole("button", { name: "Play storyboard" }).click();
+  await page.getByRole("button", { name: "Pause" }).click();
+
+  const timeline = page.getByRole("slider", { name: "Timeline" });
+  const bounds = (await timeline.boundingBox())!;
+  await timeline.click({ position: { x: bounds.width * 0.75, y: bounds.height / 2 } });
+  await expect(page.getByTestId("caption")).toHaveText("Not this time.");
+
+  await page.keyboard.press("ArrowLeft");
+  await expect(page.getByTestId("player-header")).toContainText("Door opens");
+  await expect(page.getByTestId("playback-position")).toHaveText("0:00.0");
+});
