@@ -14,7 +14,7 @@ export function ShortcutLegend() {
   const { t } = useTranslation("onSet");
 
   return (
-    <View className="flex-row flex-wrap justify-center gap-x-4 gap-y-1 px-4 pt-1 pb-4">
+    <View className="flex-row flex-wrap justify-center gap-x-4 gap-y-1 px-4 pt-1">
       {SHORTCUTS.map(([keys, action]) => (
         <View key={action} className="flex-row items-center gap-1.5">
           <Text variant="mono" className="rounded bg-surface-elevated px-1.5 py-0.5">

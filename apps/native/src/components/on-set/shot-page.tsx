@@ -14,6 +14,8 @@ import { useTakeActions } from "@/hooks/use-take-actions";
 import { type PageLayout, SIDE_PANEL_WIDTH } from "@/lib/on-set/page-layout";
 import { cn } from "@/utils/cn";
 
+const SIDE_PANEL_MIN_HEIGHT = 540;
+
 interface ShotPageProps {
   shotId: string;
   nextShotId: string | undefined;
@@ -57,9 +59,12 @@ export function ShotPage({ shotId, nextShotId, layout, onShowShot }: ShotPagePro
 
   if (kind === "wide") {
     return (
-      <View className="flex-1 flex-row gap-2 pr-2 pl-4">
-        <View className="flex-1 items-center justify-center pb-4">{viewfinder}</View>
-        <View style={{ width: SIDE_PANEL_WIDTH }}>
+      <View className="flex-1 flex-row items-center justify-center gap-2 pb-4 pl-4">
+        {viewfinder}
+        <View
+          className="max-h-full"
+          style={{ width: SIDE_PANEL_WIDTH, height: Math.max(layout.frame.height, SIDE_PANEL_MIN_HEIGHT) }}
+        >
           <ScrollView>{details}</ScrollView>
           {controls}
           {Platform.OS === "web" && <ShortcutLegend />}
