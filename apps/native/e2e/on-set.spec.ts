@@ -80,6 +80,25 @@ test("a swipe that starts on a take button turns the page and counts no take", a
   await expect.poll(() => getStoredTakes(owner, projectId)).toEqual([0, 1, 0]);
 });
 
+test("a mouse drag that starts on a take button counts no take", async ({
+  owner,
+  projectId,
+  openDevice,
+}) => {
+  await createShots(owner, projectId, SHOTS);
+  const page = await openDevice(owner, `/projects/${projectId}/on-set`, DESKTOP_OPTIONS);
+
+  await page.getByRole("button", { name: "+ take" }).hover();
+  const { y } = (await page.getByRole("button", { name: "+ take" }).boundingBox())!;
+  await page.mouse.down();
+  await page.mouse.move(100, y + 50, { steps: 40 });
+  await page.mouse.up();
+  await expectOpenShot(page, "She turns");
+  await page.getByRole("button", { name: "+ take" }).click();
+
+  await expect.poll(() => getStoredTakes(owner, projectId)).toEqual([0, 1, 0]);
+});
+
 test("the keyboard turns pages, counts takes and marks shots", async ({
   owner,
   projectId,

@@ -6,5 +6,5 @@ export function useOpenPlayback(): (shotId?: string) => void {
   const projectId = useProjectId();
 
   return (shotId) =>
-    router.push({ pathname: "/projects/[projectId]/playback", params: { projectId, shotId } });
+    router.navigate({ pathname: "/projects/[projectId]/playback", params: { projectId, shotId } });
 }

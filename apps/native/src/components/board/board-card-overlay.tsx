@@ -24,7 +24,10 @@ export function BoardCardOverlay({ shotId, shotSize }: BoardCardOverlayProps) {
       {!hasImage && (
         <>
           <ViewfinderCorners size={10} inset={7} color={colors.input} />
-          <Text variant="mono" className="absolute bottom-2.5 left-3 rounded bg-card px-1 text-muted">
+          <Text
+            variant="mono"
+            className="absolute bottom-2.5 left-3 rounded bg-card px-1 text-muted"
+          >
             {t(`size.${shotSize}`)}
           </Text>
         </>

@@ -34,7 +34,7 @@ export function BoardCard({ shotId }: { shotId: string }) {
     <PressableScale
       aria-label={label}
       className="grow"
-      onPress={() => router.push(`/projects/${projectId}/shots/${shotId}`)}
+      onPress={() => router.navigate(`/projects/${projectId}/shots/${shotId}`)}
     >
       <StoryboardCard frame={frame} status={shot.status}>
         <View className="flex-row items-center gap-1.5">

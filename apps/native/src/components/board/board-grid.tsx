@@ -14,7 +14,7 @@ export function BoardGrid({ shotIds }: { shotIds: readonly string[] }) {
   const columnCount = getColumnCount(width);
 
   return (
-    <View className="flex-1" onLayout={handleLayout}>
+    <View testID="board-grid" className="flex-1" onLayout={handleLayout}>
       <FlashList
         data={shotIds}
         numColumns={columnCount}

@@ -24,7 +24,7 @@ export function JumpGrid({ run, onSelect }: JumpGridProps) {
 
   if (run.shots.length === 0) return <OnSetEmptyState run={run} />;
   return (
-    <View className="mt-2 flex-1" onLayout={handleLayout}>
+    <View testID="jump-grid" className="mt-2 flex-1" onLayout={handleLayout}>
       <FlashList
         data={run.shots}
         numColumns={columnCount}

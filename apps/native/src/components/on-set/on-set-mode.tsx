@@ -3,6 +3,7 @@ import { useState } from "react";
 import { View } from "react-native";
 
 import { JumpSheet } from "@/components/on-set/jump-sheet";
+import { NumberLockPrompt } from "@/components/on-set/number-lock-prompt";
 import { OnSetEmptyState } from "@/components/on-set/on-set-empty-state";
 import { OnSetHeader } from "@/components/on-set/on-set-header";
 import { ShotPager } from "@/components/on-set/shot-pager";
@@ -36,6 +37,7 @@ export function OnSetMode() {
               size={pageSize}
               hasShortcuts={!isJumpSheetOpen}
             />
+            <NumberLockPrompt />
           </>
         ) : (
           <OnSetEmptyState run={run} />

@@ -20,15 +20,24 @@ interface ShotPageProps {
   shotId: string;
   nextShotId: string | undefined;
   layout: PageLayout;
+  isDragged: () => boolean;
   onShowShot: (shotId: string) => void;
 }
 
-export function ShotPage({ shotId, nextShotId, layout, onShowShot }: ShotPageProps) {
+export function ShotPage({ shotId, nextShotId, layout, isDragged, onShowShot }: ShotPageProps) {
   const { t } = useTranslation("onSet");
   const shot = useShot(shotId);
   const { addTake, removeTake, toggleShot } = useTakeActions(shot);
   const isCompleted = shot?.status === "shot";
   const { kind, isCompact } = layout;
+
+  // A browser fires a click when a mouse drag ends over the button that it started on.
+  function ignoreAfterDrag(action?: () => void) {
+    if (!action) return undefined;
+    return () => {
+      if (!isDragged()) action();
+    };
+  }
 
   const hint = (
     <NextShotHint
@@ -52,8 +61,17 @@ export function ShotPage({ shotId, nextShotId, layout, onShowShot }: ShotPagePro
   const controls = (
     <View className={cn("px-4 pb-2", isCompact ? "gap-2" : "gap-2.5 pt-2")}>
       {hint}
-      <TakeCounter takes={shot.takes} isCompact={isCompact} onAdd={addTake} onRemove={removeTake} />
-      <MarkShotButton isCompleted={isCompleted} isCompact={isCompact} onPress={toggleShot} />
+      <TakeCounter
+        takes={shot.takes}
+        isCompact={isCompact}
+        onAdd={ignoreAfterDrag(addTake)}
+        onRemove={ignoreAfterDrag(removeTake)}
+      />
+      <MarkShotButton
+        isCompleted={isCompleted}
+        isCompact={isCompact}
+        onPress={ignoreAfterDrag(toggleShot)}
+      />
     </View>
   );
 
@@ -63,9 +81,12 @@ export function ShotPage({ shotId, nextShotId, layout, onShowShot }: ShotPagePro
         {viewfinder}
         <View
           className="max-h-full"
-          style={{ width: SIDE_PANEL_WIDTH, height: Math.max(layout.frame.height, SIDE_PANEL_MIN_HEIGHT) }}
+          style={{
+            width: SIDE_PANEL_WIDTH,
+            height: Math.max(layout.frame.height, SIDE_PANEL_MIN_HEIGHT),
+          }}
         >
-          <ScrollView>{details}</ScrollView>
+          <ScrollView className="web:touch-pan-y">{details}</ScrollView>
           {controls}
           {Platform.OS === "web" && <ShortcutLegend />}
         </View>
@@ -77,10 +98,10 @@ export function ShotPage({ shotId, nextShotId, layout, onShowShot }: ShotPagePro
       {kind === "split" ? (
         <View className="flex-1 flex-row pl-4">
           {viewfinder}
-          <ScrollView className="flex-1">{details}</ScrollView>
+          <ScrollView className="web:touch-pan-y flex-1">{details}</ScrollView>
         </View>
       ) : (
-        <ScrollView className="flex-1" contentContainerClassName="gap-3">
+        <ScrollView className="web:touch-pan-y flex-1" contentContainerClassName="gap-3">
           <View className="items-center">{viewfinder}</View>
           {details}
         </ScrollView>

@@ -51,16 +51,17 @@ export function ShotPager({ run, currentShotId, size, hasShortcuts }: ShotPagerP
         // With keys, the carousel stays on its shot when pages before it are added or removed.
         keyExtractor={(shotId) => shotId}
         defaultIndex={currentIndex}
-        renderWindowSize={3}
+        renderWindowSize={2}
         animation={PAGE_ANIMATION}
         style={{ width: size.width, height: size.height }}
         onConfigurePanGesture={configurePanGesture}
         onSnapToItem={run.handlePageChange}
-        renderItem={({ item, index }) => (
+        renderItem={({ item, index, relativeProgress }) => (
           <ShotPage
             shotId={item}
             nextShotId={findNextShotId(pageIds, index, remainingIds)}
             layout={layout}
+            isDragged={() => item === currentShotId && Math.abs(relativeProgress.get()) > 0.01}
             onShowShot={showShot}
           />
         )}

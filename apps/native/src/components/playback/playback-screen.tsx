@@ -1,16 +1,16 @@
 import IconPlayerPlay from "@tabler/icons-react-native/IconPlayerPlay";
 import { useTranslation } from "react-i18next";
-import { SafeAreaView } from "react-native-safe-area-context";
 
 import { Player, type PlayerProps } from "@/components/playback/player";
 import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
+import { Screen } from "@/components/ui/screen";
 
 export function PlaybackScreen(props: PlayerProps) {
   const { t } = useTranslation("board");
 
   return (
-    <SafeAreaView style={{ flex: 1, backgroundColor: "black" }}>
+    <Screen edges={["top", "bottom"]}>
       {props.clips.length > 0 ? (
         <Player {...props} />
       ) : (
@@ -23,6 +23,6 @@ export function PlaybackScreen(props: PlayerProps) {
           }
         />
       )}
-    </SafeAreaView>
+    </Screen>
   );
 }

@@ -25,8 +25,9 @@ export function SeekBar({ clips, clipIndex, playback, renderThumbnail, onSkip }:
   const { t } = useTranslation("board");
   const [{ width }, handleLayout] = useLayoutSize();
   const runtimeMs = getRuntimeMs(clips);
+  const { positionMs, seek } = playback;
 
-  const seekToPointer = ({ x }: { x: number }) => playback.seek((x / width) * runtimeMs);
+  const seekToPointer = ({ x }: { x: number }) => seek((x / width) * runtimeMs);
   const panGesture = usePanGesture({
     runOnJS: true,
     minDistance: 0,
@@ -60,9 +61,9 @@ export function SeekBar({ clips, clipIndex, playback, renderThumbnail, onSkip }:
             width: 4,
             borderRadius: 2,
             backgroundColor: colors.foreground,
-            boxShadow: "0 0 0 2px black",
+            boxShadow: `0 0 0 2px ${colors.background}`,
             pointerEvents: "none",
-            transform: [{ translateX: (playback.positionMs / runtimeMs) * width }],
+            transform: [{ translateX: (positionMs / runtimeMs) * width }],
             transitionProperty: "transform",
             transitionDuration: TICK_INTERVAL_MS,
             transitionTimingFunction: "linear",

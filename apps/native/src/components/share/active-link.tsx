@@ -1,21 +1,15 @@
 import IconCopy from "@tabler/icons-react-native/IconCopy";
 import IconShare2 from "@tabler/icons-react-native/IconShare2";
-import * as Clipboard from "expo-clipboard";
 import { useTranslation } from "react-i18next";
-import { Platform, Share, View } from "react-native";
+import { View } from "react-native";
 
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { Text } from "@/components/ui/text";
-import { toast } from "@/lib/toast";
+import { CAN_SHARE_LINK, copyLink, shareLink } from "@/lib/link-actions";
 
 export function ActiveLink({ url }: { url: string }) {
   const { t } = useTranslation(["share", "common"]);
-
-  async function copyLink() {
-    await Clipboard.setStringAsync(url);
-    toast.success(t("copied"));
-  }
 
   return (
     <>
@@ -34,14 +28,19 @@ export function ActiveLink({ url }: { url: string }) {
         </Text>
       </Card>
       <View className="flex-row gap-2.5">
-        <Button className="flex-1" icon={IconCopy} label={t("copy")} onPress={copyLink} />
-        {Platform.OS !== "web" && (
+        <Button
+          className="flex-1"
+          icon={IconCopy}
+          label={t("copy")}
+          onPress={() => copyLink(url)}
+        />
+        {CAN_SHARE_LINK && (
           <Button
             className="flex-1"
             variant="secondary"
             icon={IconShare2}
             label={t("common:share")}
-            onPress={() => Share.share({ message: url })}
+            onPress={() => shareLink(url)}
           />
         )}
       </View>

@@ -64,7 +64,7 @@ export function ShareLinkControls() {
               icon={IconLinkOff}
               title={t("revoke")}
               disabled={!isOnline || mutation.isPending}
-              onPress={revokeLink}
+              onPress={() => void revokeLink()}
             />
           </Card>
         </>

@@ -13,7 +13,7 @@ export interface PageLayout {
 
 export const SIDE_PANEL_WIDTH = 400;
 
-const WIDE_MIN_WIDTH = 720;
+const WIDE_MIN_WIDTH = 640;
 const COMPACT_MAX_HEIGHT = 640;
 const MIN_FRAME_HEIGHT = 120;
 const SPLIT_FRAME_WIDTH_FRACTION = 0.6;
