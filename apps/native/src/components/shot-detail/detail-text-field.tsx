@@ -53,7 +53,7 @@ export function DetailTextField({
       <ShotTextInput
         ref={inputRef}
         aria-label={label}
-        readOnly={!canEdit}
+        editable={canEdit}
         placeholder={canEdit ? placeholder : "–"}
         scrollEnabled={false}
         value={editor.text}
