@@ -88,6 +88,23 @@ test("a language chosen offline reaches the account's other device", async ({
   await expect(otherPage.getByRole("tab", { name: "專案" })).toBeVisible();
 });
 
+test("System follows the device live, and reports it to the server", async ({
+  openDevice,
+  owner,
+}) => {
+  const page = await openDevice(owner, "/");
+  await expect(page.getByRole("tab", { name: "Projects" })).toBeVisible();
+  const report = page.waitForRequest((request) => request.method() === "PATCH");
+
+  await page.evaluate(() => {
+    Object.defineProperty(navigator, "languages", { value: ["zh-HK"] });
+    window.dispatchEvent(new Event("languagechange"));
+  });
+
+  await expect(page.getByRole("tab", { name: "專案" })).toBeVisible();
+  expect((await report).headers()["accept-language"]).toBe("zh-Hant");
+});
+
 test("a new display name shows in the member list", async ({ openDevice, owner, projectId }) => {
   const membersPage = await openDevice(owner, `/projects/${projectId}/members`);
   const page = await openDevice(owner, "/account");

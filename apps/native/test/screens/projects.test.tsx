@@ -1,3 +1,4 @@
+import { captureException } from "@sentry/react-native";
 import { fireEvent, screen } from "@testing-library/react-native";
 import { Alert } from "react-native";
 
@@ -195,4 +196,20 @@ test("an unknown link leads back to Projects", async () => {
   await pressButton("Open Takeboard");
 
   expect(getPathname()).toBe("/");
+});
+
+test("a render error is reported, and Try again restores the app", async () => {
+  const consoleError = jest.spyOn(console, "error").mockImplementation(() => {});
+  const error = new Error("Render failed");
+  const MeAccessory = jest.fn(() => {
+    throw error;
+  });
+  await renderApp({ route: "/me", services: { MeAccessory } });
+  expect(captureException).toHaveBeenCalledWith(error);
+  MeAccessory.mockImplementation(() => null);
+
+  await pressButton("Try again");
+
+  expect(screen.getByText("App language")).toBeOnTheScreen();
+  consoleError.mockRestore();
 });

@@ -1,12 +1,16 @@
-import IconPointFilled from "@tabler/icons-react-native/IconPointFilled";
 import { Stack, useRouter } from "expo-router";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
 import { useProjectMenu } from "@/components/navigation/use-project-menu";
 import { useWideProjectHeader } from "@/components/navigation/use-wide-project-header";
 import { Button } from "@/components/ui/button";
 import { HeaderActions } from "@/components/ui/header-actions";
 import { usePermissions, useProject } from "@/hooks/use-project";
+
+function RecordingDot() {
+  return <View className="bg-primary mr-0.5 size-2.5 rounded-full" />;
+}
 
 /** Sets the header that the project's five tabs share. */
 export function ProjectHeader() {
@@ -30,10 +34,9 @@ export function ProjectHeader() {
         {canTrack && (
           <Button
             label={t("navigation.onSet")}
-            icon={IconPointFilled}
+            icon={RecordingDot}
             variant="tint"
             size="sm"
-            className="gap-1 pl-2.5"
             onPress={() => router.push(`/projects/${project.id}/on-set`)}
           />
         )}

@@ -33,8 +33,8 @@ export function useWideProjectHeader(menuItems: MenuItem[]): WideProjectHeader |
       <View className="hidden flex-row items-center gap-2 pr-1 lg:flex">
         <View className="flex-row pr-1">
           {members.slice(0, MAX_AVATAR_COUNT).map((member) => (
-            <View key={member.id} className="border-background -ml-2 rounded-full border-2">
-              <Avatar name={member.displayName} userId={member.userId} size={28} />
+            <View key={member.id} className="border-background -ml-1.5 rounded-full border-2">
+              <Avatar name={member.displayName} userId={member.userId} size={30} />
             </View>
           ))}
         </View>

@@ -13,8 +13,8 @@ export function ProjectDetails() {
   return (
     <>
       <Card divided>
-        <ListRow title={t("title.label")} value={project.title} />
-        <ListRow title={t("aspectRatio.label")} value={project.aspectRatio} />
+        <ListRow title={t("title.label")} subtitle={project.title} />
+        <ListRow title={t("aspectRatio.label")} subtitle={project.aspectRatio} />
       </Card>
       <Notice message={t("settings.readOnly")} />
     </>

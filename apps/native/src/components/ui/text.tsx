@@ -4,10 +4,14 @@ import { cn } from "@/utils/cn";
 
 export const MAX_FONT_SCALE = 1.6;
 
+// The Latin display face has one heavy weight. The bold applies to its Chinese fallback only.
+const DISPLAY_CLASSES =
+  "font-display text-foreground web:font-bold web:[font-synthesis-weight:none]";
+
 const VARIANT_CLASSES = {
-  largeTitle: "font-display text-foreground text-[34px] leading-[40px]",
-  title: "font-display text-foreground text-[26px] leading-[32px]",
-  heading: "font-display text-foreground text-[20px] leading-[26px]",
+  largeTitle: `${DISPLAY_CLASSES} text-[34px] leading-[40px]`,
+  title: `${DISPLAY_CLASSES} text-[26px] leading-[32px]`,
+  heading: `${DISPLAY_CLASSES} text-[20px] leading-[26px]`,
   input: "font-sans text-foreground text-[17px] leading-[22px]",
   body: "font-sans text-foreground text-[15px] leading-[20px]",
   secondary: "font-sans text-muted text-[13px] leading-[18px]",

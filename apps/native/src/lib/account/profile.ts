@@ -1,12 +1,16 @@
+import { getLocales } from "expo-localization";
+
 import { api, unwrapResponse } from "@/lib/api/client";
 import type { User } from "@/lib/api/types";
-import type { LanguagePreference } from "@/lib/i18n/language";
+import { i18n } from "@/lib/i18n";
+import { type Language, type LanguagePreference, resolveLanguage } from "@/lib/i18n/language";
 import { queryClient } from "@/lib/query-client";
 import { getSession, updateSessionUser } from "@/lib/session";
 import { getAccountStorage } from "@/lib/storage";
 
 export const PROFILE_QUERY_KEY = ["profile"];
 const PENDING_LOCALE_KEY = "pendingLocale";
+const DEVICE_LANGUAGE_KEY = "deviceLanguage";
 
 function getPendingLocale(): LanguagePreference | undefined {
   return getAccountStorage().getString(PENDING_LOCALE_KEY) as LanguagePreference | undefined;
@@ -33,7 +37,18 @@ export async function syncProfile({ signal }: { signal: AbortSignal }): Promise<
 export function setLanguagePreference(locale: LanguagePreference): void {
   getAccountStorage().set(PENDING_LOCALE_KEY, locale);
   updateSessionUser({ locale });
+  // The request's Accept-Language header tells the server what "system" resolves to.
+  void i18n.changeLanguage(resolveLanguage(locale, getLocales()));
   void queryClient.resetQueries({ queryKey: PROFILE_QUERY_KEY });
+}
+
+/** Keeps e-mails and pushes in the device's language after it changes. Sign-in reports the first. */
+export function reportDeviceLanguage(language: Language): void {
+  const previousLanguage = getAccountStorage().getString(DEVICE_LANGUAGE_KEY) ?? language;
+  getAccountStorage().set(DEVICE_LANGUAGE_KEY, language);
+  if (language !== previousLanguage && getSession()?.user.locale === "system") {
+    setLanguagePreference("system");
+  }
 }
 
 export async function saveDisplayName(displayName: string): Promise<void> {

@@ -31,7 +31,7 @@ export function SidebarLink({ href, label, className, children }: SidebarLinkPro
         aria-label={label}
         aria-current={isCurrent ? "page" : undefined}
         className={cn(
-          "min-h-10 flex-row items-center gap-2.5 rounded-[10px] px-3",
+          "min-h-11 flex-row items-center gap-2.5 rounded-[10px] px-3",
           isCurrent ? "bg-primary-tint" : "hover:bg-surface-elevated",
           className,
         )}
