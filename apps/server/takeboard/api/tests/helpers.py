@@ -19,6 +19,14 @@ def get_project_url(project, path=""):
     return f"/api/v1/projects/{project.id}{path}"
 
 
+def get_shot_url(shot, path=""):
+    return get_project_url(shot.project, f"/shots/{shot.id}{path}")
+
+
+def fetch_changes(client, project, cursor=None):
+    return client.get(get_project_url(project, "/changes"), {"updatedAfter": cursor} if cursor else {}).json()
+
+
 def get_error_code(response):
     return response.json()["errors"][0]["code"]
 
