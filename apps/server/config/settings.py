@@ -39,12 +39,15 @@ MIDDLEWARE = [
     "django.middleware.security.SecurityMiddleware",
     "django.middleware.clickjacking.XFrameOptionsMiddleware",
     "corsheaders.middleware.CorsMiddleware",
+    "django.middleware.common.CommonMiddleware",
     "whitenoise.middleware.WhiteNoiseMiddleware",
     "takeboard.api.middleware.compress_json",
+    "takeboard.api.middleware.disable_default_caching",
     "takeboard.api.middleware.enforce_row_security",
 ]
 
 ROOT_URLCONF = "config.urls"
+APPEND_SLASH = False
 TIME_ZONE = "UTC"
 USE_I18N = False
 

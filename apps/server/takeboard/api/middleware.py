@@ -31,6 +31,17 @@ def enforce_row_security(get_response: Handler) -> Handler:
     return handle_request
 
 
+def disable_default_caching(get_response: Handler) -> Handler:
+    """Keep responses out of HTTP caches, which outlive a sign-out, unless the view has set Cache-Control."""
+
+    def handle_request(request: HttpRequest) -> HttpResponse:
+        response = get_response(request)
+        response.setdefault("Cache-Control", "no-store")
+        return response
+
+    return handle_request
+
+
 def compress_json(get_response: Handler) -> Handler:
     """Gzip JSON at the fastest level. Django's GZipMiddleware has a fixed, slower level and also compresses JPEG."""
 

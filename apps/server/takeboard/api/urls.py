@@ -1,4 +1,6 @@
-from django.urls import include, path
+from django.urls import include, path, re_path
+
+from takeboard.api.not_found import UnknownRouteView
 
 RESOURCES = [
     "auth",
@@ -17,4 +19,7 @@ RESOURCES = [
     "imports",
 ]
 
-urlpatterns = [path("", include(f"takeboard.api.{resource}.urls")) for resource in RESOURCES]
+urlpatterns = [
+    *(path("", include(f"takeboard.api.{resource}.urls")) for resource in RESOURCES),
+    re_path("", UnknownRouteView.as_view()),
+]

@@ -2,14 +2,14 @@ from typing import Any
 from uuid import UUID
 
 from django.contrib.postgres.expressions import ArraySubquery
-from django.db.models import F, OuterRef, Subquery
+from django.db.models import Case, F, OuterRef, Q, Subquery, When
 
 from takeboard.projects.models import Membership
 from takeboard.shots.models import ReferenceImage, Shot, ShotStatus
 
 COVER_IMAGE_COUNT = 4
 # Covers come from the opening shots only, so that a summary's cost does not grow with the project.
-COVER_CANDIDATE_COUNT = 24
+COVER_CANDIDATE_COUNT = 16
 
 
 def list_project_summaries(user_id: UUID, *, project_id: UUID | None = None) -> list[dict[str, Any]]:
@@ -34,6 +34,7 @@ def list_project_summaries(user_id: UUID, *, project_id: UUID | None = None) -> 
 def _select_first_image_ids() -> ArraySubquery:
     """Select the first image id, or NULL, of each opening shot of the outer query's project."""
     images = ReferenceImage.objects.filter(shot_id=OuterRef("id"), deleted_at=None).order_by("sort_index")
-    shots = Shot.objects.filter(project_id=OuterRef("project_id"), deleted_at=None).exclude(status=ShotStatus.DROPPED)
-    image_ids = shots.order_by("sort_index").values(image_id=Subquery(images.values("id")[:1]))
-    return ArraySubquery(image_ids[:COVER_CANDIDATE_COUNT])
+    # As a filter, the status would lower the planner's row estimate until it sorts the whole project.
+    image_id = Case(When(~Q(status=ShotStatus.DROPPED), then=Subquery(images.values("id")[:1])))
+    shots = Shot.objects.filter(project_id=OuterRef("project_id"), deleted_at=None).order_by("sort_index")
+    return ArraySubquery(shots.values(image_id=image_id)[:COVER_CANDIDATE_COUNT])
