@@ -5,7 +5,15 @@ import { useShotOutlines } from "@/hooks/use-shot-outlines";
 import { buildClips } from "@/lib/board/timeline";
 
 export function renderShotThumbnail(shotId: string) {
-  return <ShotFrame shotId={shotId} size="thumbnail" isCropped className="flex-1" />;
+  return (
+    <ShotFrame
+      shotId={shotId}
+      size="thumbnail"
+      isCropped
+      hasDiagram={false}
+      className="bg-selected flex-1"
+    />
+  );
 }
 
 /** The open project's timeline. Pressing a segment plays the storyboard from there. */

@@ -12,6 +12,8 @@ export interface FrameProps {
   shotSize: ShotSize;
   /** Without it, `className` or `style` must give the frame both dimensions. */
   aspectRatio?: AspectRatio;
+  /** False leaves a frame without an image blank, where it is too narrow for a diagram. */
+  hasDiagram?: boolean;
   className?: string;
   style?: StyleProp<ViewStyle>;
   /** Overlays, positioned against the frame. */
@@ -19,7 +21,15 @@ export interface FrameProps {
 }
 
 /** Shows a reference image, or the framing diagram when there is none or it fails to load. */
-export function Frame({ source, shotSize, aspectRatio, className, style, children }: FrameProps) {
+export function Frame({
+  source,
+  shotSize,
+  aspectRatio,
+  hasDiagram = true,
+  className,
+  style,
+  children,
+}: FrameProps) {
   const [failedSource, setFailedSource] = useState<ImageSource | null>(null);
 
   return (
@@ -39,7 +49,7 @@ export function Frame({ source, shotSize, aspectRatio, className, style, childre
           onError={() => setFailedSource(source)}
         />
       ) : (
-        <FramingDiagram shotSize={shotSize} aspectRatio={aspectRatio} />
+        hasDiagram && <FramingDiagram shotSize={shotSize} aspectRatio={aspectRatio} />
       )}
       {children}
     </View>

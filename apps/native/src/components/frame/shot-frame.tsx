@@ -3,7 +3,10 @@ import { useImageSource, useShotImages } from "@/hooks/use-images";
 import { useProject } from "@/hooks/use-project";
 import { useShot } from "@/hooks/use-shots";
 
-interface ShotFrameProps extends Pick<FrameProps, "className" | "style" | "children"> {
+interface ShotFrameProps extends Pick<
+  FrameProps,
+  "hasDiagram" | "className" | "style" | "children"
+> {
   shotId: string;
   size: "thumbnail" | "full";
   imageIndex?: number;

@@ -27,7 +27,7 @@ export function CameraFields({
   ];
 
   return (
-    <Card className={cn("mt-2 gap-px bg-border", !isNarrow && "flex-row flex-wrap")}>
+    <Card className={cn("my-2 gap-px bg-border", !isNarrow && "flex-row flex-wrap")}>
       {fields.map(([label, value]) => (
         <View
           key={label}

@@ -9,8 +9,9 @@ import { Text } from "@/components/ui/text";
 import { useScene } from "@/hooks/use-scenes";
 import { useShot, useShotNumber } from "@/hooks/use-shots";
 
-// Longer content would push the camera fields off the page in the title size.
-const MAX_TITLE_LENGTH = 60;
+// Both limits keep the camera fields visible: longer content is set smaller, and longer text follows them.
+const MAX_TITLE_LENGTH = 48;
+const MAX_LEADING_TEXT_LENGTH = 100;
 
 interface ShotDetailsProps {
   shotId: string;
@@ -33,9 +34,19 @@ export function ShotDetails({ shotId, isNarrow }: ShotDetailsProps) {
       {sceneParts.filter(Boolean).join(" · ")}
     </Text>
   );
+  const hasLongText = shot.content.length + shot.dialogue.length > MAX_LEADING_TEXT_LENGTH;
+  const cameraFields = (
+    <CameraFields
+      shotSize={shot.shotSize}
+      movement={shot.movement}
+      focalLengthMm={shot.focalLengthMm}
+      durationSec={shot.durationSec}
+      isNarrow={isNarrow}
+    />
+  );
 
   return (
-    <View className="gap-1 px-4 pb-2">
+    <View className="gap-1 px-4">
       <View className="flex-row items-center gap-2">
         <Text variant="input" className="font-mono-semibold">
           {number}
@@ -46,20 +57,15 @@ export function ShotDetails({ shotId, isNarrow }: ShotDetailsProps) {
         </View>
       </View>
       {isNarrow && scene && sceneLine}
+      {hasLongText && cameraFields}
       <ShotContent
         shot={shot}
         role="heading"
         variant={isNarrow || shot.content.length > MAX_TITLE_LENGTH ? "heading" : "title"}
       />
       <ShotDialogue dialogue={shot.dialogue} variant={isNarrow ? "body" : "input"} />
-      <CameraFields
-        shotSize={shot.shotSize}
-        movement={shot.movement}
-        focalLengthMm={shot.focalLengthMm}
-        durationSec={shot.durationSec}
-        isNarrow={isNarrow}
-      />
-      {shot.notes !== "" && <Text className="mt-2 text-muted">{shot.notes}</Text>}
+      {!hasLongText && cameraFields}
+      {shot.notes !== "" && <Text className="pb-2 text-muted">{shot.notes}</Text>}
     </View>
   );
 }

@@ -12,7 +12,7 @@ export interface SharedStoryboardProps {
   storyboard: SharedStoryboard;
 }
 
-interface SharedFrameProps extends Pick<FrameProps, "aspectRatio" | "className"> {
+interface SharedFrameProps extends Pick<FrameProps, "aspectRatio" | "hasDiagram" | "className"> {
   token: string;
   shot: SharedShot;
   size: "thumbnail" | "full";
@@ -30,19 +30,13 @@ export function createFrameRenderer(
   size: "thumbnail" | "full",
 ): (shotId: string) => ReactNode {
   const shotsById = new Map(storyboard.shots.map((shot) => [shot.id, shot]));
-  const aspectRatio = size === "full" ? storyboard.aspectRatio : undefined;
+  const frameProps =
+    size === "full"
+      ? { aspectRatio: storyboard.aspectRatio, className: "flex-1" }
+      : { hasDiagram: false, className: "bg-selected flex-1" };
 
   return (shotId) => {
     const shot = shotsById.get(shotId);
-    if (!shot) return null;
-    return (
-      <SharedFrame
-        token={token}
-        shot={shot}
-        size={size}
-        aspectRatio={aspectRatio}
-        className="flex-1"
-      />
-    );
+    return shot && <SharedFrame token={token} shot={shot} size={size} {...frameProps} />;
   };
 }
