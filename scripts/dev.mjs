@@ -1,9 +1,8 @@
 // Prepare the database, then run the server and Expo until either exits.
 import { spawn } from "node:child_process";
-import { createRequire } from "node:module";
-import path from "node:path";
 
-import { ROOT_DIRECTORY, runPython, startServer } from "./server.mjs";
+import { APP_DIRECTORY, copyPublicFilesToDevProject, EXPO_CLI_PATH } from "./expo.mjs";
+import { runPython, startServer } from "./server.mjs";
 
 const apiPort = process.env.API_PORT ?? "8000";
 const expoPort = process.env.EXPO_PORT ?? "8081";
@@ -20,12 +19,12 @@ const server = startServer(
     APP_URL: process.env.APP_URL ?? `http://localhost:${expoPort}`,
   },
 );
-const expoCliPath = createRequire(import.meta.url).resolve("expo/bin/cli");
+copyPublicFilesToDevProject();
 const expo = spawn(
   process.execPath,
-  [expoCliPath, "start", "--dev-client", "--port", expoPort, "dev"],
+  [EXPO_CLI_PATH, "start", "--dev-client", "--port", expoPort, "dev"],
   {
-    cwd: path.join(ROOT_DIRECTORY, "apps/native"),
+    cwd: APP_DIRECTORY,
     stdio: "inherit",
     env: { ...process.env, EXPO_PUBLIC_DEV_API_PORT: apiPort },
   },

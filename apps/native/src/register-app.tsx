@@ -7,6 +7,7 @@ import type { ReactElement } from "react";
 import { setApiUrl } from "@/lib/api/client";
 import { startCrashReports } from "@/lib/crash-reports";
 import { loadFonts } from "@/lib/fonts";
+import { registerServiceWorker } from "@/lib/service-worker";
 import { type Services, ServicesContext } from "@/lib/services";
 import { routes } from "@/routes";
 
@@ -14,6 +15,7 @@ export function registerApp(services: Services): void {
   startCrashReports(process.env.EXPO_PUBLIC_SENTRY_DSN);
   setApiUrl(services.apiUrl);
   loadFonts();
+  registerServiceWorker();
   registerRootComponent(function App(): ReactElement {
     return (
       <ServicesContext value={services}>

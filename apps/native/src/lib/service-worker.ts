@@ -1,0 +1,2 @@
+/** Phones have the app installed already: see service-worker.web.ts. */
+export function registerServiceWorker(): void {}
