@@ -58,7 +58,9 @@ export function applyTextChange(draft: Draft, nextText: string, selection: TextR
     return count;
   };
   const maxPrefixLength = countMatches((offset) => text[offset] === nextText[offset]);
-  const maxSuffixLength = countMatches((offset) => text.at(-1 - offset) === nextText.at(-1 - offset));
+  const maxSuffixLength = countMatches(
+    (offset) => text.at(-1 - offset) === nextText.at(-1 - offset),
+  );
 
   const lengthAfterSelection = Math.max(text.length - selection.end, 0);
   const minSuffixLength = Math.min(maxSuffixLength, lengthAfterSelection);
