@@ -17,6 +17,9 @@ import { parseAspectRatio } from "@/lib/frame/aspect-ratio";
 import { i18n } from "@/lib/i18n";
 import { calculateTotals } from "@/lib/shots/totals";
 
+// Longer dialogue and notes take the full width. In the content column they could outgrow a page.
+const MAX_INLINE_DETAILS_LENGTH = 160;
+
 const CIRCLE = "M3 12a9 9 0 1 0 18 0a9 9 0 1 0-18 0";
 const STATUS_ICON_PATHS: Record<ShotStatus, string> = {
   draft: CIRCLE,
@@ -29,7 +32,8 @@ const STYLES = `
   th, td { padding-left: 5px; padding-right: 5px; }
   th { white-space: nowrap; }
   td { padding-top: 4px; padding-bottom: 4px; }
-  .scene { break-after: avoid; }
+  .continued td { border-bottom: 0; }
+  .continued, .scene { break-after: avoid; }
   .scene td { padding-top: 5px; padding-bottom: 5px; background: var(--fill); }
   .scene strong + span { margin-left: 8px; }
   .value { font-family: var(--mono); font-size: 10.5px; }
@@ -74,25 +78,35 @@ function renderSceneRow({ scene, shots }: SceneRun, language: string): Html {
 function renderShotRow(shot: ExportShot, { aspectRatio, thumbnails, language }: RowOptions): Html {
   const t = i18n.getFixedT(language, "film");
   const imageUri = thumbnails.get(shot.id) ?? null;
-  return html`<tr class="${shot.status}">
-    <td class="mono"><strong>${shot.number}</strong></td>
-    <td>${renderPrintFrame({ imageUri, shotSize: shot.shotSize, aspectRatio })}</td>
-    <td>
-      <p class="content multiline ${shot.content ? "" : "muted"}">
-        ${shot.content || t("untitledShot")}
-      </p>
-      <p class="dialogue multiline muted">${shot.dialogue && `“${shot.dialogue}”`}</p>
-      <p class="notes multiline muted">${shot.notes}</p>
-    </td>
-    <td class="value">${t(`size.${shot.shotSize}`)}</td>
-    <td class="value">${t(`movement.${shot.movement}`)}</td>
-    <td class="value right">${shot.focalLengthMm === null ? "–" : `${shot.focalLengthMm}mm`}</td>
-    <td class="value right">${formatDuration(shot.durationSec)}</td>
-    <td class="value right">${shot.takes || "–"}</td>
-    <td class="status status-${shot.status}" style="color: var(--${shot.status})">
-      ${renderPrintIcon(STATUS_ICON_PATHS[shot.status])} ${t(`status.${shot.status}`)}
-    </td>
+  const details = html`<p class="dialogue multiline muted">
+      ${shot.dialogue && `“${shot.dialogue}”`}
+    </p>
+    <p class="notes multiline muted">${shot.notes}</p>`;
+  const hasLongDetails = shot.dialogue.length + shot.notes.length > MAX_INLINE_DETAILS_LENGTH;
+  const detailsRow = html`<tr>
+    <td></td>
+    <td colspan="8">${details}</td>
   </tr>`;
+
+  return html`<tr class="${shot.status} ${hasLongDetails && "continued"}">
+      <td class="mono"><strong>${shot.number}</strong></td>
+      <td>${renderPrintFrame({ imageUri, shotSize: shot.shotSize, aspectRatio })}</td>
+      <td>
+        <p class="content multiline ${shot.content ? "" : "muted"}">
+          ${shot.content || t("untitledShot")}
+        </p>
+        ${!hasLongDetails && details}
+      </td>
+      <td class="value">${t(`size.${shot.shotSize}`)}</td>
+      <td class="value">${t(`movement.${shot.movement}`)}</td>
+      <td class="value right">${shot.focalLengthMm === null ? "–" : `${shot.focalLengthMm}mm`}</td>
+      <td class="value right">${formatDuration(shot.durationSec)}</td>
+      <td class="value right">${shot.takes || "–"}</td>
+      <td class="status status-${shot.status}" style="color: var(--${shot.status})">
+        ${renderPrintIcon(STATUS_ICON_PATHS[shot.status])} ${t(`status.${shot.status}`)}
+      </td>
+    </tr>
+    ${hasLongDetails && detailsRow}`;
 }
 
 type DocumentOptions = { thumbnails: Thumbnails; language: string; exportedAt: Date };
