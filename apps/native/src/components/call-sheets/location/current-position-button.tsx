@@ -32,7 +32,7 @@ export function CurrentPositionButton({ onFound }: { onFound: (coordinate: Coord
         icon={IconCurrentLocation}
         variant="secondary"
         size="sm"
-        className="self-end"
+        className="self-end border border-input"
         loading={isPending}
         onPress={() => mutate()}
       />

@@ -11,9 +11,10 @@ export const CALL_SHEET_STYLES = `
   .location strong { font-size: 16px; }
   .location .mono { flex: none; }
   .facts { display: flex; }
-  .fact { flex: 1 0 auto; max-width: 40%; padding: 11px 12px 10px 15px; }
+  .fact { flex: auto; padding: 11px 12px 10px 15px; }
   .fact + .fact { border-left: 1px solid var(--rule); }
   .fact strong { display: flex; gap: 6px; margin-top: 3px; font-size: 13px; }
+  .fact .mono, .fact .label { white-space: nowrap; }
   .fact .icon { margin-top: 2px; }
   .scene-number {
     display: inline-block; min-width: 22px; margin-right: 6px; padding: 3px 5px; border-radius: 5px;
