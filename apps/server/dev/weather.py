@@ -32,4 +32,4 @@ class FakeWeather:
         season = math.cos(math.tau * days_from_warmest / 365)
         mean_c = 29 - 0.35 * abs(lat) + 0.15 * lat * season + generator.uniform(-2, 2)
         [summary] = generator.choices(list(SUMMARY_WEIGHTS), list(SUMMARY_WEIGHTS.values()))
-        return DailyWeather(summary, round(mean_c - 3, 1), round(mean_c + 3, 1))
+        return DailyWeather(summary, round(mean_c) - 3, round(mean_c) + 3)

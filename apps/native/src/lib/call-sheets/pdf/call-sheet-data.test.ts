@@ -18,7 +18,9 @@ test.each([
 ])("with a general call at %s, the crew is listed as %j", (generalCall, expected) => {
   const crewCalls = expected.toReversed().map((callTime) => ({ callSheetId: "day", callTime }));
 
-  expect(getData({ generalCall, crewCalls }).crew.map(({ callTime }) => callTime)).toEqual(expected);
+  expect(getData({ generalCall, crewCalls }).crew.map(({ callTime }) => callTime)).toEqual(
+    expected,
+  );
 });
 
 test("dropped shots and the shots of other days are left out", () => {
