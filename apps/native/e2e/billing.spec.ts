@@ -81,7 +81,7 @@ test("Pro bought on one device shows on another, and a lapse keeps the fourth pr
   await getButton(tablet, "Test store: lapse").click();
   await expect(tablet.getByText("Pro has ended")).toBeVisible();
 
-  await phone.getByRole("textbox", { name: "Frame content" }).fill("Door opens");
+  await phone.getByRole("textbox", { name: "New shot" }).fill("Door opens");
   await phone.keyboard.press("Enter");
   const projectId = new URL(phone.url()).pathname.split("/")[2];
   await expect.poll(() => getShots(owner, projectId)).toMatchObject([{ content: "Door opens" }]);

@@ -124,7 +124,7 @@ test("a role change takes the controls from an open app", async ({
 
   await selectMenuItem(ownerPage, /Theo, Can edit/, "View only");
 
-  await expect(memberPage.getByText("View only")).toBeVisible();
+  await expect(memberPage.getByTestId(`member-${member.user.id}`)).toContainText("View only");
   await expect(memberPage.getByText("Clients")).toBeHidden();
   await expect(memberPage.getByText("On set")).toBeHidden();
 });

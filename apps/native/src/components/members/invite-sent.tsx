@@ -9,7 +9,7 @@ import { Card } from "@/components/ui/card";
 import { IconCircle } from "@/components/ui/icon-button";
 import { SheetScreen } from "@/components/ui/sheet-screen";
 import { Text } from "@/components/ui/text";
-import { CAN_SHARE_LINK, copyInviteLink, shareInviteLink } from "@/lib/members/invite-link";
+import { CAN_SHARE_LINK, copyLink, shareLink } from "@/lib/link-actions";
 import type { Invite } from "@/lib/members/invites";
 
 type InviteSentProps = { invite: Invite; onInviteAnother: () => void };
@@ -23,17 +23,13 @@ export function InviteSent({ invite: { email, url }, onInviteAnother }: InviteSe
       footer={
         <>
           {CAN_SHARE_LINK && (
-            <Button
-              label={t("sent.share")}
-              icon={IconShare2}
-              onPress={() => shareInviteLink(url)}
-            />
+            <Button label={t("sent.share")} icon={IconShare2} onPress={() => shareLink(url)} />
           )}
           <Button
             label={t("sent.copy")}
             icon={IconCopy}
             variant={CAN_SHARE_LINK ? "secondary" : "primary"}
-            onPress={() => copyInviteLink(url)}
+            onPress={() => copyLink(url)}
           />
           <Button label={t("form.inviteAnother")} variant="ghost" onPress={onInviteAnother} />
         </>

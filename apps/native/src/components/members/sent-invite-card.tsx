@@ -13,7 +13,7 @@ import type { MenuItem } from "@/components/ui/menu";
 import { Text } from "@/components/ui/text";
 import { useIsOnline } from "@/hooks/use-connection";
 import { useSentInviteActions } from "@/hooks/use-sent-invite-actions";
-import { CAN_SHARE_LINK, copyInviteLink, shareInviteLink } from "@/lib/members/invite-link";
+import { CAN_SHARE_LINK, copyLink, shareLink } from "@/lib/link-actions";
 import type { Invite } from "@/lib/members/invites";
 import { colors } from "@/lib/theme";
 import { cn } from "@/utils/cn";
@@ -31,7 +31,7 @@ export function SentInviteCard({ invite }: { invite: Invite }) {
     id: "share",
     label: t("sent.share"),
     systemImage: "square.and.arrow.up",
-    onSelect: () => shareInviteLink(url),
+    onSelect: () => shareLink(url),
   };
   const menuItems: MenuItem[] = [
     ...(CAN_SHARE_LINK && !isExpired ? [shareItem] : []),
@@ -55,7 +55,7 @@ export function SentInviteCard({ invite }: { invite: Invite }) {
   ];
   const buttonProps = isExpired
     ? { label: t("sent.resend"), icon: IconSend, disabled, onPress: resendInvite }
-    : { label: t("sent.copy"), icon: IconCopy, onPress: () => copyInviteLink(url) };
+    : { label: t("sent.copy"), icon: IconCopy, onPress: () => copyLink(url) };
 
   return (
     <Card divided className={cn("border-input mt-2 border-dashed", isBusy && "opacity-50")}>

@@ -31,7 +31,6 @@ export default {
     expired: "Expired",
     manage: "Manage the invite to {{email}}, {{role}}",
     copy: "Copy invite link",
-    copied: "Invite link copied",
     share: "Share link",
     resend: "Send again",
     resent: "Invite sent again",
@@ -71,7 +70,7 @@ export default {
   },
   link: {
     loading: "Opening the invite",
-    invitedBy: "{{name}} wants you on the crew",
+    invitedBy: "{{name}}\nwants you on the crew",
     project: "Project",
     yourRole: "Your role",
     join: "Join project",

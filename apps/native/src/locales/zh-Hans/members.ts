@@ -31,7 +31,6 @@ export default {
     expired: "已过期",
     manage: "管理发给 {{email}} 的邀请，{{role}}",
     copy: "复制邀请链接",
-    copied: "已复制邀请链接",
     share: "分享链接",
     resend: "重新发送",
     resent: "已重新发送邀请",
@@ -71,7 +70,7 @@ export default {
   },
   link: {
     loading: "正在打开邀请",
-    invitedBy: "{{name}} 邀请你加入剧组",
+    invitedBy: "{{name}}\n邀请你加入剧组",
     project: "项目",
     yourRole: "你的角色",
     join: "加入项目",

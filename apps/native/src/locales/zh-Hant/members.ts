@@ -31,7 +31,6 @@ export default {
     expired: "已過期",
     manage: "管理寄給 {{email}} 的邀請，{{role}}",
     copy: "複製邀請連結",
-    copied: "已複製邀請連結",
     share: "分享連結",
     resend: "重新寄送",
     resent: "已重新寄出邀請",
@@ -71,7 +70,7 @@ export default {
   },
   link: {
     loading: "正在開啟邀請",
-    invitedBy: "{{name}} 邀請你加入劇組",
+    invitedBy: "{{name}}\n邀請你加入劇組",
     project: "專案",
     yourRole: "你的角色",
     join: "加入專案",
