@@ -99,6 +99,15 @@ describe("e-mail sign-in", () => {
     expect(getPathname()).toBe("/");
   });
 
+  test("the other tabs are mounted after sign-in", async () => {
+    await openSignIn();
+    await requestCode();
+
+    await enterText("6-digit code", CODE);
+
+    expect(screen.getByText("App language", { includeHiddenElements: true })).toBeOnTheScreen();
+  });
+
   test("a wrong code is explained and cleared", async () => {
     await openSignIn();
     await requestCode();

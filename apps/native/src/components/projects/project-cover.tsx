@@ -1,9 +1,11 @@
+import IconMovie from "@tabler/icons-react-native/IconMovie";
 import { Image } from "expo-image";
 import { View } from "react-native";
 
-import { FramingDiagram } from "@/components/frame/framing-diagram";
+import { ViewfinderCorners } from "@/components/frame/viewfinder-corners";
 import { useImageSource } from "@/hooks/use-images";
 import type { ProjectSummary } from "@/lib/api/types";
+import { colors } from "@/lib/theme";
 
 const PORTRAIT_RATIOS = ["9:16", "4:5"];
 const PORTRAIT_COLUMN_COUNT = 4;
@@ -15,7 +17,7 @@ export function ProjectCover({ project }: { project: ProjectSummary }) {
 
   return (
     <View aria-hidden className="bg-surface-elevated flex-1 flex-row gap-px overflow-hidden">
-      {imageIds.length === 0 && <FramingDiagram shotSize="MS" />}
+      {imageIds.length === 0 && <EmptyCover />}
       {imageIds.map((imageId) => (
         <CoverImage
           key={imageId}
@@ -24,6 +26,15 @@ export function ProjectCover({ project }: { project: ProjectSummary }) {
           size={imageIds.length > 1 ? "thumbnail" : "full"}
         />
       ))}
+    </View>
+  );
+}
+
+function EmptyCover() {
+  return (
+    <View className="bg-primary-subtle flex-1 items-center justify-center">
+      <ViewfinderCorners size={14} color={colors.input} />
+      <IconMovie size={36} color={colors.primary} strokeWidth={1.25} />
     </View>
   );
 }
