@@ -5,16 +5,15 @@ import { getIsOnline, isOnlineAtom } from "@/lib/connection-state";
 import { ImagePrefetcher } from "@/lib/images/image-prefetcher";
 import type { ProjectData } from "@/lib/sync/project-context";
 
-export function useImagePrefetch({ projectId, atoms }: ProjectData): void {
+export function useImagePrefetch({ projectId, sync, atoms }: ProjectData): void {
   useEffect(() => {
     const store = getDefaultStore();
     const imagesAtom = atoms.tables.images.list;
     const prefetcher = new ImagePrefetcher(projectId);
-    const updateImageIds = (): void =>
-      prefetcher.setImageIds(store.get(imagesAtom).map(({ id }) => id));
+    const updateImages = (): void => prefetcher.setImages(sync.view.tables.images.getAll());
 
-    updateImageIds();
-    const unsubscribeFromImages = store.sub(imagesAtom, updateImageIds);
+    updateImages();
+    const unsubscribeFromImages = store.sub(imagesAtom, updateImages);
     const unsubscribeFromConnection = store.sub(
       isOnlineAtom,
       () => getIsOnline() && prefetcher.resume(),
@@ -24,5 +23,5 @@ export function useImagePrefetch({ projectId, atoms }: ProjectData): void {
       unsubscribeFromConnection();
       prefetcher.stop();
     };
-  }, [projectId, atoms]);
+  }, [projectId, sync, atoms]);
 }

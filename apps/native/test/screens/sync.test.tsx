@@ -112,10 +112,10 @@ describe("project loading", () => {
 });
 
 describe("Unsynced changes", () => {
-  async function openRejectedEdit() {
+  async function openRejectedEdits(...contents) {
     const { server, project, editShot } = await openProject();
     await setOnline(false);
-    await editShot("Door slams");
+    for (const content of contents) await editShot(content);
     project.setRole(server.user, "viewer");
     await setOnline(true);
     await pressButton(/Some changes didn’t sync/);
@@ -128,13 +128,13 @@ describe("Unsynced changes", () => {
   });
 
   test("a rejected edit is announced as not permitted", async () => {
-    await openRejectedEdit();
+    await openRejectedEdits("Door slams");
 
     expect(getToastTitles()).toEqual(["This change is not permitted."]);
   });
 
   test("the text of a rejected edit can be copied", async () => {
-    await openRejectedEdit();
+    await openRejectedEdits("Door slams");
 
     await pressButton("Copy text");
 
@@ -142,10 +142,25 @@ describe("Unsynced changes", () => {
   });
 
   test("a rejected edit stays until it is dismissed", async () => {
-    await openRejectedEdit();
+    await openRejectedEdits("Door slams");
     expect(screen.getByText("Door slams")).toBeOnTheScreen();
 
     await pressButton("Dismiss");
+
+    expect(screen.getByText("Everything is synced")).toBeOnTheScreen();
+  });
+
+  test("a run of rejected edits shows one toast", async () => {
+    await openRejectedEdits("Door slams", "Door slams shut");
+
+    expect(getToastTitles()).toHaveLength(1);
+  });
+
+  test("all rejected edits can be dismissed at once", async () => {
+    await openRejectedEdits("Door slams", "Door slams shut");
+
+    await pressButton("Dismiss all");
+    await pressAlertButton("Dismiss all");
 
     expect(screen.getByText("Everything is synced")).toBeOnTheScreen();
   });

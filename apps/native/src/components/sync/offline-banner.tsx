@@ -7,6 +7,7 @@ import { View } from "react-native";
 
 import { PressableScale } from "@/components/ui/pressable-scale";
 import { Text } from "@/components/ui/text";
+import { useSession } from "@/hooks/use-session";
 import { useSyncStatus } from "@/hooks/use-sync-status";
 import { colors } from "@/lib/theme";
 import { cn } from "@/utils/cn";
@@ -17,16 +18,18 @@ const ICONS = { offline: IconCloudOff, failed: IconAlertCircle, syncing: IconClo
 export function OfflineBanner({ className }: { className?: string }) {
   const { t } = useTranslation("sync");
   const status = useSyncStatus();
+  const isSignedIn = useSession() !== null;
   if (!status) return null;
 
   const { kind, count } = status;
   const Icon = ICONS[kind];
-  const label = t(`banner.${kind}`);
+  const label = t(`banner.${isSignedIn ? kind : "signedOut"}`);
   return (
     <View className={cn("px-4 py-1.5", className)}>
       <PressableScale
         aria-label={count > 0 ? `${label}, ${t("banner.changeCount", { count })}` : label}
-        accessibilityHint={t("banner.hint")}
+        accessibilityHint={isSignedIn ? t("banner.hint") : undefined}
+        disabled={!isSignedIn}
         aria-live="polite"
         hitSlop={6}
         onPress={() => router.navigate("/unsynced-changes")}

@@ -3,6 +3,7 @@ import IconCloudCheck from "@tabler/icons-react-native/IconCloudCheck";
 import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
 
+import { DismissAllButton } from "@/components/sync/dismiss-all-button";
 import { PendingCard, RejectionCard } from "@/components/sync/mutation-cards";
 import { SyncNowButton } from "@/components/sync/sync-now-button";
 import { UploadCard } from "@/components/sync/upload-card";
@@ -42,7 +43,7 @@ function UnsyncedRow({ item }: { item: UnsyncedItem }) {
         <Section
           className="pt-4 pb-3"
           title={t(`unsynced.${item.id}`)}
-          action={item.id === "pendingSection" && <SyncNowButton />}
+          action={item.id === "pendingSection" ? <SyncNowButton /> : <DismissAllButton />}
         />
       );
     case "rejection":

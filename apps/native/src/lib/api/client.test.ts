@@ -44,6 +44,17 @@ test.each([200, 502])("an HTML response with status %i marks the app offline", a
   expect(getIsOnline()).toBe(false);
 });
 
+test("a response right after a failure does not end the offline state", async () => {
+  const nowSpy = jest.spyOn(performance, "now").mockReturnValue(0);
+  setIsOnline(false);
+
+  await requestMe(async () => Response.json({}));
+  expect(getIsOnline()).toBe(false);
+  nowSpy.mockReturnValue(1000);
+  await requestMe(async () => Response.json({}));
+  expect(getIsOnline()).toBe(true);
+});
+
 test("a captive portal's 401 keeps the session", async () => {
   await expect(requestMe(async () => createHtmlResponse(401))).rejects.toThrow();
 

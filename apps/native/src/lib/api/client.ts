@@ -2,7 +2,7 @@ import createClient, { type Client } from "openapi-fetch";
 
 import { NetworkError, parseApiError } from "@/lib/api/api-error";
 import type { paths } from "@/lib/api/schema";
-import { setIsOnline } from "@/lib/connection-state";
+import { reportRequestOutcome } from "@/lib/connection-state";
 import { getLanguage } from "@/lib/i18n";
 import { expireSession, getSession } from "@/lib/session-state";
 
@@ -25,13 +25,15 @@ async function sendRequest(request: Request): Promise<Response> {
       signal: AbortSignal.any([request.signal, AbortSignal.timeout(REQUEST_TIMEOUT_MS)]),
     });
   } catch (error) {
-    if (!request.signal.aborted) setIsOnline(false);
+    if (!request.signal.aborted) reportRequestOutcome({ hasReachedServer: false });
     throw new NetworkError(error);
   }
 
   // A gateway error or a captive portal answers in HTML, and the API never does.
   const isApiResponse = !response.headers.get("Content-Type")?.includes("html");
-  setIsOnline(isApiResponse && response.status !== 502 && response.status !== 504);
+  reportRequestOutcome({
+    hasReachedServer: isApiResponse && response.status !== 502 && response.status !== 504,
+  });
   if (hasSessionToken && isApiResponse && response.status === 401) expireSession(token);
   return response;
 }

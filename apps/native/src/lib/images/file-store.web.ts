@@ -33,6 +33,8 @@ export function writeFile(path: string, bytes: ArrayBuffer): Promise<void> {
 }
 
 export async function importFile(path: string, uri: string): Promise<void> {
+  // A pending image exists nowhere else, so the browser is asked not to evict this origin's storage.
+  void navigator.storage.persist();
   await writeFile(path, await (await fetch(uri)).arrayBuffer());
 }
 

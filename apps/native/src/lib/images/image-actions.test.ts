@@ -127,9 +127,10 @@ describe("cache", () => {
   async function prefetchImage() {
     const data = await openShot();
     const imageId = data.project.addRow("images", { shotId: "a" });
-    new ImagePrefetcher(data.project.id).setImageIds([imageId]);
+    const prefetcher = new ImagePrefetcher(data.project.id);
+    prefetcher.setImages(data.project.tables.images.getAll());
     await flushRequests();
-    return { ...data, imageId };
+    return { ...data, prefetcher, imageId };
   }
 
   test("a prefetched image is readable offline", async () => {
@@ -139,6 +140,15 @@ describe("cache", () => {
     const dataUri = await getImageDataUri({ projectId: project.id, imageId, size: "full" });
 
     expect(dataUri).toBe(`data:image/jpeg;base64,${btoa(`${imageId}-full`)}`);
+  });
+
+  test("a deleted image's file is deleted", async () => {
+    const { project, prefetcher, imageId, getStoredUri } = await prefetchImage();
+
+    project.deleteRow("images", imageId);
+    prefetcher.setImages(project.tables.images.getAll());
+
+    expect(await getStoredUri(imageId)).toBeNull();
   });
 
   test("removal from the project deletes its images", async () => {

@@ -1,5 +1,7 @@
 import { isRejection } from "@/lib/api/api-error";
-import { cacheImage } from "@/lib/images/image-cache";
+import type { ReferenceImage } from "@/lib/api/types";
+import { deleteFile } from "@/lib/images/file-store";
+import { cacheImage, getSessionImagePath } from "@/lib/images/image-cache";
 import { IMAGE_SIZES, type ImageReference } from "@/lib/images/image-path";
 import { RetryLoop } from "@/lib/sync/retry-loop";
 import { systemClock } from "@/lib/sync/system-clock";
@@ -13,7 +15,7 @@ function getKey({ imageId, size }: ImageReference): string {
 /** Downloads one project's images, thumbnails first, so that on-set mode works without signal. */
 export class ImagePrefetcher {
   private remainingImages: ImageReference[] = [];
-  private readonly finishedKeys = new Set<string>();
+  private readonly statesByKey = new Map<string, "downloaded" | "deleted">();
   private readonly loop = new RetryLoop({
     runStep: () => this.downloadBatch(),
     clock: systemClock,
@@ -21,11 +23,17 @@ export class ImagePrefetcher {
 
   constructor(private readonly projectId: string) {}
 
-  setImageIds(imageIds: string[]): void {
-    const images = IMAGE_SIZES.flatMap((size) =>
-      imageIds.map((imageId) => ({ projectId: this.projectId, imageId, size })),
-    );
-    this.remainingImages = images.filter((image) => !this.finishedKeys.has(getKey(image)));
+  /** `rows` includes tombstones, whose files are deleted. */
+  setImages(rows: readonly ReferenceImage[]): void {
+    this.remainingImages = [];
+    for (const size of IMAGE_SIZES) {
+      for (const { id, deletedAt } of rows) {
+        const image = { projectId: this.projectId, imageId: id, size };
+        const state = this.statesByKey.get(getKey(image));
+        if (deletedAt === null && state !== "downloaded") this.remainingImages.push(image);
+        if (deletedAt !== null && state !== "deleted") this.deleteImage(image);
+      }
+    }
     void this.loop.wake();
   }
 
@@ -35,6 +43,11 @@ export class ImagePrefetcher {
 
   stop(): void {
     this.loop.stop();
+  }
+
+  private deleteImage(image: ImageReference): void {
+    this.statesByKey.set(getKey(image), "deleted");
+    void deleteFile(getSessionImagePath(image));
   }
 
   private async downloadBatch(): Promise<boolean> {
@@ -53,6 +66,6 @@ export class ImagePrefetcher {
         throw error;
       }
     }
-    this.finishedKeys.add(getKey(image));
+    this.statesByKey.set(getKey(image), "downloaded");
   }
 }

@@ -11,6 +11,7 @@ import { getAccountStorage } from "@/lib/storage";
 import type { SyncNotice } from "@/lib/sync/dependencies";
 import { httpTransport, sendUpload } from "@/lib/sync/http-transport";
 import { clearProjectImages } from "@/lib/sync/local-data";
+import type { Rejection } from "@/lib/sync/mutation";
 import { createRowCache } from "@/lib/sync/row-cache";
 import { SyncEngine } from "@/lib/sync/sync-engine";
 import { systemClock } from "@/lib/sync/system-clock";
@@ -18,6 +19,8 @@ import { runExclusive } from "@/lib/sync/tabs";
 import { toast } from "@/lib/toast";
 
 export const PROJECTS_QUERY_KEY = ["projects"];
+
+const REJECTION_TOAST_INTERVAL_MS = 5000;
 
 const store = getDefaultStore();
 
@@ -27,6 +30,7 @@ export class AccountData {
   readonly uploads: UploadQueue;
   /** Changes whenever `engine` or `uploads` does. Atoms that read them depend on it. */
   readonly revisionAtom = atom(0);
+  private rejectionToastShownAt = -Infinity;
   private readonly stopPersistingQueries: () => void;
 
   constructor(readonly userId: string) {
@@ -70,10 +74,17 @@ export class AccountData {
   }
 
   private handleNotice(notice: SyncNotice): void {
-    if (notice.kind === "rejected") toast.error(getApiErrorMessage(notice.rejection));
+    if (notice.kind === "rejected") this.announceRejection(notice.rejection);
     else if (notice.kind === "cache-write-failed")
       toast.error(i18n.t("cacheWriteFailed", { ns: "errors" }));
     else this.forgetProject(notice.projectId);
+  }
+
+  /** A role change can reject a whole day's queue, which must not show one toast an edit. */
+  private announceRejection(rejection: Rejection): void {
+    if (performance.now() - this.rejectionToastShownAt < REJECTION_TOAST_INTERVAL_MS) return;
+    this.rejectionToastShownAt = performance.now();
+    toast.error(getApiErrorMessage(rejection));
   }
 
   private forgetProject(projectId: string): void {

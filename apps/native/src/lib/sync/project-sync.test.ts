@@ -94,6 +94,17 @@ describe("requests", () => {
     ]);
   });
 
+  test("a long queue that stalls shows the changes received so far", async () => {
+    const { simulation, project, client } = await createScenario();
+    for (let count = 0; count < 30; count += 1) client.project.enqueue(addTake("a"));
+    project.updateRow("shots", "b", { content: "She looks away" });
+
+    await simulation.resolvePackets("deliver", "deliver", "drop");
+
+    expect(getVisibleShot(client, "a").takes).toBe(30);
+    expect(getVisibleShot(client, "b").content).toBe("She looks away");
+  });
+
   test("one request is in flight at a time", async () => {
     const { simulation, client } = await createScenario();
 

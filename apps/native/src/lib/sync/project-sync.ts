@@ -21,6 +21,7 @@ export class ProjectSync {
   private events: ProjectEvent[] = [];
   private needsFetch = true;
   private isRemoved = false;
+  private isRebaseDeferred = false;
 
   constructor(
     readonly projectId: string,
@@ -36,7 +37,7 @@ export class ProjectSync {
         if (!this.replica.hasReadCache) await this.loadStoredState();
         return this.runExclusive(() => this.runStep());
       },
-      onSettled: () => this.rebase(),
+      onSettled: () => (this.isRebaseDeferred ? this.rebase() : this.onChange()),
       clock: dependencies.clock,
     });
   }
@@ -113,6 +114,7 @@ export class ProjectSync {
   }
 
   private rebase(): void {
+    this.isRebaseDeferred = false;
     this.view.rebase(this.queue.items);
     this.onChange();
   }
@@ -121,8 +123,9 @@ export class ProjectSync {
     const hasLoadedCache = await this.replica.loadCache();
     const hasQueueChanged = this.queue.reload();
     const acknowledgedId = this.replica.cursor?.mutationId;
-    if (acknowledgedId && this.queue.get(acknowledgedId)) this.queue.remove(acknowledgedId);
-    if (hasLoadedCache || hasQueueChanged) this.rebase();
+    const isAcknowledgedQueued = acknowledgedId && this.queue.get(acknowledgedId);
+    if (isAcknowledgedQueued) this.queue.remove(acknowledgedId);
+    if (hasLoadedCache || hasQueueChanged || isAcknowledgedQueued) this.rebase();
   }
 
   private async runStep(): Promise<boolean> {
@@ -136,8 +139,9 @@ export class ProjectSync {
     else return false;
 
     const { length } = this.queue.items;
-    if (length < REBASE_INTERVAL || length % REBASE_INTERVAL === 0) this.rebase();
-    else this.onChange();
+    this.isRebaseDeferred = length > REBASE_INTERVAL && length % REBASE_INTERVAL !== 0;
+    if (this.isRebaseDeferred) this.onChange();
+    else this.rebase();
     return true;
   }
 

@@ -22,6 +22,7 @@ const RECONNECT_DELAY_MS = 5000;
 /** Connects the account's socket. Returns a function that disconnects it. */
 export function connectRealtime(account: AccountData, token: string): () => void {
   const socket = io(getApiUrl(), { transports: ["websocket"], auth: { token }, forceNew: true });
+  let isSocketStale = false;
   let projectListTimer: ReturnType<typeof setTimeout> | undefined;
   let reconnectTimer: ReturnType<typeof setTimeout> | undefined;
 
@@ -53,14 +54,16 @@ export function connectRealtime(account: AccountData, token: string): () => void
   socket.on("disconnect", handleConnectionLoss);
   socket.on("connect_error", handleConnectionLoss);
   socket.on("connect", () => {
+    isSocketStale = false;
     setIsOnline(true);
     void account.refresh();
     invalidatePersistedQueries();
   });
 
-  // Skips the socket's own backoff.
+  // After an outage, a new connection skips both the socket's backoff and its ping timeout.
   const unsubscribe = getDefaultStore().sub(isOnlineAtom, () => {
-    if (getIsOnline() && !socket.connected) socket.disconnect().connect();
+    if (!getIsOnline()) isSocketStale = true;
+    else if (isSocketStale || !socket.connected) socket.disconnect().connect();
   });
 
   return () => {

@@ -1,4 +1,5 @@
 import type { Comment } from "@/lib/api/types";
+import { DEFAULT_SHEET_VALUES } from "@/lib/call-sheets/fields";
 import { DEFAULT_SHOT_VALUES } from "@/lib/shots/fields";
 import type { MutationOf } from "@/lib/sync/mutation";
 import type { Row, TableName } from "@/lib/sync/tables";
@@ -16,24 +17,7 @@ const DEFAULT_VALUES: { [T in TableName]?: Partial<Row<T>> } = {
   },
   comments: { shotId: null, mentionRanges: [] },
   shootDays: { sortIndex: 0, date: null, label: "" },
-  callSheets: {
-    placeName: "",
-    lat: null,
-    lng: null,
-    timeZone: "",
-    generalCall: "08:00",
-    weatherSummary: "",
-    tempMinC: null,
-    tempMaxC: null,
-    isWeatherManual: false,
-    weatherFetchedAt: null,
-    weatherKey: "",
-    sunKey: "",
-    sunrise: null,
-    sunset: null,
-    dayType: null,
-    notes: "",
-  },
+  callSheets: DEFAULT_SHEET_VALUES,
   crewCalls: { sortIndex: 0, name: "", role: "", phone: "", callTime: "08:00" },
 };
 

@@ -1,6 +1,7 @@
 export default {
   banner: {
     offline: "Offline – changes will sync",
+    signedOut: "You’re offline",
     syncing: "Syncing changes…",
     failed: "Some changes didn’t sync",
     changeCount_one: "{{count}} change",
@@ -25,6 +26,9 @@ export default {
     copy: "Copy text",
     copied: "Copied",
     dismiss: "Dismiss",
+    dismissAll: "Dismiss all",
+    dismissAllTitle: "Dismiss all rejected changes?",
+    dismissAllMessage: "Their text will be deleted from this device.",
     retry: "Retry",
     remove: "Remove",
     discard: "Discard",

@@ -1,6 +1,7 @@
 export default {
   banner: {
     offline: "已离线，更改将在联网后同步",
+    signedOut: "当前处于离线状态",
     syncing: "正在同步更改…",
     failed: "部分更改未能同步",
     changeCount_one: "{{count}} 项更改",
@@ -25,6 +26,9 @@ export default {
     copy: "复制文字",
     copied: "已复制",
     dismiss: "忽略",
+    dismissAll: "全部忽略",
+    dismissAllTitle: "忽略所有未保存的更改？",
+    dismissAllMessage: "其中的文字将从本设备删除。",
     retry: "重试",
     remove: "移除",
     discard: "放弃",

@@ -1,6 +1,7 @@
 export default {
   banner: {
     offline: "已離線，變更將在連線後同步",
+    signedOut: "目前處於離線狀態",
     syncing: "正在同步變更…",
     failed: "部分變更未能同步",
     changeCount_one: "{{count}} 項變更",
@@ -25,6 +26,9 @@ export default {
     copy: "複製文字",
     copied: "已複製",
     dismiss: "忽略",
+    dismissAll: "全部忽略",
+    dismissAllTitle: "忽略所有未儲存的變更？",
+    dismissAllMessage: "其中的文字將從本裝置刪除。",
     retry: "重試",
     remove: "移除",
     discard: "捨棄",
