@@ -12,6 +12,17 @@ jest.mock("expo-location", () => ({
   getCurrentPositionAsync: jest.fn(),
 }));
 
+const mockAnimateCamera = jest.fn();
+jest.mock("react-native-maps", () => {
+  const { useImperativeHandle } = require("react");
+  const { View } = require("react-native");
+  function MapView({ ref, ...props }) {
+    useImperativeHandle(ref, () => ({ animateCamera: mockAnimateCamera }));
+    return <View {...props} />;
+  }
+  return { __esModule: true, default: MapView, Marker: View };
+});
+
 const HENGDIAN = {
   id: 1,
   name: "横店",
@@ -81,6 +92,15 @@ describe("location", () => {
     await pressButton("Save");
 
     expect(getSheet()).toMatchObject({ placeName: "秦王宫", lat: 29.2, lng: 120.3 });
+  });
+
+  test("the map centers on a search result", async () => {
+    await openLocation();
+
+    await typeText("Search for a town or city", "横店");
+    await pressButton(/Near 义乌/);
+
+    expect(mockAnimateCamera.mock.lastCall[0].center).toEqual({ latitude: 29.2, longitude: 120.3 });
   });
 
   test("a search without a match says what to do", async () => {
