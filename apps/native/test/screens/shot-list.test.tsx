@@ -164,13 +164,13 @@ describe("entry row", () => {
   });
 
   test("pasting several lines offers the import", async () => {
-    const { project, getPathname } = await openShotList();
+    const { server, project, getPathname } = await openShotList();
 
-    await typeContent("One\nTwo");
+ await typeContent("One\nTwo");
     await pressAlertButton("Import");
 
     expect(getPathname()).toBe(`/projects/${project.id}/import`);
-    expect(screen.getByDisplayValue(/One\s+Two/)).toBeOnTheScreen();
+    expect(server.requests.map(({ path }) => path)).toContain(`/projects/${project.id}/imports/preview`);
   });
 
   test("declining the import keeps the lines as one shot", async () => {
