@@ -107,6 +107,21 @@ test("Escape discards a cell's edit", async ({ table }) => {
   await expect(table.getByTestId("cell-content").nth(1)).toHaveText("Pier");
 });
 
+test("dragging the mouse across a cell's text selects it and does not swipe the row", async ({
+  table,
+}) => {
+  await table.getByText("Pier", { exact: true }).click();
+  const box = await table.getByLabel("Frame content, shot 02").boundingBox();
+
+  await table.mouse.move(box.x + 150, box.y + box.height / 2);
+  await table.mouse.down();
+  await table.mouse.move(box.x + 2, box.y + box.height / 2, { steps: 20 });
+  await table.mouse.up();
+  await table.keyboard.type("Jetty\n");
+
+  await expect(table.getByTestId("shot-row")).toHaveText([/Harbour/, /Jetty/, /Ticket/]);
+});
+
 test("an invalid number keeps the focus and states the range", async ({ table }) => {
   await table.getByTestId("cell-focalLengthMm").first().click();
 

@@ -166,11 +166,13 @@ describe("entry row", () => {
   test("pasting several lines offers the import", async () => {
     const { server, project, getPathname } = await openShotList();
 
- await typeContent("One\nTwo");
+    await typeContent("One\nTwo");
     await pressAlertButton("Import");
 
     expect(getPathname()).toBe(`/projects/${project.id}/import`);
-    expect(server.requests.map(({ path }) => path)).toContain(`/projects/${project.id}/imports/preview`);
+    expect(server.requests.map(({ path }) => path)).toContain(
+      `/projects/${project.id}/imports/preview`,
+    );
   });
 
   test("declining the import keeps the lines as one shot", async () => {
@@ -312,6 +314,18 @@ describe("render counts", () => {
     await fireEvent.changeText(getEntryInput(), "Do");
 
     expect(useReorderableDrag).toHaveBeenCalledTimes(0);
+  });
+
+  test("Enter renders only the new shot row", async () => {
+    await openShotList();
+    await typeContent("Door opens");
+    // The server's confirmation would render the new row once more.
+    await setOnline(false);
+    jest.mocked(useReorderableDrag).mockClear();
+
+    await pressEnter();
+
+    expect(useReorderableDrag).toHaveBeenCalledTimes(1);
   });
 
   test("a take renders one shot row", async () => {

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 
@@ -20,7 +21,13 @@ type FieldTabProps = {
   onToggle: (name: PanelName) => void;
 };
 
-function FieldTab({ name, value, isOpen, isInvalid, onToggle }: FieldTabProps) {
+const FieldTab = memo(function FieldTab({
+  name,
+  value,
+  isOpen,
+  isInvalid,
+  onToggle,
+}: FieldTabProps) {
   const { t } = useTranslation("shots");
   const label = t(`column.${name}`);
 
@@ -61,7 +68,7 @@ function FieldTab({ name, value, isOpen, isInvalid, onToggle }: FieldTabProps) {
       </Text>
     </Pressable>
   );
-}
+});
 
 type EntryFieldTabsProps = {
   draft: EntryDraft;

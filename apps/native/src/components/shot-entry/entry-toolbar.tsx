@@ -4,11 +4,10 @@ import { useTranslation } from "react-i18next";
 import { Keyboard, View, type TextInputInstance } from "react-native";
 
 import { EntryContentField } from "@/components/shot-entry/entry-content-field";
-import { EntryFieldTabs } from "@/components/shot-entry/entry-field-tabs";
 import { EntryImageButton } from "@/components/shot-entry/entry-image-button";
-import { EntryPanel, type PanelName } from "@/components/shot-entry/entry-panel";
+import { EntryOptions } from "@/components/shot-entry/entry-options";
+import type { PanelName } from "@/components/shot-entry/entry-panel";
 import { EntryStatus, SavedNotice } from "@/components/shot-entry/entry-status";
-import { SizeChips } from "@/components/shot-entry/size-chips";
 import { ShotTotals } from "@/components/shot-list/shot-totals";
 import { Button } from "@/components/ui/button";
 import { PressableScale } from "@/components/ui/pressable-scale";
@@ -22,7 +21,7 @@ type EntryToolbarProps = { entry: ShotEntry; contentInputRef: RefObject<TextInpu
 /** The phone's entry row. One input stays mounted through every state, so the keyboard stays up. */
 export function EntryToolbar({ entry, contentInputRef }: EntryToolbarProps) {
   const { t } = useTranslation("shots");
-  const { updateDraft } = entry;
+
   const [isOpen, setIsOpen] = useState(false);
   const [panel, setPanel] = useState<PanelName | null>(null);
 
@@ -34,6 +33,10 @@ export function EntryToolbar({ entry, contentInputRef }: EntryToolbarProps) {
 
   function togglePanel(name: PanelName): void {
     showPanel(name === panel ? null : name);
+  }
+
+  function closePanel(): void {
+    showPanel(null);
   }
 
   function submit(): void {
@@ -116,27 +119,13 @@ export function EntryToolbar({ entry, contentInputRef }: EntryToolbarProps) {
         )}
       </View>
       {isOpen && (
-        <>
-          <View className="mt-2 mb-1.5 h-13">
-            {panel ? (
-              <EntryPanel
-                name={panel}
-                entry={entry}
-                onSubmit={submit}
-                onClose={() => showPanel(null)}
-              />
-            ) : (
-              <SizeChips
-                value={entry.draft.shotSize}
-                onChange={(shotSize) => {
-                  updateDraft({ shotSize, isSizeChosen: true });
-                  showPanel(null);
-                }}
-              />
-            )}
-          </View>
-          <EntryFieldTabs draft={entry.draft} openPanel={panel} onToggle={togglePanel} />
-        </>
+        <EntryOptions
+          entry={entry}
+          panel={panel}
+          onTogglePanel={togglePanel}
+          onClosePanel={closePanel}
+          onSubmit={submit}
+        />
       )}
     </View>
   );

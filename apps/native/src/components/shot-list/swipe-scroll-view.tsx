@@ -1,4 +1,4 @@
-import { useSetAtom } from "jotai";
+import { useAtomValue, useSetAtom } from "jotai";
 import { createContext, useRef } from "react";
 import {
   ScrollView,
@@ -18,6 +18,7 @@ import { scheduleOnRN } from "react-native-worklets";
 
 import { useDeleteShot } from "@/hooks/use-delete-shot";
 import { activeRowAtom } from "@/lib/shot-list/active-row";
+import { hasActiveCellAtom } from "@/lib/shot-table/active-cell";
 
 export const DELETE_DISTANCE = 84;
 const SETTLE_TIMING = { duration: 160 };
@@ -44,6 +45,7 @@ export function SwipeScrollView({
   const { width } = useWindowDimensions();
   const setActiveRow = useSetAtom(activeRowAtom);
   const deleteShot = useDeleteShot();
+  const hasActiveCell = useAtomValue(hasActiveCellAtom);
   const shotIdRef = useRef<string>(undefined);
   const translateX = useSharedValue(0);
   const swipeStyle = useAnimatedStyle(() => ({ transform: [{ translateX: translateX.get() }] }));
@@ -62,16 +64,22 @@ export function SwipeScrollView({
   }
 
   const gesture = usePanGesture({
-    enabled: isEnabled,
+    // Dragging across the text of a table cell selects it.
+    enabled: isEnabled && !hasActiveCell,
     activeOffsetX: -12,
 
     failOffsetY: [-10, 10],
     onActivate: (event) => {
+      "worklet";
       translateX.set(0);
       scheduleOnRN(startSwipe, event.y);
     },
-    onUpdate: (event) => translateX.set(Math.min(event.translationX, 0)),
+    onUpdate: (event) => {
+      "worklet";
+      translateX.set(Math.min(event.translationX, 0));
+    },
     onDeactivate: (event) => {
+      "worklet";
       const shouldDelete = !event.canceled && event.translationX < -DELETE_DISTANCE;
       translateX.set(
         withTiming(shouldDelete ? -width : 0, SETTLE_TIMING, () =>

@@ -1,4 +1,5 @@
 import { useSetAtom, useStore } from "jotai";
+import { useEffect, useMemo, useRef } from "react";
 import type { ReorderableListProps } from "react-native-reorderable-list";
 import { scheduleOnRN } from "react-native-worklets";
 
@@ -22,32 +23,47 @@ export function useShotDrag(items: readonly ShotListItem[]): DragProps {
   const { moveShot } = useProjectActions();
   const setActiveRow = useSetAtom(activeRowAtom);
   const panGesture = useReorderGesture();
-  const playSelectionHaptic = haptics.selection;
   const store = useStore();
   useTouchDragGuard(() => store.get(activeRowAtom)?.state === "dragged");
 
-  function markRow(index: number, state: "dragged" | "selected"): void {
-    setActiveRow({ shotId: items[index].shotId, state });
-    playSelectionHaptic();
-  }
+  // A new onDragStart renders every row again, so the drag handlers read the items through a ref.
+  const itemsRef = useRef(items);
+  useEffect(() => {
+    itemsRef.current = items;
+  }, [items]);
+
+  const gestureHandlers = useMemo<Omit<DragProps, "onReorder">>(() => {
+    const playSelectionHaptic = haptics.selection;
+    const markRow = (index: number, state: "dragged" | "selected") => {
+      setActiveRow({ shotId: itemsRef.current[index].shotId, state });
+      playSelectionHaptic();
+    };
+
+    return {
+      onDragStart: ({ index }) => {
+        "worklet";
+        scheduleOnRN(markRow, index, "dragged");
+      },
+      onIndexChange: () => {
+        "worklet";
+        scheduleOnRN(playSelectionHaptic);
+      },
+      onDragEnd: ({ from, to }) => {
+        "worklet";
+        if (from === to) scheduleOnRN(markRow, from, "selected");
+      },
+    };
+  }, [setActiveRow]);
 
   return {
+    ...gestureHandlers,
     panGesture,
     cellAnimations: DRAGGED_CELL_STYLE,
-    onDragStart: ({ index }) => {
-      "worklet";
-      scheduleOnRN(markRow, index, "dragged");
-    },
-    onIndexChange: () => {
-      "worklet";
-      scheduleOnRN(playSelectionHaptic);
-    },
-    onDragEnd: ({ from, to }) => {
-      "worklet";
-      if (from === to) scheduleOnRN(markRow, from, "selected");
-    },
     onReorder: ({ from, to }) => {
-      moveShot(items[from].shotId, getDragTarget(items, from, to));
+      const { shotId } = itemsRef.current[from] ?? {};
+      // If another member's edit shifted the rows during the drag, `from` is no longer the lifted shot.
+      if (shotId && shotId === store.get(activeRowAtom)?.shotId)
+        moveShot(shotId, getDragTarget(itemsRef.current, from, to));
       setActiveRow(null);
     },
   };

@@ -1,7 +1,14 @@
-import { useSetAtom } from "jotai";
+import { useIsFocused } from "expo-router";
+import { useAtomValue, useSetAtom } from "jotai";
 import { type RefObject, useRef } from "react";
 import { useTranslation } from "react-i18next";
-import { type KeyDownEvent, View, type TextInputInstance, type ViewInstance } from "react-native";
+import {
+  type KeyDownEvent,
+  Platform,
+  View,
+  type TextInputInstance,
+  type ViewInstance,
+} from "react-native";
 
 import { EntryImageButton } from "@/components/shot-entry/entry-image-button";
 import { EntryInput } from "@/components/shot-entry/entry-input";
@@ -17,7 +24,7 @@ import { useNextShotNumber } from "@/hooks/use-shots";
 import { formatDuration } from "@/lib/format/duration";
 import type { EntryTextField } from "@/lib/shot-entry/draft";
 import { pickImages } from "@/lib/shot-entry/pick-images";
-import { activeCellAtom } from "@/lib/shot-table/active-cell";
+import { activeCellAtom, hasActiveCellAtom } from "@/lib/shot-table/active-cell";
 import { DEFAULT_SHOT_VALUES } from "@/lib/shots/fields";
 import { cn } from "@/utils/cn";
 import { isImeKeyEvent } from "@/utils/is-ime-key-event";
@@ -36,6 +43,8 @@ export function TableEntryRow({ entry, contentInputRef }: TableEntryRowProps) {
   const number = useNextShotNumber(entry.afterShotId);
   const options = useFieldOptions();
   const setActiveCell = useSetAtom(activeCellAtom);
+  const hasActiveCell = useAtomValue(hasActiveCellAtom);
+  const isScreenFocused = useIsFocused();
   const rowRef = useRef<ViewInstance>(null);
   const isDragOver = useImageTransfer(rowRef, entry.attachImages);
   const focusContent = () => contentInputRef.current?.focus();
@@ -64,7 +73,7 @@ export function TableEntryRow({ entry, contentInputRef }: TableEntryRowProps) {
       "aria-label": t(`field.${field}`),
       value: draft[field],
       onChangeText: (text: string) => updateDraft({ [field]: text }),
-      onFocus: () => setActiveCell(null),
+      onFocus: () => hasActiveCell && setActiveCell(null),
       isInvalid: entry.error?.field === field,
       onSubmit: submit,
     };
@@ -102,6 +111,8 @@ export function TableEntryRow({ entry, contentInputRef }: TableEntryRowProps) {
         <EntryInput
           {...getInputProps("content")}
           ref={contentInputRef}
+          // At a desk, Tab would otherwise pass every row first. A tablet keeps its keyboard down.
+          autoFocus={Platform.OS === "web" && isScreenFocused}
           multiline
           aria-label={t("entry.label")}
           placeholder={t("describeShot")}

@@ -7,7 +7,7 @@ import { EntryStatus } from "@/components/shot-entry/entry-status";
 import { ShotTotals } from "@/components/shot-list/shot-totals";
 import { Text } from "@/components/ui/text";
 import type { ShotEntry } from "@/hooks/use-shot-entry";
-import { activeCellAtom, cellErrorAtom } from "@/lib/shot-table/active-cell";
+import { cellErrorAtom, hasActiveCellAtom } from "@/lib/shot-table/active-cell";
 
 function KeyHint({ keys, label }: { keys: string; label: string }) {
   return (
@@ -27,7 +27,7 @@ function KeyHint({ keys, label }: { keys: string; label: string }) {
 
 function TableHints() {
   const { t } = useTranslation("shots");
-  const isCellActive = useAtomValue(activeCellAtom) !== null;
+  const isCellActive = useAtomValue(hasActiveCellAtom);
   const cellError = useAtomValue(cellErrorAtom);
 
   if (cellError) {
