@@ -15,6 +15,8 @@ MAX_SCENE_COUNT = 500
 MAX_IMAGE_COUNT = 6
 MAX_TAKES = 99
 MAX_SHOT_NUMBER_LENGTH = 12
+# At most 6 leading digits, so that every number derived from this one fits the column.
+SHOT_NUMBER_PATTERN = r"^(?![0-9]{7})"
 MIN_FOCAL_LENGTH_MM, MAX_FOCAL_LENGTH_MM = 8, 800
 MIN_DURATION_SEC, MAX_DURATION_SEC = Decimal("0.5"), Decimal("600")
 TRACKING_COLUMNS = "{status,takes,updated_at,updated_by_id,field_edited_at}"

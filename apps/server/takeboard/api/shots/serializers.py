@@ -4,7 +4,7 @@ from rest_framework import serializers
 
 from takeboard.api.shots.row_serializers import SHOT_CONTENT_FIELDS
 from takeboard.api.sync.serializers import RowCreateSerializer, RowUpdateSerializer
-from takeboard.shots.models import MAX_SHOT_NUMBER_LENGTH, MAX_TAKES, Shot
+from takeboard.shots.models import MAX_SHOT_NUMBER_LENGTH, MAX_TAKES, SHOT_NUMBER_PATTERN, Shot
 from takeboard.shots.numbers import ShotNumbersAction
 
 
@@ -19,8 +19,7 @@ class ShotCreateSerializer(RowCreateSerializer):
 
 class ShotUpdateSerializer(RowUpdateSerializer):
     scene_id = serializers.UUIDField(allow_null=True)
-    # At most 6 leading digits, so that every number derived from this one fits the column.
-    number = serializers.RegexField(r"^(?![0-9]{7})", max_length=MAX_SHOT_NUMBER_LENGTH)
+    number = serializers.RegexField(SHOT_NUMBER_PATTERN, max_length=MAX_SHOT_NUMBER_LENGTH)
 
     class Meta:
         model = Shot
