@@ -11,6 +11,8 @@ from takeboard.projects.writes import ProjectWrite
 from takeboard.shots.image_processing import process_image
 from takeboard.shots.models import MAX_IMAGE_COUNT, ReferenceImage, Shot
 
+STORAGE_DIRECTORY = "projects"
+
 
 @contextmanager
 def stage_image(*, project_id: UUID, shot_id: UUID, image_id: UUID, upload: IO[bytes]) -> Iterator[ReferenceImage]:
@@ -23,7 +25,7 @@ def stage_image(*, project_id: UUID, shot_id: UUID, image_id: UUID, upload: IO[b
         id=image_id, project_id=project_id, shot_id=shot_id, width=processed.width, height=processed.height
     )
     # A random name, because the client chooses image_id and could otherwise overwrite a stored file.
-    name_prefix = f"projects/{project_id}/{uuid4()}"
+    name_prefix = f"{STORAGE_DIRECTORY}/{project_id}/{uuid4()}"
     image.file.save(f"{name_prefix}-full.jpg", ContentFile(processed.full_jpeg), save=False)
     image.thumbnail.save(f"{name_prefix}-thumbnail.jpg", ContentFile(processed.thumbnail_jpeg), save=False)
     try:
