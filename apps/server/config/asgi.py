@@ -4,12 +4,13 @@ from typing import Any
 from django.core.asgi import get_asgi_application
 
 from config.body_limit import limit_request_body
+from config.static_files import serve_static_files
 
 os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings")
 
 
 def create_application() -> Any:
-    http_application = limit_request_body(get_asgi_application())
+    http_application = limit_request_body(serve_static_files(get_asgi_application()))
     # The module imports models, which needs the django.setup() call in get_asgi_application().
     from takeboard.realtime.server import RealtimeServer
 

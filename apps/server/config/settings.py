@@ -1,14 +1,18 @@
-"""Production settings. A variable without a default is required, and start-up fails when it is missing."""
+"""Production settings. docs/configuration.md describes the variables."""
 
 from pathlib import Path
+from typing import Any
 
-import environ
 import orjson
+from botocore.config import Config
+from celery.schedules import crontab
 from corsheaders.defaults import default_headers
 
+from config.environment import check_required_variables, env
 from config.openapi import SPECTACULAR_SETTINGS as SPECTACULAR_SETTINGS
 
-env = environ.Env()
+check_required_variables()
+
 BASE_DIR = Path(__file__).resolve().parent.parent
 
 SECRET_KEY: str = env.str("SECRET_KEY")
@@ -36,11 +40,12 @@ INSTALLED_APPS = [
 ]
 
 MIDDLEWARE = [
+    "config.health.answer_health_check",
+    "config.request_log.log_request",
     "django.middleware.security.SecurityMiddleware",
     "django.middleware.clickjacking.XFrameOptionsMiddleware",
     "corsheaders.middleware.CorsMiddleware",
     "django.middleware.common.CommonMiddleware",
-    "whitenoise.middleware.WhiteNoiseMiddleware",
     "takeboard.api.middleware.compress_json",
     "takeboard.api.middleware.disable_default_caching",
     "takeboard.api.middleware.enforce_row_security",
@@ -62,6 +67,7 @@ DATABASES["default"].setdefault("OPTIONS", {}).update(
 
 SECURE_SSL_REDIRECT: bool = env.bool("HTTPS_ONLY", default=True)
 SECURE_HSTS_SECONDS = 365 * 24 * 60 * 60
+SECURE_HSTS_INCLUDE_SUBDOMAINS = True
 SECURE_REFERRER_POLICY = "strict-origin"
 # Apple sign-in returns in a popup, which must keep its opener.
 SECURE_CROSS_ORIGIN_OPENER_POLICY = None
@@ -69,15 +75,26 @@ CORS_ALLOWED_ORIGINS: list[str] = env.list("CORS_ALLOWED_ORIGINS", default=[])
 CORS_ALLOW_HEADERS = (*default_headers, "idempotency-key")
 # Each view has its own, lower limit; see takeboard.api.parsers.
 DATA_UPLOAD_MAX_MEMORY_SIZE = 16 * 1024 * 1024
+SILENCED_SYSTEM_CHECKS = [
+    # CSRF: the only credential is a bearer token, which a browser never attaches by itself.
+    "security.W003",
+    # HSTS preloading binds a whole registered domain for good, which is its owner's decision.
+    "security.W021",
+]
 
 WEB_ROOT: str | None = env.str("WEB_ROOT", default=None)
-WHITENOISE_ROOT = WEB_ROOT
-WHITENOISE_IMMUTABLE_FILE_TEST = r"[.-][0-9a-f]{32}(@\dx)?\.\w+$"
+WEB_ROOT_AUTOREFRESH = False
+
+APPLICATION_ID = "app.takeboard"
+APPLE_TEAM_ID: str | None = env.str("APPLE_TEAM_ID", default=None)
+ANDROID_CERT_FINGERPRINTS: list[str] = env.list("ANDROID_CERT_FINGERPRINTS", default=[])
 
 MEDIA_ROOT: str = env.str("MEDIA_ROOT", default=str(BASE_DIR / "media"))
 # django-storages reads the credentials from AWS_ACCESS_KEY_ID and AWS_SECRET_ACCESS_KEY.
 AWS_STORAGE_BUCKET_NAME: str | None = env.str("S3_BUCKET", default=None)
 AWS_S3_ENDPOINT_URL: str | None = env.str("S3_ENDPOINT_URL", default=None)
+# A request holds a database connection while it waits, and the default timeouts are 60 s.
+AWS_S3_CLIENT_CONFIG = Config(connect_timeout=3, read_timeout=10, retries={"total_max_attempts": 2})
 STORAGES = {
     "default": {
         "BACKEND": "storages.backends.s3.S3Storage"
@@ -120,6 +137,10 @@ CELERY_TASK_PUBLISH_RETRY = False
 CELERY_BROKER_TRANSPORT_OPTIONS = {"max_retries": 0, "socket_connect_timeout": 1}
 CELERY_BEAT_SCHEDULE = {
     "resend-pending-pushes": {"task": "takeboard.comments.tasks.resend_pending_pushes", "schedule": 30},
+    "purge-credentials": {"task": "takeboard.accounts.tasks.purge_credentials", "schedule": crontab(0, 3)},
+    "purge-idempotency-keys": {"task": "takeboard.projects.tasks.purge_idempotency_keys", "schedule": crontab(5, 3)},
+    "purge-deleted-projects": {"task": "takeboard.projects.tasks.purge_deleted_projects", "schedule": crontab(10, 3)},
+    "purge-orphaned-files": {"task": "takeboard.shots.tasks.purge_orphaned_files", "schedule": crontab(30, 3)},
 }
 
 REST_FRAMEWORK = {
@@ -142,10 +163,17 @@ DRF_STANDARDIZED_ERRORS = {
     "ENABLE_IN_DEBUG_FOR_UNHANDLED_EXCEPTIONS": True,
 }
 
-LOGGING = {
+LOG_LEVEL: str = env.str("LOG_LEVEL", default="INFO")
+LOGGING: dict[str, Any] = {
     "version": 1,
     "disable_existing_loggers": False,
-    "handlers": {"console": {"class": "logging.StreamHandler"}},
+    "formatters": {"json": {"()": "config.log_format.JsonFormatter"}},
+    "handlers": {"console": {"class": "logging.StreamHandler", "formatter": "json"}},
     "root": {"handlers": ["console"], "level": "WARNING"},
-    "loggers": {"django": {"handlers": [], "level": "ERROR"}},
+    "loggers": {
+        "takeboard": {"level": LOG_LEVEL},
+        "django": {"handlers": [], "level": "ERROR"},
+        "uvicorn": {"handlers": [], "propagate": True},
+        "uvicorn.access": {"handlers": [], "propagate": False},
+    },
 }

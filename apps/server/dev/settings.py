@@ -11,14 +11,18 @@ os.environ.setdefault("HTTPS_ONLY", "false")
 os.environ.setdefault("EMAIL_URL", "smtp://localhost")
 os.environ.setdefault("EMAIL_FROM", "Takeboard <hello@takeboard.test>")
 os.environ.setdefault("REDIS_URL", "memory://")
+os.environ.setdefault("LOG_LEVEL", "WARNING")
 os.environ.setdefault("MEDIA_ROOT", str(Path(__file__).resolve().parent / "data"))
 
 from config.settings import *  # noqa: F403
-from config.settings import INSTALLED_APPS, MEDIA_ROOT
+from config.settings import INSTALLED_APPS, LOGGING, MEDIA_ROOT
 
 INSTALLED_APPS = [*INSTALLED_APPS, "dev", "dev.push", "dev.store"]
 ROOT_URLCONF = "dev.urls"
 CORS_ALLOW_ALL_ORIGINS = True
+WEB_ROOT_AUTOREFRESH = True
+# Plain text, in which a traceback is readable.
+LOGGING = {**LOGGING, "handlers": {"console": {"class": "logging.StreamHandler"}}}
 
 # State of the fakes. It sits beside the images, so that one variable isolates a server.
 DEV_DATA_DIR = Path(MEDIA_ROOT) / "fakes"
