@@ -20,7 +20,7 @@ export default {
   keepNumbers: "Keep the list’s shot numbers",
   keepNumbersHint: "This locks the project’s numbering.",
   numberInUse: "Not possible: two shots would be number {{number}}.",
-  skippedRow: "Row {{row}} is a title, not a shot: {{text}}",
+  skippedRow: "Row {{row}} isn’t a shot, so it’s skipped: {{text}}",
   toCheck: "{{count}} to check",
   notes: "Notes: {{notes}}",
   confirm_one: "Add {{count}} shot",

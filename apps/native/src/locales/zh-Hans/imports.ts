@@ -18,7 +18,7 @@ export default {
   keepNumbers: "保留原有镜号",
   keepNumbersHint: "这会锁定项目的镜号。",
   numberInUse: "无法保留：会有两个镜头都是 {{number}} 号。",
-  skippedRow: "第 {{row}} 行是标题，不是镜头：{{text}}",
+  skippedRow: "第 {{row}} 行不是镜头，已跳过：{{text}}",
   toCheck: "{{count}} 个待核对",
   notes: "备注：{{notes}}",
   confirm_other: "添加 {{count}} 个镜头",

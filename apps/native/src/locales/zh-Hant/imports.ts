@@ -18,7 +18,7 @@ export default {
   keepNumbers: "保留原有鏡號",
   keepNumbersHint: "這會鎖定專案的鏡號。",
   numberInUse: "無法保留：會有兩個鏡頭都是 {{number}} 號。",
-  skippedRow: "第 {{row}} 列是標題，不是鏡頭：{{text}}",
+  skippedRow: "第 {{row}} 列不是鏡頭，已略過：{{text}}",
   toCheck: "{{count}} 個待確認",
   notes: "備註：{{notes}}",
   confirm_other: "加入 {{count}} 個鏡頭",

@@ -4,7 +4,15 @@ from rest_framework import serializers
 
 from takeboard.imports.parsing.limits import MAX_COLUMN_COUNT
 from takeboard.imports.parsing.types import ColumnField, WarningCode
-from takeboard.shots.models import MAX_SCENE_COUNT, MAX_SHOT_COUNT, Scene, Shot, TimeOfDay
+from takeboard.shots.models import (
+    MAX_SCENE_COUNT,
+    MAX_SHOT_COUNT,
+    MAX_SHOT_NUMBER_LENGTH,
+    SHOT_NUMBER_PATTERN,
+    Scene,
+    Shot,
+    TimeOfDay,
+)
 
 
 class ImportSourceSerializer(serializers.Serializer[Any]):
@@ -34,6 +42,9 @@ class ImportSceneSerializer(serializers.ModelSerializer[Scene]):
 
 class ImportShotSerializer(serializers.ModelSerializer[Shot]):
     row = serializers.IntegerField(read_only=True)
+    number = serializers.RegexField(
+        SHOT_NUMBER_PATTERN, max_length=MAX_SHOT_NUMBER_LENGTH, allow_null=True, required=False
+    )
     scene_index = serializers.IntegerField(min_value=0, allow_null=True, required=False)
 
     class Meta:

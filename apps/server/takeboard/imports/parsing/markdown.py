@@ -8,7 +8,7 @@ from markdown_it.token import Token
 
 from takeboard.imports.parsing.types import SourceRow
 
-_PARSER = MarkdownIt("commonmark").enable("table").disable(["code", "html_block"])
+_PARSER = MarkdownIt("commonmark").enable("table").disable(["code", "fence", "html_block"])
 _LINE_BREAK_TAG = re.compile(r"<br\s*/?>", re.IGNORECASE)
 
 
@@ -28,8 +28,6 @@ def read_markdown(text: str) -> Iterator[SourceRow]:
         if token.type == "tr_close":
             yield SourceRow(line_number, cells)
             cells = []
-        elif token.type == "fence":
-            yield from _split_lines(token.content, line_number + 1)
         elif token.type != "inline":
             parent_tag = token.tag
         elif parent_tag in {"th", "td"}:

@@ -1,6 +1,7 @@
 """Build one shot from a row's cells. Whatever fits no field goes to the notes, with a warning."""
 
 import re
+import unicodedata
 from decimal import ROUND_HALF_UP, Decimal
 
 from takeboard.imports.parsing import limits
@@ -14,6 +15,7 @@ from takeboard.shots.models import (
     MAX_SHOT_NUMBER_LENGTH,
     MIN_DURATION_SEC,
     MIN_FOCAL_LENGTH_MM,
+    SHOT_NUMBER_PATTERN,
     Shot,
 )
 
@@ -87,14 +89,21 @@ class ShotBuilder:
                 return self._set_camera(parse_lens_cell(text))
             case ColumnField.DURATION:
                 return self._set_duration(text)
-            case ColumnField.NUMBER if len(text) <= MAX_SHOT_NUMBER_LENGTH:
-                self.shot.number = text
+            case ColumnField.NUMBER:
+                return self._set_number(text)
             case ColumnField.STATUS if normalize_term(text) in STATUSES:
                 self.shot.status = STATUSES[normalize_term(text)]
             case ColumnField.TAKES if re.fullmatch(r"\d{1,2}([.,]0+)?", text):
                 self.shot.takes = int(re.split("[.,]", text)[0])
             case _:
                 return WarningCode.UNKNOWN_VALUE
+        return None
+
+    def _set_number(self, text: str) -> WarningCode | None:
+        number = unicodedata.normalize("NFKC", text).removesuffix(".0")
+        if not 0 < len(number) <= MAX_SHOT_NUMBER_LENGTH or not re.match(SHOT_NUMBER_PATTERN, number):
+            return WarningCode.UNKNOWN_VALUE
+        self.shot.number = number
         return None
 
     def _set_camera(self, values: CameraValues) -> WarningCode | None:

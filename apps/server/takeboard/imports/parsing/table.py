@@ -8,7 +8,7 @@ from takeboard.imports.parsing.headers import count_headers, is_header_row
 from takeboard.imports.parsing.limits import MAX_COLUMN_COUNT
 from takeboard.imports.parsing.scenes import parse_scene_heading
 from takeboard.imports.parsing.types import SkippedRow, SourceRow
-from takeboard.imports.parsing.vocabulary import SINGLE_COLUMN_HEADERS, normalize_term
+from takeboard.imports.parsing.vocabulary import SINGLE_COLUMN_HEADERS, TOTAL_LABELS, UNITS, normalize_term
 
 MAX_TITLE_ROW_COUNT = 20
 
@@ -24,6 +24,7 @@ class TableRow:
 @dataclass
 class Table:
     headers: list[str] = field(default_factory=list)
+    indexes_by_key: dict[tuple[str, int], int] = field(default_factory=dict)
     rows: list[TableRow] = field(default_factory=list)
     skipped_rows: list[SkippedRow] = field(default_factory=list)
 
@@ -33,6 +34,15 @@ class Table:
 
 def _is_scene_heading(row: SourceRow) -> bool:
     return row.is_heading or (len(row.filled_cells) == 1 and parse_scene_heading(row.filled_cells[0]) is not None)
+
+
+def _is_units_row(row: SourceRow) -> bool:
+    return all(cell.strip("()[]（）-").casefold() in {"", *UNITS} for cell in row.filled_cells)
+
+
+def _is_total_row(row: SourceRow) -> bool:
+    label, *values = row.filled_cells
+    return normalize_term(label) in TOTAL_LABELS and all(value[0].isdigit() for value in values)
 
 
 def _find_first_header(rows: list[SourceRow]) -> SourceRow | None:
@@ -53,20 +63,20 @@ def _get_column_keys(headers: list[str]) -> list[tuple[str, int]]:
 
 
 def _is_later_header(row: SourceRow, table: Table) -> bool:
-    known_count = len(set(map(normalize_term, row.filled_cells)) & set(map(normalize_term, table.headers)))
+    known_count = sum((normalize_term(cell), 1) in table.indexes_by_key for cell in row.filled_cells)
     return known_count >= 2 and 2 * known_count > len(row.filled_cells) and is_header_row(row)
 
 
 def _add_columns(table: Table, headers: list[str]) -> list[int]:
     """Add the `headers` that `table` lacks, and return each one's column index."""
-    column_indexes = []
-    for header, key in zip(headers, _get_column_keys(headers), strict=True):
-        if key not in _get_column_keys(table.headers):
+    keys = _get_column_keys(headers)
+    for header, key in zip(headers, keys, strict=True):
+        if key not in table.indexes_by_key:
+            table.indexes_by_key[key] = len(table.headers)
             table.headers.append(header)
-        column_indexes.append(_get_column_keys(table.headers).index(key))
     if len(table.headers) > MAX_COLUMN_COUNT:
         raise TooManyColumnsError
-    return column_indexes
+    return [table.indexes_by_key[key] for key in keys]
 
 
 def build_table(rows: list[SourceRow]) -> Table:
@@ -86,7 +96,7 @@ def build_table(rows: list[SourceRow]) -> Table:
             heading_row = row
         elif row is first_header or (first_header and _is_later_header(row, table)):
             column_indexes = _add_columns(table, row.cells + [""] * (width - len(row.cells)))
-        elif not column_indexes:
+        elif not column_indexes or _is_units_row(row) or _is_total_row(row):
             skip_row(row)
         else:
             cells = {index: cell for index, cell in zip(column_indexes, row.cells, strict=False) if cell}

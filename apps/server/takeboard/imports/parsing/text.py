@@ -16,6 +16,8 @@ from takeboard.imports.parsing.types import SourceRow
 DELIMITERS = "\t,;|，；"
 HEADER_SEARCH_ROW_COUNT = 30
 _MARKDOWN_SYNTAX = re.compile(r"^(#{1,6} +[^\s,;|#]|[ |:]*-{3,}[ :]*\|[ |:-]*$|\|[ |:]*-[ |:-]*$)", re.MULTILINE)
+# A chat wraps a table in a code block.
+_CODE_FENCE = re.compile(r"^```\w* *$", re.MULTILINE)
 _LIST_MARKER = re.compile(r"^\s*(?:[-*•·] +(?:\[[ xX]\] +)?|\d{1,4}(?:[.)] +|[、）]\s*))")
 
 csv.field_size_limit(MAX_FILE_BYTES)
@@ -54,6 +56,7 @@ def _read_lines(text: str) -> Iterator[SourceRow]:
 
 def read_text(text: str, file_name: str) -> list[SourceRow]:
     text = re.sub(r"\r\n?", "\n", text.removeprefix("\ufeff"))
+    text = _CODE_FENCE.sub("", text)
     delimiter = _find_delimiter(text, file_name)
     if delimiter in {"|", None} and _MARKDOWN_SYNTAX.search(text):
         # The Markdown parser reads the whole document before it yields a row.

@@ -94,3 +94,20 @@ def test_workbook_times_typed_as_minutes_and_seconds():
     content = create_workbook([["Content", "Duration"], ["First", time(0, 6)], ["Second", time(1, 30)]])
 
     assert get_values(parse_shot_list(content), "duration_sec") == [(6,), (90,)]
+
+
+@pytest.mark.parametrize("row", [",(s)", "Total,7.5", "合计,0:07"])
+def test_units_and_total_rows_are_reported_as_skipped(row):
+    preview = parse_text(f"Content,Duration\nDoor opens,3\n{row}")
+
+    assert get_values(preview, "content") == [("Door opens",)]
+    assert [skipped_row.row for skipped_row in preview.skipped_rows] == [3]
+
+
+def test_code_fence_around_a_table_is_ignored():
+    assert get_values(parse_text("```csv\nContent,Size\nDoor opens,CU\n```"), "content") == [("Door opens",)]
+
+
+@pytest.mark.parametrize("cell", ["12.0", "１２"])
+def test_shot_number_spelling(cell):
+    assert get_values(parse_text(f"Shot #,Content\n{cell},Door opens"), "number") == [("12",)]

@@ -25,6 +25,8 @@ _values = _read_table("values.toml")
 
 NO_VALUE_MARKERS = frozenset(_values["no_value"])
 SINGLE_COLUMN_HEADERS = frozenset(map(normalize_term, _values["single_column_headers"]))
+UNITS = frozenset(_values["units"])
+TOTAL_LABELS = frozenset(map(normalize_term, _values["total_labels"]))
 SHOT_SIZES = _index_by_term(_values["shot_sizes"])
 MOVEMENTS = _index_by_term(_values["movements"])
 OTHER_MOVEMENTS = _index_by_term(_values["other_movements"])
