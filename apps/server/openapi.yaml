@@ -2928,6 +2928,7 @@ components:
           type: string
           nullable: true
           maxLength: 12
+          pattern: ^(?![0-9]{7})
         content:
           type: string
           maxLength: 500
@@ -2969,7 +2970,9 @@ components:
         number:
           type: string
           nullable: true
+          minLength: 1
           maxLength: 12
+          pattern: ^(?![0-9]{7})
         content:
           type: string
           maxLength: 500
