@@ -1,4 +1,4 @@
-import { createProject } from "./support/api";
+import { createProject, createShots } from "./support/api";
 import { DESKTOP_OPTIONS } from "./support/environment";
 import { expect, test } from "./support/fixtures";
 
@@ -50,6 +50,21 @@ test("opening a second project shows that project", async ({ openDevice, owner, 
   await page.getByRole("button", { name: "First Pour" }).click();
 
   await expect(page.getByRole("heading", { name: "First Pour" })).toBeVisible();
+});
+
+test("a list below another screen stays virtualized", async ({ openDevice, owner, projectId }) => {
+  const shots = Array.from({ length: 60 }, (_, index) => ({ content: `Frame ${index}` }));
+  await createShots(owner, projectId, shots);
+  const page = await openDevice(owner, `/projects/${projectId}/board`);
+  const firstCard = page.getByText("Frame 0", { exact: true }).last();
+  await expect(firstCard).toBeVisible();
+
+  await page.getByRole("button", { name: "Project menu" }).click();
+  await page.getByRole("menuitem", { name: "Settings" }).click();
+
+  await expect(firstCard).toBeHidden();
+  expect(await firstCard.evaluate((element) => element.clientHeight)).toBeGreaterThan(0);
+  await expect(page.getByText("Frame 59")).toHaveCount(0);
 });
 
 test("Escape asks before it closes a sheet with typed text", async ({ openDevice, owner }) => {

@@ -70,6 +70,17 @@
     }
   }
 
+  /*
+   * The router hides a covered screen with `display: none`, where a virtualized list measures every
+   * row as 0 px high and then mounts all of them. This keeps the layout, as a phone does.
+   */
+  [inert][style*="display: none"] {
+    @variant web {
+      display: flex !important;
+      visibility: hidden;
+    }
+  }
+
   textarea {
     @variant web {
       resize: none;

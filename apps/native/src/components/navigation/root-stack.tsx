@@ -4,7 +4,6 @@ import { renderScreenFrame } from "@/components/navigation/screen-frame";
 import {
   getSheetOptions,
   HEADERLESS_OPTIONS,
-  MODAL_OPTIONS,
   STACK_OPTIONS,
 } from "@/components/navigation/screen-options";
 import { useDeferredLink } from "@/hooks/use-deferred-link";
@@ -32,7 +31,7 @@ export function RootStack() {
         <Stack.Screen name="unsynced-changes" {...ABOVE_TABS} />
         <Stack.Screen name="new-project" {...ABOVE_TABS} options={getSheetOptions()} />
         <Stack.Screen name="account" {...ABOVE_TABS} options={getSheetOptions()} />
-        <Stack.Screen name="paywall" {...ABOVE_TABS} options={MODAL_OPTIONS} />
+        <Stack.Screen name="paywall" {...ABOVE_TABS} options={getSheetOptions()} />
       </Stack.Protected>
 
       <Stack.Protected guard={entryRoute === "sign-in"} redirectTo={entryRoute}>

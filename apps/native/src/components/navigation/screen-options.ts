@@ -42,11 +42,6 @@ const WEB_SHEET_OPTIONS: NativeStackNavigationOptions = {
   presentation: "transparentModal",
 };
 
-export const MODAL_OPTIONS = Platform.select<NativeStackNavigationOptions>({
-  web: WEB_SHEET_OPTIONS,
-  default: { headerShown: false, presentation: "modal" },
-});
-
 /**
  * `heightFraction` is the share of the screen that the sheet covers. There is one detent, because
  * Android lays the content out for the tallest and would hide the footer at the others.
