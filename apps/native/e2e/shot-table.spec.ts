@@ -59,7 +59,7 @@ test("ten cells edited with the keyboard alone reach a phone", async ({
     "02PierMSStatic6.0s",
     "03Ticket in handMSStatic7.0s",
   ]);
-  await expect(phone.getByText("1/3 shot")).toBeVisible();
+  await expect(phone.getByTestId("shot-list").getByText("1/3 shot")).toBeVisible();
 });
 
 test("the entry row takes every field by Tab and saves on Enter", async ({

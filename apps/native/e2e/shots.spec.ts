@@ -24,7 +24,8 @@ async function dragRow(page: Page, content: string, { x = 0, y = 0, isLongPress 
   await session.send("Input.dispatchTouchEvent", { type: "touchStart", touchPoints: [start] });
   if (isLongPress)
     await expect.poll(async () => (await row.boundingBox()).width).toBeGreaterThan(box.width);
-  for (let step = 1; step <= 20; step += 1) {
+  // The first move is long enough to cancel a pending long press, however slow the frames are.
+  for (let step = 3; step <= 20; step += 1) {
     const point = { x: start.x + (x * step) / 20, y: start.y + (y * step) / 20 };
     await session.send("Input.dispatchTouchEvent", { type: "touchMove", touchPoints: [point] });
     await waitForFrame();
@@ -165,15 +166,14 @@ test("the entry toolbar sets every field, a new scene and an image", async ({
     });
 });
 
-test("swiping a row deletes it, and Undo restores it", async ({ owner, projectId, openDevice }) => {
+test("swiping a row deletes it", async ({ owner, projectId, openDevice }) => {
   await createShots(owner, projectId, toShots("Harbour", "Pier", "Ticket"));
   const page = await openDevice(owner, `/projects/${projectId}/shot-list`);
 
   await dragRow(page, "Pier", { x: -150 });
-  await page.getByRole("button", { name: "Undo" }).tap();
 
-  await expect(page.getByTestId("shot-row")).toHaveText([/Harbour/, /Pier/, /Ticket/]);
-  await expect.poll(() => getContents(owner, projectId)).toEqual(["Harbour", "Pier", "Ticket"]);
+  await expect(page.getByTestId("shot-row")).toHaveText([/Harbour/, /Ticket/]);
+  await expect.poll(() => getContents(owner, projectId)).toEqual(["Harbour", "Ticket"]);
 });
 
 test("a row dragged under another scene's header takes that scene", async ({

@@ -1,17 +1,18 @@
 import { View } from "react-native";
 
-import { Text, type TextProps } from "@/components/ui/text";
+import { Text } from "@/components/ui/text";
 import { cn } from "@/utils/cn";
 
-// Four columns share about 200 pt, which leaves little room for larger text.
+// The columns share 184 pt on a small phone, which leaves little room for spacing or larger text.
 const MAX_COLUMN_FONT_SCALE = 1.15;
+const VARIANT_CLASSES = { mono: "tracking-[-0.4px]", label: "tracking-[0.3px]" };
 
 type RowColumnsProps = {
   shotSize: string;
   movement: string;
   focalLength: string;
   duration: string;
-  variant: TextProps["variant"];
+  variant: keyof typeof VARIANT_CLASSES;
   isDimmed?: boolean;
 };
 
@@ -24,28 +25,25 @@ export function RowColumns({
   variant,
   isDimmed,
 }: RowColumnsProps) {
-  const textProps = { variant, numberOfLines: 1, maxFontSizeMultiplier: MAX_COLUMN_FONT_SCALE };
+  function renderColumn(text: string, className: string) {
+    return (
+      <Text
+        variant={variant}
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_COLUMN_FONT_SCALE}
+        className={cn(VARIANT_CLASSES[variant], className, isDimmed && "text-muted")}
+      >
+        {text}
+      </Text>
+    );
+  }
+
   return (
     <View className="flex-row">
-      <Text
-        {...textProps}
-        className={cn(
-          "flex-52",
-          variant === "mono" && "font-mono-semibold",
-          isDimmed && "text-muted",
-        )}
-      >
-        {shotSize}
-      </Text>
-      <Text {...textProps} className="text-muted flex-66">
-        {movement}
-      </Text>
-      <Text {...textProps} className="text-muted flex-46 text-right">
-        {focalLength}
-      </Text>
-      <Text {...textProps} className={cn("flex-50 text-right", isDimmed && "text-muted")}>
-        {duration}
-      </Text>
+      {renderColumn(shotSize, variant === "mono" ? "font-mono-semibold flex-54" : "flex-54")}
+      {renderColumn(movement, "text-muted flex-65")}
+      {renderColumn(focalLength, "text-muted flex-46 text-right")}
+      {renderColumn(duration, "flex-49 text-right")}
     </View>
   );
 }

@@ -27,7 +27,7 @@ function CommandButton({ command }: { command: MenuItem }) {
       aria-label={label}
       disabled={disabled}
       onPress={onSelect}
-      className="bg-surface-elevated min-h-14 flex-auto items-center justify-center gap-1 rounded-[10px] px-1 md:min-h-11 md:flex-none md:flex-row md:px-2.5"
+      className="bg-surface-elevated min-h-14 min-w-11 flex-auto items-center justify-center gap-1 rounded-[10px] px-1 md:min-h-11 md:flex-none md:flex-row md:px-2.5"
     >
       {Icon && <Icon size={20} color={color} />}
       <Text
