@@ -17,13 +17,35 @@ test("acceptance 3: a card shows the thumbnail, status color and duration", asyn
 
   const page = await openDevice(owner, `/projects/${projectId}/board`);
 
-  const card = page.getByRole("button", { name: "Shot 01, Door opens" });
+  const card = page.getByTestId("board-grid").getByRole("button", { name: "Shot 01, Door opens" });
   await expect(card).toContainText("4.5s");
   await expect(card.getByTestId("status-bar")).toHaveCSS("background-color", READY_COLOR);
   await expect
     .poll(() => card.locator("img").evaluate((image: HTMLImageElement) => image.naturalWidth))
     .toBeGreaterThan(0);
   await expect(page.getByTestId("board-runtime")).toHaveText("0:06.5");
+});
+
+test("a covered Board mounts no further cards and keeps its scroll position", async ({
+  owner,
+  projectId,
+  openDevice,
+}) => {
+  const shotCount = 60;
+  await createShots(owner, projectId, Array(shotCount).fill({ content: "Door opens" }));
+  const page = await openDevice(owner, `/projects/${projectId}/board`);
+  await page.getByTestId("board-grid").getByRole("button", { name: "Shot 01," }).hover();
+  await page.mouse.wheel(0, 1500);
+  const card = page.getByTestId("board-grid").getByRole("button", { name: "Shot 22," });
+  await expect(card).toBeInViewport();
+
+  await page.getByRole("button", { name: "On set" }).tap();
+  await page.getByRole("button", { name: "+ take" }).tap();
+  await expect(page.getByRole("status", { name: "Takes: 1" })).toBeVisible();
+
+  expect(await page.getByTestId("status-bar").count()).toBeLessThan(shotCount);
+  await page.getByRole("button", { name: "Close on-set mode" }).tap();
+  await expect(card).toBeInViewport();
 });
 
 test("playback seeks by the timeline and by the arrow keys", async ({

@@ -2,6 +2,8 @@ import { screen } from "@testing-library/react-native";
 import { setStringAsync } from "expo-clipboard";
 import { Platform, Share } from "react-native";
 
+import { queryClient } from "@/lib/query-client";
+
 import {
   HttpError,
   pressAlertButton,
@@ -118,6 +120,9 @@ describe("share link sheet", () => {
 });
 
 describe("client page", () => {
+  // Only ending a session clears the query cache, and these tests have none.
+  beforeEach(() => queryClient.clear());
+
   async function openPage(handler) {
     const server = new TestServer();
     server.addRoute("GET", "/share-links/:token", handler, { isPublic: true });
