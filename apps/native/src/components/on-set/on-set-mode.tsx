@@ -12,6 +12,7 @@ import { useGoBack } from "@/hooks/use-go-back";
 import { useKeyboardShortcuts } from "@/hooks/use-keyboard-shortcuts";
 import { useLayoutSize } from "@/hooks/use-layout-size";
 import { useOnSetRun } from "@/hooks/use-on-set-run";
+import { suppressHorizontalFling } from "@/lib/on-set/suppress-fling";
 
 export function OnSetMode() {
   const run = useOnSetRun();
@@ -27,7 +28,11 @@ export function OnSetMode() {
     <>
       <OfflineBanner />
       <OnSetHeader run={run} onClose={goBack} onOpenJumpSheet={openJumpSheet} />
-      <View className="flex-1 overflow-hidden" onLayout={handleLayout}>
+      <View
+        ref={suppressHorizontalFling}
+        className="flex-1 overflow-hidden"
+        onLayout={handleLayout}
+      >
         {run.currentShotId ? (
           <>
             <ShotPager
