@@ -67,6 +67,8 @@
       scrollbar-color: var(--color-selected) transparent;
       /* Chinese has no italic face, and a slanted one is hard to read. */
       font-synthesis-style: none;
+      /* The long image draws full-width punctuation untrimmed, so it must be laid out that way. */
+      text-spacing-trim: space-all;
     }
   }
 

@@ -14,7 +14,7 @@ import { routes } from "@/routes";
 export function registerApp(services: Services): void {
   startCrashReports(process.env.EXPO_PUBLIC_SENTRY_DSN);
   setApiUrl(services.apiUrl);
-  loadFonts();
+  void loadFonts();
   registerServiceWorker();
   registerRootComponent(function App(): ReactElement {
     return (

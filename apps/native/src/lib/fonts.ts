@@ -1,2 +1,2 @@
 /** Phones embed the fonts at build time (see app.config.ts), so there is nothing to load. */
-export function loadFonts(): void {}
+export async function loadFonts(): Promise<void> {}

@@ -80,7 +80,7 @@ export function LongImageRow({
           <Text
             allowFontScaling={false}
             style={DIALOGUE_FONT}
-            className="font-sans-italic text-muted"
+            className="text-muted"
           >{`“${shot.dialogue}”`}</Text>
         ) : null}
       </View>

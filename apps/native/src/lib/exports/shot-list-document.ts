@@ -75,13 +75,18 @@ function renderSceneRow({ scene, shots }: SceneRun, language: string): Html {
   </tr>`;
 }
 
+/** Whitespace inside the element is printed, so `text` is its only content. */
+function renderText(className: string, text: string): Html {
+  return html`<p class="multiline ${className}">${text}</p>`;
+}
+
 function renderShotRow(shot: ExportShot, { aspectRatio, thumbnails, language }: RowOptions): Html {
   const t = i18n.getFixedT(language, "film");
   const imageUri = thumbnails.get(shot.id) ?? null;
-  const details = html`<p class="dialogue multiline muted">
-      ${shot.dialogue && `“${shot.dialogue}”`}
-    </p>
-    <p class="notes multiline muted">${shot.notes}</p>`;
+  const details = [
+    renderText("dialogue muted", shot.dialogue && `“${shot.dialogue}”`),
+    renderText("notes muted", shot.notes),
+  ];
   const hasLongDetails = shot.dialogue.length + shot.notes.length > MAX_INLINE_DETAILS_LENGTH;
   const detailsRow = html`<tr>
     <td></td>
@@ -92,9 +97,7 @@ function renderShotRow(shot: ExportShot, { aspectRatio, thumbnails, language }: 
       <td class="mono"><strong>${shot.number}</strong></td>
       <td>${renderPrintFrame({ imageUri, shotSize: shot.shotSize, aspectRatio })}</td>
       <td>
-        <p class="content multiline ${shot.content ? "" : "muted"}">
-          ${shot.content || t("untitledShot")}
-        </p>
+        ${renderText(shot.content ? "content" : "content muted", shot.content || t("untitledShot"))}
         ${!hasLongDetails && details}
       </td>
       <td class="value">${t(`size.${shot.shotSize}`)}</td>
