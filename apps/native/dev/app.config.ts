@@ -1,12 +1,8 @@
 import "tsx/cjs";
-import type { ExpoConfig } from "expo/config";
+import { createAppConfig } from "../app-config/create-app-config";
 
-import productionConfig from "../app.config";
-
-// Route types are generated from the parent project, which holds the routes.
-const config: ExpoConfig = {
-  ...productionConfig,
-  experiments: { ...productionConfig.experiments, typedRoutes: false },
-};
-
-export default config;
+export default createAppConfig({
+  name: "Takeboard Dev",
+  applicationId: "app.takeboard.dev",
+  isDevelopmentClient: true,
+});
