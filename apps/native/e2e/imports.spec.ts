@@ -3,6 +3,7 @@ import path from "node:path";
 import type { Page } from "@playwright/test";
 
 import { getShots } from "./support/api";
+import { DESKTOP_OPTIONS } from "./support/environment";
 import { expect, test } from "./support/fixtures";
 
 const SAMPLES_DIRECTORY = path.join(__dirname, "../../server/takeboard/imports/tests/samples");
@@ -58,4 +59,43 @@ test("an unreadable file gets a message that names the cause", async ({
   });
 
   await expect(page.getByRole("alert")).toContainText("This file can’t be read.");
+});
+
+test("60 rows pasted at a desk, remapped and edited by keyboard, reach a phone", async ({
+  owner,
+  projectId,
+  openDevice,
+}) => {
+  const route = `/projects/${projectId}/shot-list`;
+  const phone = await openDevice(owner, route);
+  const desk = await openDevice(owner, route, {
+    ...DESKTOP_OPTIONS,
+    permissions: ["clipboard-read", "clipboard-write"],
+  });
+  const rows = Array.from(
+    { length: 60 },
+    (_, index) => `Frame ${index + 1}\tWide\tLine ${index + 1}`,
+  );
+  await desk.getByLabel("New shot").focus();
+  await desk.evaluate(
+    (text) => navigator.clipboard.writeText(text),
+    ["Description\tSize\tAudio", ...rows].join("\n"),
+  );
+
+  await desk.keyboard.press("ControlOrMeta+V");
+  await desk.getByRole("alertdialog").getByRole("button", { name: "Import" }).click();
+  await desk.getByRole("button", { name: "Audio: Keep in notes" }).click();
+  await desk.getByRole("menuitem", { name: "Dialogue" }).click();
+  await expect(desk.getByRole("button", { name: "Audio: Dialogue" })).toBeVisible();
+  await desk.getByRole("button", { name: "Add 60 shots" }).click();
+  await desk.getByTestId("cell-content").getByText("Frame 1", { exact: true }).click();
+  await desk.keyboard.press("Escape");
+  for (let number = 1; number <= 10; number++) await desk.keyboard.type(`Edited ${number}\n`);
+
+  for (let number = 1; number <= 10; number++) {
+    await expect(phone.getByTestId("shot-row").nth(number - 1)).toContainText(
+      `Edited ${number}LSStatic3.0s“Line ${number}”`,
+    );
+  }
+  expect(await getShots(owner, projectId)).toHaveLength(60);
 });
