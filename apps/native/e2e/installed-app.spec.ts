@@ -37,7 +37,7 @@ test("the app starts offline on a screen it has not loaded before", async ({
   await page.context().setOffline(true);
   await page.goto(`/projects/${projectId}/board`);
 
-  await expect(page.getByRole("button", { name: /^Shot 01, Door opens/ })).toBeVisible();
+  await expect(page.getByRole("button", { name: /^Shot 01, Door opens/ }).first()).toBeVisible();
   await expect(
     page.getByText("Offline – changes will sync").filter({ visible: true }),
   ).toBeVisible();
