@@ -52,7 +52,7 @@ export class UploadQueue {
   add(image: Omit<Upload, "sequence" | "failure">): void {
     this.put({
       ...image,
-      sequence: this.queue.getNextSequence(this.dependencies.clock.now()),
+      sequence: this.queue.claimSequence(),
       failure: null,
     });
     this.wake();

@@ -1,5 +1,5 @@
 import type { ApiError } from "@/lib/api/api-error";
-import type { SyncDependencies } from "@/lib/sync/dependencies";
+import type { KeyValueStorage } from "@/lib/sync/dependencies";
 import {
   getDependentMutations,
   type Mutation,
@@ -21,11 +21,11 @@ export function getQueuedProjectIds(storageKeys: string[]): Set<string> {
 /** One project's pending mutations. */
 export class MutationQueue extends StoredQueue<Mutation> {
   constructor(
+    storage: KeyValueStorage,
     projectId: string,
     private readonly rejections: StoredQueue<Rejection>,
-    private readonly dependencies: SyncDependencies,
   ) {
-    super(dependencies.storage, `mutations.${projectId}`, mutationSchema);
+    super(storage, `mutations.${projectId}`, mutationSchema);
   }
 
   /** Removes `mutation` and the edits that depend on it. */
@@ -40,7 +40,7 @@ export class MutationQueue extends StoredQueue<Mutation> {
     const rejection = this.rejections.get(mutation.id) ?? {
       id: mutation.id,
       projectId: mutation.projectId,
-      sequence: this.rejections.getNextSequence(this.dependencies.clock.now()),
+      sequence: this.rejections.claimSequence(),
       mutations: getDependentMutations(this.items, mutation),
       status,
       code,

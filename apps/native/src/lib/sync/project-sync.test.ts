@@ -44,6 +44,18 @@ describe("local writes", () => {
     expect(getVisibleShot(client, "c")).toMatchObject({ content: "Ferry leaves", takes: 1 });
   });
 
+  test("a second tab's edit queues behind the first tab's, whatever the clock says", async () => {
+    const { simulation, client } = await createScenario();
+    const otherTab = simulation.addTab(client.device);
+    await simulation.settle();
+
+    const firstMutation = client.project.enqueue(addTake("a"));
+    client.device.clockOffsetMs = -HOUR_MS;
+    const secondMutation = otherTab.project.enqueue(addTake("b"));
+
+    expect(secondMutation.sequence).toBeGreaterThan(firstMutation.sequence);
+  });
+
   test("a failing cache is reported once", async () => {
     const { simulation, client } = await createScenario();
     client.isCacheStorageFull = true;

@@ -55,12 +55,11 @@ export class ProjectSync {
 
   /** Stores `operation`, then shows it. Throws and changes nothing if storage fails. */
   enqueue(operation: Operation): Mutation {
-    const { clock, createId } = this.dependencies;
     const mutation = {
       ...operation,
-      id: createId(),
+      id: this.dependencies.createId(),
       projectId: this.projectId,
-      sequence: this.queue.getNextSequence(clock.now()),
+      sequence: this.queue.claimSequence(),
       editedAt: this.getEditedAt(operation),
     };
     this.queue.put(mutation);

@@ -9,6 +9,8 @@ const FORMAT_VERSION = 1;
 
 export const QUEUE_KEY_PREFIX = `queue.v${FORMAT_VERSION}.`;
 
+const SEQUENCE_KEY = `${QUEUE_KEY_PREFIX}sequence`;
+
 type QueueItem = { id: string; sequence: number };
 
 /** An ordered list with one storage key an item, so browser tabs never overwrite each other. */
@@ -27,9 +29,18 @@ export class StoredQueue<T extends QueueItem> {
     this.reload();
   }
 
-  /** Stays increasing when the device clock moves backward. */
-  getNextSequence(now: number): number {
-    return Math.max(now, (this.items.at(-1)?.sequence ?? 0) + 1);
+  /**
+   * The counter is stored, so an item never sorts ahead of one that another tab has already sent.
+   * Throws if storage fails.
+   */
+  claimSequence(): number {
+    const sequence =
+      Math.max(
+        Number(this.storage.getString(SEQUENCE_KEY)) || 0,
+        this.items.at(-1)?.sequence ?? 0,
+      ) + 1;
+    this.storage.set(SEQUENCE_KEY, String(sequence));
+    return sequence;
   }
 
   get(id: string): T | undefined {

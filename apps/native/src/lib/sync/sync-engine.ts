@@ -21,7 +21,7 @@ export class SyncEngine {
   getProject(projectId: string): ProjectSync {
     let project = this.projects.get(projectId);
     if (!project) {
-      const queue = new MutationQueue(projectId, this.rejections, this.dependencies);
+      const queue = new MutationQueue(this.dependencies.storage, projectId, this.rejections);
       project = new ProjectSync(projectId, queue, this.dependencies, this.onChange);
       if (this.isStopped) project.stop();
       this.projects.set(projectId, project);
