@@ -5,9 +5,7 @@ const MIN_SWIPE_DISTANCE = 20;
  * A ref callback for the pager's parent. After a fast swipe Chromium runs a fling, even where
  * nothing scrolls, and the tap that stops it fires no click, which would lose a take.
  */
-export function suppressHorizontalFling(element: HTMLElement): () => void {
-  const listeners = new AbortController();
-  const options = { passive: false, signal: listeners.signal };
+export function suppressHorizontalFling(element: HTMLElement | null): void {
   let startTouch: Touch | undefined;
 
   function handleTouchMove(event: TouchEvent) {
@@ -18,7 +16,6 @@ export function suppressHorizontalFling(element: HTMLElement): () => void {
     if (distanceX > Math.max(distanceY, MIN_SWIPE_DISTANCE)) event.preventDefault();
   }
 
-  element.addEventListener("touchstart", (event) => (startTouch = event.touches[0]), options);
-  element.addEventListener("touchmove", handleTouchMove, options);
-  return () => listeners.abort();
+  element?.addEventListener("touchstart", (event) => (startTouch = event.touches[0]));
+  element?.addEventListener("touchmove", handleTouchMove, { passive: false });
 }
