@@ -2,6 +2,7 @@
 
 import secrets
 from datetime import timedelta
+from ipaddress import IPv6Address, IPv6Network
 
 from django.conf import settings
 from django.db import connection
@@ -27,6 +28,7 @@ class WrongCodeError(InvalidInputError):
 def request_sign_in_code(*, email: str, ip_address: str, language: Language) -> None:
     """E-mail a new code, which replaces earlier ones. Known and unknown addresses take the same path."""
     email = email.lower()
+    ip_address = _widen_ipv6_address(ip_address)
     code = f"{secrets.randbelow(10**CODE_LENGTH):0{CODE_LENGTH}}"
     with bypass_row_security():
         _check_rate_limits(email=email, ip_address=ip_address)
@@ -46,6 +48,15 @@ def verify_sign_in_code(*, email: str, code: str, language: Language) -> User:
         sign_in_code.failed_attempt_count += 1
         sign_in_code.save(update_fields=["failed_attempt_count"])
     raise WrongCodeError("invalid_code", "code does not match the latest code sent to email.")
+
+
+def _widen_ipv6_address(ip_address: str) -> str:
+    """Return the /64 network of an IPv6 address, in which one client can use any address. Return others unchanged."""
+    try:
+        address = IPv6Address(ip_address)
+    except ValueError:
+        return ip_address
+    return str(address.ipv4_mapped or IPv6Network((int(address), 64), strict=False))
 
 
 def _check_rate_limits(*, email: str, ip_address: str) -> None:

@@ -20,7 +20,9 @@ class RequestCodeView(PublicView):
     @extend_schema(request=RequestCodeSerializer, responses={204: None})
     def post(self, request: Request) -> Response:
         values = validate_input(RequestCodeSerializer, request.data)
-        request_sign_in_code(**values, ip_address=request.META["REMOTE_ADDR"], language=get_request_language(request))
+        # A client of a Unix socket has no address.
+        ip_address = request.META.get("REMOTE_ADDR", "")
+        request_sign_in_code(**values, ip_address=ip_address, language=get_request_language(request))
         return Response(status=status.HTTP_204_NO_CONTENT)
 
 

@@ -127,6 +127,26 @@ def test_requests_are_limited_by_ip_address(settings):
     assert [response.status_code for response in responses] == [204, 204, 429]
 
 
+@pytest.mark.parametrize(
+    ("first_address", "second_address", "expected_status"),
+    [
+        ("2001:db8::1", "2001:db8::2", 429),
+        ("2001:db8::1", "2001:db8:0:1::1", 204),
+        ("192.0.2.1", "192.0.2.2", 204),
+        ("::ffff:192.0.2.1", "::ffff:192.0.2.2", 204),
+        ("", "", 429),
+    ],
+)
+def test_one_ipv6_network_shares_a_limit(anonymous_client, settings, first_address, second_address, expected_status):
+    settings.SIGN_IN_CODES_PER_HOUR_BY_IP = 1
+    url = "/api/v1/auth/request-code"
+    anonymous_client.post(url, {"email": "first@example.test"}, REMOTE_ADDR=first_address)
+
+    response = anonymous_client.post(url, {"email": "second@example.test"}, REMOTE_ADDR=second_address)
+
+    assert response.status_code == expected_status
+
+
 def test_rate_limit_ends_after_an_hour(settings, time_machine):
     settings.SIGN_IN_CODES_PER_HOUR_BY_EMAIL = 1
     time_machine.move_to("2027-05-14T12:00:00Z")
