@@ -38,10 +38,16 @@ def remove_member(*, project_id: UUID, user_id: UUID, membership_id: UUID) -> No
         if membership.user_id == user_id:
             # The policies let only the owner write memberships.
             with bypass_row_security():
-                write.delete(membership)
+                _end_membership(write, membership)
         else:
             check_role(write.role, OWNER_ROLES)
-            write.delete(membership)
+            _end_membership(write, membership)
+
+
+def _end_membership(write: ProjectWrite, membership: Membership) -> None:
+    # Present and future members sync the tombstone. Comments need its name, but nothing needs its address.
+    membership.email, membership.deleted_at = "", write.updated_at
+    write.save(membership, ["email", "deleted_at"])
 
 
 def _get_changeable_membership(write: ProjectWrite, membership_id: UUID) -> Membership:

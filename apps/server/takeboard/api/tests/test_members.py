@@ -1,6 +1,6 @@
 import pytest
 
-from takeboard.api.tests.helpers import get_error_code, get_project_url
+from takeboard.api.tests.helpers import fetch_changes, get_error_code, get_project_url
 from takeboard.projects.models import Membership
 from takeboard.projects.tests.factories import MembershipFactory
 
@@ -60,3 +60,10 @@ def test_membership_of_another_project_is_not_found(owner_client, project):
     membership = MembershipFactory(user=project.owner)
 
     assert owner_client.delete(get_project_url(project, f"/members/{membership.id}")).status_code == 404
+
+
+def test_removed_member_keeps_a_name_but_no_email_in_changes(owner_client, editor_client, project):
+    owner_client.delete(get_member_url(project, editor_client.user))
+
+    [tombstone] = [row for row in fetch_changes(owner_client, project)["memberships"] if row["deletedAt"]]
+    assert (tombstone["displayName"], tombstone["email"]) == (editor_client.user.display_name, "")
