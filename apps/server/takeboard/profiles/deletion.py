@@ -17,6 +17,8 @@ def delete_account(*, user_id: UUID) -> None:
     with bypass_row_security():
         # The lock keeps a concurrent request from creating a project that would be missed.
         user = User.objects.select_for_update(no_key=True).get(id=user_id)
+        # This waits for an accept in progress, whose membership the next query must see.
+        Invite.objects.filter(email=user.email).delete()
         # Each write announces the change to the other members. The fixed lock order prevents a deadlock.
         projects = Project.objects.filter(membership__user=user, deleted_at=None).order_by("id")
         for project_id in projects.values_list("id", flat=True):
@@ -24,7 +26,6 @@ def delete_account(*, user_id: UUID) -> None:
                 _erase_member(write, user)
         # No client syncs a deleted project, so these rows need no write.
         Membership.objects.filter(user=user, project__deleted_at__isnull=False).update(display_name="", email="")
-        Invite.objects.filter(email=user.email).delete()
 
         images = ReferenceImage.objects.filter(project__owner=user)
         file_names = [name for names in images.values_list("file", "thumbnail") for name in names]

@@ -1,13 +1,21 @@
+from concurrent.futures import ThreadPoolExecutor
+
 import pytest
 from django.core.files.base import ContentFile
 from django.core.files.storage import default_storage
+from django.db import connection, transaction
 from django.utils import timezone
 
 from takeboard.accounts.models import User
-from takeboard.api.tests.helpers import get_project_url
+from takeboard.api.tests.helpers import get_project_url, run_concurrently
+from takeboard.api.tests.project_routes import ROUTES
 from takeboard.comments.models import Comment
+from takeboard.comments.tests.processes import wait_until
+from takeboard.core.tests.sql import execute_sql
 from takeboard.projects.models import Membership, Project
+from takeboard.projects.received_invites import accept_invite
 from takeboard.projects.tests.factories import INITIAL_CURSOR
+from takeboard.projects.tests.invite_factory import InviteFactory
 from takeboard.shots.models import ReferenceImage
 
 
@@ -66,3 +74,30 @@ def test_membership_keeps_no_name_or_email(editor_client, deleted_model):
     editor_client.delete("/api/v1/me")
 
     assert Membership.objects.values_list("display_name", "email").get(user_id=user_id) == ("", "")
+
+
+def test_account_that_has_used_every_feature_is_erased(owner_client, project):
+    for route in ROUTES:
+        if route.method == "POST":
+            route.prepare(project, project.owner)(owner_client)
+
+    assert owner_client.delete("/api/v1/me").status_code == 204
+    connection.check_constraints()
+    assert not Project.objects.exists()
+
+
+@pytest.mark.django_db(transaction=True)
+def test_invite_accepted_during_the_deletion_leaves_no_member(user_client, project, monkeypatch):
+    monkeypatch.setattr("takeboard.core.row_security.LOCK_TIMEOUT", "60s")
+    invite = InviteFactory(project=project, email=user_client.user.email)
+    list_blocked_backends = (
+        "SELECT pid FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid))"
+    )
+
+    with ThreadPoolExecutor() as executor, transaction.atomic():
+        accept_invite(token=invite.token, user=user_client.user)
+        executor.submit(run_concurrently, user_client.delete, ["/api/v1/me"])
+        wait_until(lambda: execute_sql(list_blocked_backends))
+
+    membership = Membership.objects.get(user_id=user_client.user.id)
+    assert (membership.deleted_at is not None, membership.email) == (True, "")
