@@ -7,6 +7,8 @@ from django.http import HttpRequest, HttpResponse
 from django.views.decorators.cache import never_cache
 from django.views.decorators.http import require_POST
 
+from takeboard.api.parsers import DEFAULT_MAX_BODY_BYTES
+
 NATIVE_RETURN_URL = "takeboard://sign-in"
 WEB_STATE_PREFIX = "web."
 RELAYED_FIELDS = ("state", "id_token", "user", "error")
@@ -17,6 +19,8 @@ MAX_QUERY_LENGTH = 8192
 @never_cache
 def relay_apple_response(request: HttpRequest) -> HttpResponse:
     """Redirect to one of two fixed URLs. The app checks `state`; nothing here is trusted."""
+    if int(request.headers.get("Content-Length", 0)) > DEFAULT_MAX_BODY_BYTES:
+        return HttpResponse(f"The request body exceeds {DEFAULT_MAX_BODY_BYTES} bytes.", "text/plain", status=413)
     query = urlencode({name: request.POST[name] for name in RELAYED_FIELDS if name in request.POST})
     if len(query) > MAX_QUERY_LENGTH:
         return HttpResponse(f"The response exceeds {MAX_QUERY_LENGTH} characters.", "text/plain", status=400)

@@ -144,3 +144,7 @@ def test_callback_returns_the_fields_to_the_app_in_a_fragment(anonymous_client, 
 
 def test_oversized_callback_is_rejected(anonymous_client):
     assert post_callback(anonymous_client, user="x" * 10_000).status_code == 400
+
+
+def test_callback_body_above_one_megabyte_is_refused(anonymous_client):
+    assert post_callback(anonymous_client, unrelayed="x" * 1024 * 1024).status_code == 413
