@@ -57,11 +57,14 @@ class Route:
     def __str__(self):
         return f"{self.method} {self.path}"
 
-    def prepare(self, project, user):
-        """Create the rows that the request needs, and return a function that sends it with a client."""
+    def prepare(self, project, user, *, row_project=None):
+        """Create the rows that the request needs, and return a function that sends it with a client.
+
+        The row that the path names is in `row_project`, or else in `project`.
+        """
         segments = self.path.replace("{size}", "full").split("/")
         if len(segments) > 2 and segments[2].startswith("{"):
-            segments[2] = str(ID_FACTORIES[segments[1]](project, user))
+            segments[2] = str(ID_FACTORIES[segments[1]](row_project or project, user))
         url = get_project_url(project, "/".join(segments))
         values = {"id": uuid4(), **(self.values(project) if callable(self.values) else self.values)}
         if self.method == "GET":

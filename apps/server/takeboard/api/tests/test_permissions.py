@@ -2,11 +2,14 @@ import re
 from uuid import uuid4
 
 import pytest
+from django.utils import timezone
 from drf_spectacular.generators import SchemaGenerator
 
 from takeboard.api.tests.helpers import fetch_changes
 from takeboard.api.tests.project_routes import ROUTES
+from takeboard.projects.models import Membership, Project
 from takeboard.projects.roles import Role
+from takeboard.projects.tests.factories import ProjectFactory
 
 PROJECT_PATH = "/projects/{projectId}"
 PUBLIC_ROUTES = {
@@ -63,3 +66,26 @@ def test_other_role_is_forbidden_and_changes_nothing(create_member_client, proje
 @pytest.mark.parametrize("route", ROUTES, ids=str)
 def test_non_member_finds_nothing(user_client, project, route):
     assert route.prepare(project, project.owner)(user_client).status_code == 404
+
+
+@pytest.mark.parametrize("route", ROUTES, ids=str)
+def test_removed_member_finds_nothing(editor_client, project, route):
+    send_request = route.prepare(project, editor_client.user)
+    Membership.objects.filter(user=editor_client.user).update(deleted_at=timezone.now())
+
+    assert send_request(editor_client).status_code == 404
+
+
+@pytest.mark.parametrize("route", ROUTES, ids=str)
+def test_deleted_project_is_not_found_by_its_owner(owner_client, project, route):
+    send_request = route.prepare(project, project.owner)
+    Project.objects.update(deleted_at=timezone.now())
+
+    assert send_request(owner_client).status_code == 404
+
+
+@pytest.mark.parametrize("route", [route for route in ROUTES if "{" in route.path], ids=str)
+def test_row_of_the_owners_other_project_is_not_found(owner_client, project, route):
+    send_request = route.prepare(project, project.owner, row_project=ProjectFactory(owner=project.owner))
+
+    assert send_request(owner_client).status_code == 404
