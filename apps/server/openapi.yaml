@@ -2299,7 +2299,7 @@ components:
           maxLength: 64
         generalCall:
           type: string
-          format: time
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
         weatherSummary:
           type: string
           maxLength: 200
@@ -2325,11 +2325,11 @@ components:
           maxLength: 160
         sunrise:
           type: string
-          format: time
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
           nullable: true
         sunset:
           type: string
-          format: time
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
           nullable: true
         dayType:
           allOf:
@@ -2389,7 +2389,7 @@ components:
           maxLength: 64
         generalCall:
           type: string
-          format: time
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
         weatherSummary:
           type: string
           maxLength: 200
@@ -2419,11 +2419,11 @@ components:
           maxLength: 160
         sunrise:
           type: string
-          format: time
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
           nullable: true
         sunset:
           type: string
-          format: time
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
           nullable: true
         dayType:
           allOf:
@@ -2606,7 +2606,7 @@ components:
           maxLength: 40
         callTime:
           type: string
-          format: time
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
         sortIndex:
           type: number
           format: double
@@ -2641,7 +2641,7 @@ components:
           maxLength: 40
         callTime:
           type: string
-          format: time
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
       required:
       - callSheetId
       - id
@@ -2755,11 +2755,11 @@ components:
           type: string
         sunrise:
           type: string
-          format: time
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
           nullable: true
         sunset:
           type: string
-          format: time
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
           nullable: true
         dayType:
           $ref: '#/components/schemas/DayType'
@@ -3320,7 +3320,7 @@ components:
           maxLength: 64
         generalCall:
           type: string
-          format: time
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
         weatherSummary:
           type: string
           maxLength: 200
@@ -3350,11 +3350,11 @@ components:
           maxLength: 160
         sunrise:
           type: string
-          format: time
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
           nullable: true
         sunset:
           type: string
-          format: time
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
           nullable: true
         dayType:
           allOf:
@@ -3381,7 +3381,7 @@ components:
           maxLength: 40
         callTime:
           type: string
-          format: time
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
     PatchedMemberRoleRequest:
       type: object
       properties:
