@@ -109,7 +109,7 @@ test("a revoked link says so", async ({ owner, projectId, openDevice }) => {
 
   const page = await openDevice(null, `/invite/${token}`);
 
-  await expect(page.getByText("This invite was withdrawn")).toBeVisible();
+  await expect(page.getByText("This invite was revoked")).toBeVisible();
 });
 
 test("a role change takes the controls from an open app", async ({

@@ -60,7 +60,7 @@ describe("location", () => {
     jest.mocked(requestForegroundPermissionsAsync).mockResolvedValue({ granted: false });
     const { getSheet } = await openLocation();
 
-    await pressButton("Use my position");
+    await pressButton("Use my location");
     expect(screen.getByText(/Location access is off/)).toBeOnTheScreen();
     const coordinate = { latitude: 50.796_212_3, longitude: -1.1 };
     await fireEvent(screen.getByTestId("map"), "press", { nativeEvent: { coordinate } });
@@ -77,7 +77,7 @@ describe("location", () => {
       .mockResolvedValue({ coords: { latitude: 1, longitude: 2 } });
     const { getSheet } = await openLocation(null);
 
-    await pressButton("Use my position");
+    await pressButton("Use my location");
     await pressButton("Save");
 
     expect(getSheet()).toMatchObject({ lat: 1, lng: 2 });

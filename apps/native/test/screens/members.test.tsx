@@ -153,7 +153,7 @@ describe("invite sheet", () => {
     await fillInviteForm("sam@example.test");
     await pressButton("Send invite");
 
-    await pressButton("Share link");
+    await pressButton("Share invite link");
 
     expect(share).toHaveBeenCalledWith({ [Platform.OS === "ios" ? "url" : "message"]: INVITE_URL });
   });
@@ -280,7 +280,7 @@ describe("invite link", () => {
 
   test.each([
     [{ status: "expired" }, "This invite has expired"],
-    [{ status: "revoked" }, "This invite was withdrawn"],
+    [{ status: "revoked" }, "This invite was revoked"],
     [{ status: "accepted" }, "This invite was already used"],
     [{ status: "accepted", joinedProjectId: "project-1" }, "You’re already on this crew"],
   ])("explains the state %j", async (values, expectedTitle) => {

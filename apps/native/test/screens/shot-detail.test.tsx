@@ -188,7 +188,7 @@ describe("gallery", () => {
     server.addRoute("POST", "/projects/:projectId/shots/:shotId/images", refuseUpload);
     await selectMenuItem("Add image", "Choose photos");
 
-    await pressButton("Retry");
+    await pressButton("Try again");
 
     expect(refuseUpload).toHaveBeenCalledTimes(2);
   });

@@ -8,7 +8,7 @@ export default {
   oneScene: "One scene",
   preparing: "Preparing… {{percent}}%",
   emptyTitle: "Nothing to export yet",
-  emptyMessage: "Once the Shot List has a shot, it can leave as a PDF, a long image or a table.",
+  emptyMessage: "Add a shot to the Shot List, then export it as a PDF, a long image or a table.",
   unuploadedImages: "Some images haven’t uploaded yet. Go online to export them, or choose CSV.",
   imageUnavailable: "Some images aren’t on this device yet. Go online and try again.",
   failed: "The export didn’t finish. Try again.",

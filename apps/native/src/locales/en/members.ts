@@ -6,8 +6,8 @@ export default {
   manageMember: "Change role or remove {{name}}, {{role}}",
   roleDescription: {
     editor: "Writes shots, scenes and call sheets",
-    status: "Marks shots, counts takes and comments",
-    viewer: "Reads everything and comments",
+    status: "Marks shots, counts takes, comments",
+    viewer: "Reads everything and can comment",
   },
   remove: {
     action: "Remove from project",
@@ -31,7 +31,7 @@ export default {
     expired: "Expired",
     manage: "Manage the invite to {{email}}, {{role}}",
     copy: "Copy invite link",
-    share: "Share link",
+    share: "Share invite link",
     resend: "Send again",
     resent: "Invite sent again",
     revoke: "Revoke invite",
@@ -86,7 +86,7 @@ export default {
       message: "Invites last 7 days. Ask the project’s owner to send a new one.",
     },
     revoked: {
-      title: "This invite was withdrawn",
+      title: "This invite was revoked",
       message: "The link no longer works. Ask the project’s owner if you should still be on it.",
     },
     accepted: {
@@ -107,7 +107,7 @@ export default {
     member_limit_reached: "A project can have up to 200 members, including pending invites.",
     owner_role_fixed: "That’s you. The owner’s role can’t change.",
     invite_expired: "This invite has expired.",
-    invite_revoked: "This invite was withdrawn.",
+    invite_revoked: "This invite was revoked.",
     invite_accepted: "This invite was already used.",
     invite_wrong_account: "This invite is for another account.",
   },

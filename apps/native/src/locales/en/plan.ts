@@ -11,7 +11,7 @@ export default {
   newDay: "New day",
   chooseScenes: "Choose scenes",
   noScenesOnDay: "No scenes on this day",
-  noSceneHint: "Shots without a scene",
+  noSceneHint: "Set scenes in the Shot List",
   call: "Call",
   moveEarlier: "Move earlier",
   moveLater: "Move later",

@@ -1,7 +1,7 @@
 export default {
   newProject: "New project",
   loading: "Loading projects",
-  loadFailed: "Your projects didn’t load",
+  loadFailed: "Couldn’t load your projects",
   empty: {
     title: "Create your first project",
     message: "Type a shot, press Enter, type the next.\nYour storyboard builds as you go.",

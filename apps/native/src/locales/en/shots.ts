@@ -104,7 +104,7 @@ export default {
     removeMessage: "It is removed for everyone in the project.",
     pending: "Waiting to upload",
     failed: "Upload failed",
-    retry: "Retry",
+    retry: "Try again",
     limit: "A shot holds up to {{limit}} images",
     unreadable: "That file can’t be read as an image",
     cameraUnavailable: "The camera isn’t available",

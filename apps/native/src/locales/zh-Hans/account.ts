@@ -32,8 +32,8 @@ export default {
   },
   signOut: {
     action: "退出登录",
-    pendingTitle: "退出并丢弃修改？",
-    pendingMessage_other: "还有 {{count}} 项修改尚未同步，退出后会从这台设备上删除。",
+    pendingTitle: "退出并放弃更改？",
+    pendingMessage_other: "还有 {{count}} 项更改尚未同步，退出后会从这台设备上删除。",
   },
   title: "账号",
   offline: "联网后才能修改账号。",

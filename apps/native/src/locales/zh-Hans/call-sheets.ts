@@ -99,7 +99,7 @@ export default {
       incomplete: "设置日期和地点后显示天气和日出日落",
       loading: "正在获取天气预报",
       offline: "联网后会获取天气",
-      notYetAvailable: "暂无天气预报",
+      notYetAvailable: "天气预报尚未发布",
       past: "过去的日期没有预报",
       notConfigured: "未接入预报服务，请手动填写天气。",
       failed: "天气预报更新失败。",
@@ -120,7 +120,7 @@ export default {
   sun: {
     sunrise: "日出",
     sunset: "日落",
-    upAtCall: "集合时的太阳",
+    upAtCall: "集合时太阳位置",
     downAtCall: "集合时无日照",
     polarDay: "极昼，太阳不落",
     polarNight: "极夜，太阳不升",

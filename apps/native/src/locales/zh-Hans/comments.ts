@@ -29,7 +29,7 @@ export default {
   missingShot: {
     deletedTitle: "这个镜头已被删除",
     deletedMessage: "有人把它从“{{project}}”中删除了，它的评论也一并移除。",
-    unsyncedTitle: "本机没有这个镜头",
+    unsyncedTitle: "这台设备上没有这个镜头",
     unsyncedMessage: "它可能是新镜头，也可能已被删除。联网后即可确认。",
     action: "前往分镜表",
   },

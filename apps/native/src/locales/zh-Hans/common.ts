@@ -23,7 +23,7 @@ export default {
   moveDown: "下移",
   loadFailed: "加载失败",
   tooLong: "最多 {{max}} 个字符。",
-  discardTitle: "放弃修改？",
+  discardTitle: "放弃更改？",
   discardMessage: "你输入的内容尚未保存。",
   keepEditing: "继续编辑",
   time: {
@@ -60,6 +60,6 @@ export default {
   },
   crash: {
     title: "出了点问题",
-    message: "已保存的修改仍在这台设备上，重试即可继续。",
+    message: "已保存的更改仍在这台设备上，重试即可继续。",
   },
 };

@@ -31,7 +31,7 @@ export default {
     expired: "已过期",
     manage: "管理发给 {{email}} 的邀请，{{role}}",
     copy: "复制邀请链接",
-    share: "分享链接",
+    share: "分享邀请链接",
     resend: "重新发送",
     resent: "已重新发送邀请",
     revoke: "撤销邀请",

@@ -10,7 +10,7 @@ export default {
   newDay: "新的拍摄日",
   chooseScenes: "选择场次",
   noScenesOnDay: "这一天还没有场次",
-  noSceneHint: "未归入场次的镜头",
+  noSceneHint: "可在分镜表中设置场次",
   call: "集合",
   moveEarlier: "前移",
   moveLater: "后移",

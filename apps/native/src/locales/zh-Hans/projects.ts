@@ -32,7 +32,7 @@ export default {
     offline: "联网后才能创建项目。",
   },
   settings: {
-    readOnly: "只有所有者和可编辑的成员才能修改这些设置。",
+    readOnly: "只有所有者和编辑者可以修改这些设置。",
   },
   delete: {
     action: "删除项目",

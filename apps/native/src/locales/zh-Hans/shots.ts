@@ -69,7 +69,7 @@ export default {
     menu: "镜头 {{number}} 的操作",
     open: "打开镜头 {{number}}",
     insert: "插入",
-    duplicate: "复制",
+    duplicate: "创建副本",
     moveUp: "上移",
     moveDown: "下移",
     drop: "弃用",

@@ -20,7 +20,7 @@ export default {
   },
   name: {
     title: "該怎麼稱呼你？",
-    message: "劇組成員會在留言中看到這個名稱，也用它來標註你。",
+    message: "劇組成員會在留言中看到這個名稱，也用它來提及你。",
     label: "你的名稱",
     required: "請輸入名稱。",
     saved: "名稱已儲存",

@@ -8,7 +8,7 @@ export default {
   preview: { empty: "留言給劇組", latest: "{{name}}：{{body}}" },
   empty: {
     title: "還沒有留言",
-    shot: "為這顆鏡頭留言。輸入 @ 可以通知劇組成員。",
+    shot: "為這個鏡頭留言。輸入 @ 可以通知劇組成員。",
     project: "在這裡討論整個專案。輸入 @ 可以通知劇組成員。",
   },
   composer: {
@@ -27,9 +27,9 @@ export default {
   deleteDialog: { title: "要刪除這則留言嗎？", message: "所有人都將看不到這則留言。" },
   missingComment: { deleted: "那則留言已被刪除。", unsynced: "恢復連線後就能看到那則留言。" },
   missingShot: {
-    deletedTitle: "這顆鏡頭已被刪除",
+    deletedTitle: "這個鏡頭已被刪除",
     deletedMessage: "有人將它從「{{project}}」刪除了，它的留言也一併移除。",
-    unsyncedTitle: "這部裝置上沒有這顆鏡頭",
+    unsyncedTitle: "這台裝置上沒有這個鏡頭",
     unsyncedMessage: "它可能是新鏡頭，也可能已被刪除。連線後即可確認。",
     action: "前往分鏡表",
   },

@@ -23,7 +23,7 @@ export default {
   moveDown: "下移",
   loadFailed: "載入失敗",
   tooLong: "最多 {{max}} 個字元。",
-  discardTitle: "捨棄變更？",
+  discardTitle: "要捨棄變更嗎？",
   discardMessage: "你輸入的內容尚未儲存。",
   keepEditing: "繼續編輯",
   time: {

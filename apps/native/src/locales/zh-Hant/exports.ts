@@ -10,7 +10,7 @@ export default {
   emptyTitle: "還沒有可匯出的內容",
   emptyMessage: "分鏡表裡有了鏡頭，就能匯出為 PDF、長圖或表格。",
   unuploadedImages: "部分圖片尚未上傳。請連上網路後再匯出，或改用 CSV。",
-  imageUnavailable: "部分圖片還不在這部裝置上。請連上網路後再試一次。",
+  imageUnavailable: "部分圖片還不在這台裝置上。請連上網路後再試一次。",
   failed: "匯出未完成，請再試一次。",
   partsHint: "為了在聊天中保持清晰，分鏡圖分成了 {{count}} 張。點一下即可傳送。",
   partTitle: "第 {{number}} 張，共 {{total}} 張",

@@ -1,6 +1,6 @@
 export default {
   heading: "匯入現有的分鏡表",
-  introduction: "從試算表、備忘錄或聊天中貼上。加入之前，你可以逐一確認。",
+  introduction: "從試算表、備忘錄或聊天中貼上。新增之前，你可以逐一確認。",
   pasteLabel: "你的分鏡表",
   pastePlaceholder: "每行一個鏡頭，或含標題列的表格",
   preview: "預覽",
@@ -21,8 +21,8 @@ export default {
   skippedRow: "第 {{row}} 列不是鏡頭，已略過：{{text}}",
   toCheck: "{{count}} 個待確認",
   notes: "備註：{{notes}}",
-  confirm_other: "加入 {{count}} 個鏡頭",
-  imported_other: "已加入 {{count}} 個鏡頭",
+  confirm_other: "新增 {{count}} 個鏡頭",
+  imported_other: "已新增 {{count}} 個鏡頭",
   warning: {
     unknown_value: "第 {{row}} 列：「{{value}}」不適用於該欄，已保留在備註中。",
     approximate_value: "第 {{row}} 列：「{{value}}」已取最接近的值，原文保留在備註中。",

@@ -31,7 +31,7 @@ export default {
     expired: "已過期",
     manage: "管理寄給 {{email}} 的邀請，{{role}}",
     copy: "複製邀請連結",
-    share: "分享連結",
+    share: "分享邀請連結",
     resend: "重新寄送",
     resent: "已重新寄出邀請",
     revoke: "撤銷邀請",

@@ -10,11 +10,11 @@ export default {
   newDay: "新的拍攝日",
   chooseScenes: "選擇場次",
   noScenesOnDay: "這一天還沒有場次",
-  noSceneHint: "未歸入場次的鏡頭",
+  noSceneHint: "可在分鏡表設定場次",
   call: "集合",
   moveEarlier: "往前移",
   moveLater: "往後移",
-  editorsOnly: "只有擁有者和編輯者可以修改",
+  editorsOnly: "只有擁有者和編輯者可以變更",
   empty: {
     title: "規劃你的拍攝",
     message: "鏡頭會自動依場次分組。為每場排定拍攝日，就有了拍攝計畫。",

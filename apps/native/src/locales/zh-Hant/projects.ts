@@ -32,7 +32,7 @@ export default {
     offline: "連上網路後才能建立專案。",
   },
   settings: {
-    readOnly: "只有擁有者和可編輯的成員才能變更這些設定。",
+    readOnly: "只有擁有者和編輯者可以變更這些設定。",
   },
   delete: {
     action: "刪除專案",
