@@ -11,7 +11,7 @@ import { useScene, useScenes, useSceneTotals } from "@/hooks/use-scenes";
 import { useShots } from "@/hooks/use-shots";
 import type { ExportScope } from "@/lib/exports/export-data";
 import { formatSceneTitle } from "@/lib/exports/labels";
-import { formatDuration } from "@/lib/format/duration";
+import { formatSceneDuration } from "@/lib/format/duration";
 import { colors } from "@/lib/theme";
 
 function SceneRow({ sceneId }: { sceneId: string | null }) {
@@ -24,7 +24,7 @@ function SceneRow({ sceneId }: { sceneId: string | null }) {
       <ListRow
         leading={scene && <SceneBadge number={scene.number} />}
         title={scene?.name || formatSceneTitle(scene, i18n.language)}
-        value={`${t("shotCount", { count: shotCount })} · ${formatDuration(durationSec)}`}
+        value={`${t("shotCount", { count: shotCount })} · ${formatSceneDuration(durationSec)}`}
         trailing={<IconSelector size={18} color={colors.muted} />}
       />
     </Card>

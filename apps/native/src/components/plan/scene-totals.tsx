@@ -3,7 +3,7 @@ import { View } from "react-native";
 
 import { ProgressBar } from "@/components/ui/progress-bar";
 import { Text } from "@/components/ui/text";
-import { formatDuration } from "@/lib/format/duration";
+import { formatSceneDuration } from "@/lib/format/duration";
 import type { Totals } from "@/lib/shots/totals";
 import { cn } from "@/utils/cn";
 
@@ -16,7 +16,7 @@ export function SceneSize({ totals, className }: { totals: Totals; className?: s
     <Text variant="caption" className={className}>
       {t("shotCount", { count: totals.shotCount })} ·{" "}
       <Text variant="span" className="font-mono">
-        {formatDuration(totals.durationSec)}
+        {formatSceneDuration(totals.durationSec)}
       </Text>
     </Text>
   );

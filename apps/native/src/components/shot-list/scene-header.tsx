@@ -6,7 +6,7 @@ import { SceneBadge } from "@/components/frame/scene-badge";
 import { TimeOfDayLabel } from "@/components/frame/time-of-day-label";
 import { Text } from "@/components/ui/text";
 import { useScene, useSceneTotals } from "@/hooks/use-scenes";
-import { formatDuration } from "@/lib/format/duration";
+import { formatSceneDuration } from "@/lib/format/duration";
 
 type SceneHeaderProps = { sceneId: string | null; height: number };
 
@@ -38,7 +38,7 @@ export const SceneHeader = memo(function SceneHeader({ sceneId, height }: SceneH
       >
         {t("shotCount", { ns: "film", count: shotCount })} ·{" "}
         <Text variant="span" className="font-mono">
-          {formatDuration(durationSec)}
+          {formatSceneDuration(durationSec)}
         </Text>
       </Text>
     </View>

@@ -12,7 +12,7 @@ import {
 import { formatExportSummary, formatSceneDetail, formatSceneTitle } from "@/lib/exports/labels";
 import type { Thumbnails } from "@/lib/exports/thumbnails";
 import { formatDate } from "@/lib/format/date";
-import { formatDuration, formatRuntime } from "@/lib/format/duration";
+import { formatDuration, formatRuntime, formatSceneDuration } from "@/lib/format/duration";
 import { parseAspectRatio } from "@/lib/frame/aspect-ratio";
 import { i18n } from "@/lib/i18n";
 import { calculateTotals } from "@/lib/shots/totals";
@@ -69,7 +69,7 @@ function renderSceneRow({ scene, shots }: SceneRun, language: string): Html {
       ><span class="muted">${formatSceneDetail(scene, language)}</span>
     </td>
     <td colspan="2" class="value right">
-      <strong>${formatDuration(calculateTotals(shots).durationSec)}</strong>
+      <strong>${formatSceneDuration(calculateTotals(shots).durationSec)}</strong>
     </td>
     <td colspan="2"></td>
   </tr>`;

@@ -1,4 +1,4 @@
-import { formatDuration, formatRuntime } from "@/lib/format/duration";
+import { formatDuration, formatRuntime, formatSceneDuration } from "@/lib/format/duration";
 
 test("a duration keeps one decimal place", () => {
   expect(formatDuration(3)).toBe("3.0s");
@@ -12,4 +12,12 @@ test.each([
   [3602, "1:00:02.0"],
 ])("a runtime of %d seconds is %s", (durationSec, expected) => {
   expect(formatRuntime(durationSec)).toBe(expected);
+});
+
+test.each([
+  [59.9, "59.9s"],
+  [60, "1:00.0"],
+  [2398, "39:58.0"],
+])("a scene of %d seconds is %s", (durationSec, expected) => {
+  expect(formatSceneDuration(durationSec)).toBe(expected);
 });

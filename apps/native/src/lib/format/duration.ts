@@ -13,3 +13,8 @@ export function formatRuntime(durationSec: number): string {
     ? `${hours}:${String(minutes).padStart(2, "0")}:${seconds}`
     : `${minutes}:${seconds}`;
 }
+
+/** Formats a scene's total as "16.0s", or as "1:02.0" from one minute. */
+export function formatSceneDuration(durationSec: number): string {
+  return durationSec < 60 ? formatDuration(durationSec) : formatRuntime(durationSec);
+}

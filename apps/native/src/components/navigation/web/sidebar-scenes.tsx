@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { Text } from "@/components/ui/text";
 import { useScenes, useSceneTotals } from "@/hooks/use-scenes";
 import type { Scene } from "@/lib/api/types";
-import { formatDuration } from "@/lib/format/duration";
+import { formatSceneDuration } from "@/lib/format/duration";
 
 // The sidebar is not virtualized. Plan lists every scene.
 const MAX_SCENE_COUNT = 40;
@@ -42,7 +42,7 @@ function SceneSummary({ scene }: { scene: Scene }) {
         {scene.name}
       </Text>
       <Text variant="mono" className="text-muted">
-        {formatDuration(durationSec)}
+        {formatSceneDuration(durationSec)}
       </Text>
     </View>
   );

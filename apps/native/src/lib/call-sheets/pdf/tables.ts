@@ -1,6 +1,6 @@
 import type { CallSheetData } from "@/lib/call-sheets/pdf/call-sheet-data";
 import { type Html, html } from "@/lib/documents/html";
-import { formatDuration } from "@/lib/format/duration";
+import { formatSceneDuration } from "@/lib/format/duration";
 import { i18n } from "@/lib/i18n";
 import { getSceneLabel } from "@/lib/plan/scene-label";
 
@@ -16,7 +16,7 @@ export function renderSceneTable(scenes: CallSheetData["scenes"], language: stri
         <td>${scene.locationNote}</td>
         <td>${t(`film:timeOfDay.${scene.timeOfDay}`)}</td>
         <td class="mono right">${scene.totals.shotCount}</td>
-        <td class="mono right">${formatDuration(scene.totals.durationSec)}</td>
+        <td class="mono right">${formatSceneDuration(scene.totals.durationSec)}</td>
       </tr>`,
   );
 
