@@ -83,6 +83,13 @@
     }
   }
 
+  /* An icon keeps its size beside long text, as a native view does. */
+  svg {
+    @variant web {
+      flex-shrink: 0;
+    }
+  }
+
   textarea {
     @variant web {
       resize: none;

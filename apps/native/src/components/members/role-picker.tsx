@@ -3,7 +3,6 @@ import { View } from "react-native";
 
 import { ROLE_ICONS } from "@/components/projects/role-badge";
 import { RadioCard } from "@/components/ui/radio-card";
-import { Section } from "@/components/ui/section";
 import { Text } from "@/components/ui/text";
 import { ASSIGNABLE_ROLES, type AssignableRole } from "@/lib/members/invites";
 import { colors } from "@/lib/theme";
@@ -14,7 +13,8 @@ export function RolePicker({ value, onChange }: RolePickerProps) {
   const { t } = useTranslation(["members", "film"]);
 
   return (
-    <Section title={t("form.role")}>
+    <View className="gap-2">
+      <Text variant="label">{t("form.role")}</Text>
       <View role="radiogroup" aria-label={t("form.role")} className="gap-2">
         {ASSIGNABLE_ROLES.map((role) => {
           const Icon = ROLE_ICONS[role];
@@ -29,6 +29,6 @@ export function RolePicker({ value, onChange }: RolePickerProps) {
           );
         })}
       </View>
-    </Section>
+    </View>
   );
 }

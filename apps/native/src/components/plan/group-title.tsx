@@ -4,15 +4,15 @@ import { Pressable, View } from "react-native";
 import { Text } from "@/components/ui/text";
 import { colors } from "@/lib/theme";
 
-type GroupTitleProps = { title: string; detail: string; onPress?: () => void };
+type GroupTitleProps = { title: string; detail?: string; onPress?: () => void };
 
 export function GroupTitle({ title, detail, onPress }: GroupTitleProps) {
   const content = (
-    <View className="shrink flex-row flex-wrap items-baseline gap-x-2">
+    <View className="shrink flex-row flex-wrap items-baseline gap-x-2 py-1.5">
       <Text variant="heading" role="heading" numberOfLines={1} className="max-w-full">
         {title}
       </Text>
-      <Text variant="secondary">{detail}</Text>
+      {detail !== undefined && <Text variant="secondary">{detail}</Text>}
     </View>
   );
 

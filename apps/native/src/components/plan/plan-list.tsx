@@ -21,7 +21,10 @@ function UnscheduledHeader({ sceneCount }: { sceneCount: number }) {
   const { t } = useTranslation("plan");
   return (
     <View className="flex-row px-4.5 pt-2">
-      <GroupTitle title={t("unscheduled")} detail={t("sceneCount", { count: sceneCount })} />
+      <GroupTitle
+        title={t("unscheduled")}
+        detail={sceneCount > 0 ? t("sceneCount", { count: sceneCount }) : undefined}
+      />
     </View>
   );
 }

@@ -30,7 +30,7 @@ export function ProjectCard({ project }: { project: ProjectSummary }) {
         </View>
         <View className="gap-1.5 px-3.5 pt-2.5 pb-3">
           <View className="flex-row items-center gap-3">
-            <Text variant="heading" numberOfLines={1} className="flex-1">
+            <Text variant="heading" numberOfLines={2} className="flex-1">
               {project.title}
             </Text>
             <RoleBadge role={project.role} />

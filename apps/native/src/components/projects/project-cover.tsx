@@ -41,5 +41,5 @@ function EmptyCover() {
 
 function CoverImage(props: Parameters<typeof useImageSource>[0]) {
   const source = useImageSource(props);
-  return <Image source={source} transition={150} style={{ flex: 1 }} />;
+  return <Image accessibilityLabel="" source={source} transition={150} style={{ flex: 1 }} />;
 }

@@ -18,7 +18,12 @@ export function AttachedImages({ entry }: { entry: ShotEntry }) {
       onPress={() => entry.detachImage(image)}
       className="bg-surface-elevated min-h-11 w-18 items-end overflow-hidden rounded-[10px] p-1 active:opacity-70"
     >
-      <Image source={image.uri} alt="" contentFit="cover" style={StyleSheet.absoluteFill} />
+      <Image
+        source={image.uri}
+        accessibilityLabel=""
+        contentFit="cover"
+        style={StyleSheet.absoluteFill}
+      />
       <View className="bg-background/80 rounded-full p-0.5">
         <IconX size={14} color={colors.foreground} />
       </View>

@@ -4,12 +4,15 @@ import { useTranslation } from "react-i18next";
 import { Pressable, type TextInputInstance } from "react-native";
 
 import { AUTO_HEIGHT_CLASS, ShotTextInput } from "@/components/shot-fields/shot-text-input";
-import { Text } from "@/components/ui/text";
+import { MAX_CONTROL_FONT_SCALE, Text } from "@/components/ui/text";
 import type { ShotEntry } from "@/hooks/use-shot-entry";
 import { useNextShotNumber } from "@/hooks/use-shots";
 import { colors } from "@/lib/theme";
 import { cn } from "@/utils/cn";
 import { getSubmitProps } from "@/utils/get-submit-props";
+
+// The closed field is one 24 pt line high.
+const MAX_CLOSED_FONT_SCALE = 1.1;
 
 type EntryContentFieldProps = {
   entry: ShotEntry;
@@ -55,6 +58,7 @@ export function EntryContentField({
         placeholder={t(isOpen ? "describeShot" : "entry.placeholder")}
         placeholderTextColor={isOpen ? colors.muted : colors.primary}
         enterKeyHint="next"
+        maxFontSizeMultiplier={isOpen ? MAX_CONTROL_FONT_SCALE : MAX_CLOSED_FONT_SCALE}
         value={entry.draft.content}
         onChangeText={entry.changeContent}
         onFocus={onFocus}

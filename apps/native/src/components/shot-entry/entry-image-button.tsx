@@ -31,7 +31,12 @@ export function EntryImageButton({ images, className, onPress }: EntryImageButto
         <IconPhotoPlus size={22} color={colors.foreground} />
       ) : (
         <>
-          <Image source={images[0].uri} alt="" contentFit="cover" style={StyleSheet.absoluteFill} />
+          <Image
+            source={images[0].uri}
+            accessibilityLabel=""
+            contentFit="cover"
+            style={StyleSheet.absoluteFill}
+          />
           <Text
             variant="mono"
             className="bg-background/80 font-mono-semibold absolute right-1 bottom-1 overflow-hidden rounded-sm px-1"

@@ -24,7 +24,12 @@ function ImagePage({ imageId, label }: { imageId: string; label: string }) {
       showsVerticalScrollIndicator={false}
       style={{ width }}
     >
-      <Image source={source} alt={label} contentFit="contain" style={{ width, height }} />
+      <Image
+        source={source}
+        accessibilityLabel={label}
+        contentFit="contain"
+        style={{ width, height }}
+      />
     </ScrollView>
   );
 }

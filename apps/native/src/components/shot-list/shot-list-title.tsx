@@ -11,7 +11,7 @@ export function ShotListTitle() {
   return (
     <ScreenTitle
       title={t("title")}
-      className="mt-1 px-4"
+      className="px-4"
       accessory={
         shotCount > 0 && (
           <Text variant="secondary" className="tabular-nums">

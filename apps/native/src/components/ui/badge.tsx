@@ -1,7 +1,7 @@
 import { View } from "react-native";
 
 import type { IconComponent } from "@/components/ui/icon";
-import { Text } from "@/components/ui/text";
+import { MAX_CONTROL_FONT_SCALE, Text } from "@/components/ui/text";
 import { colors } from "@/lib/theme";
 import { cn } from "@/utils/cn";
 
@@ -26,6 +26,7 @@ export function Badge({ label, icon: Icon, variant = "neutral", className }: Bad
       <Text
         variant="caption"
         numberOfLines={1}
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
         className={cn("font-sans-semibold", isTinted ? "text-primary" : "text-foreground")}
       >
         {label}

@@ -2,7 +2,7 @@ import { ActivityIndicator } from "react-native";
 
 import type { IconComponent } from "@/components/ui/icon";
 import { PressableScale, type PressableScaleProps } from "@/components/ui/pressable-scale";
-import { Text } from "@/components/ui/text";
+import { MAX_CONTROL_FONT_SCALE, MAX_FONT_SCALE, Text } from "@/components/ui/text";
 import { colors } from "@/lib/theme";
 import { cn } from "@/utils/cn";
 
@@ -63,6 +63,7 @@ export function Button({
       <Text
         variant={isSmall ? "body" : "input"}
         numberOfLines={isSmall ? 1 : 2}
+        maxFontSizeMultiplier={isSmall ? MAX_CONTROL_FONT_SCALE : MAX_FONT_SCALE}
         className="font-sans-semibold shrink text-center"
         style={{ color: contentColor }}
       >

@@ -1,7 +1,7 @@
 import { Pressable, View } from "react-native";
 
 import type { IconComponent } from "@/components/ui/icon";
-import { Text } from "@/components/ui/text";
+import { MAX_CONTROL_FONT_SCALE, Text } from "@/components/ui/text";
 import { colors } from "@/lib/theme";
 import { cn } from "@/utils/cn";
 import { haptics } from "@/utils/haptics";
@@ -55,7 +55,7 @@ export function SegmentedControl<Value extends string>({
               onChange(option.value);
             }}
             className={cn(
-              "min-h-10 flex-1 flex-row items-center justify-center gap-1.5 rounded-[10px] px-1",
+              "min-h-10 flex-auto flex-row items-center justify-center gap-1.5 rounded-[10px] px-1",
               isSelected ? "bg-selected" : "active:bg-surface-elevated",
               option.disabled && "opacity-50",
             )}
@@ -64,6 +64,7 @@ export function SegmentedControl<Value extends string>({
             <Text
               variant="secondary"
               numberOfLines={2}
+              maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
               className="font-sans-semibold shrink text-center"
               style={{ color }}
             >

@@ -3,6 +3,8 @@ import { Text as NativeText, type TextProps as NativeTextProps } from "react-nat
 import { cn } from "@/utils/cn";
 
 export const MAX_FONT_SCALE = 1.6;
+/** For a one-line control that shares its row, where larger text would truncate its neighbors. */
+export const MAX_CONTROL_FONT_SCALE = 1.3;
 
 // The Latin display face has one heavy weight. The bold applies to its Chinese fallback only.
 const DISPLAY_CLASSES =
@@ -18,7 +20,7 @@ const VARIANT_CLASSES = {
   caption: "font-sans text-muted text-[12px] leading-[16px]",
   label: "font-sans-semibold text-muted text-[11px] leading-[14px] tracking-[0.8px] uppercase",
   mono: "font-mono text-foreground text-[12px] leading-[16px]",
-  // A span inside another Text, which inherits the parent's style.
+  // A span inside another Text, which inherits the parent's style and maximum font scale.
   span: "",
 };
 
@@ -27,7 +29,7 @@ export type TextProps = NativeTextProps & { variant?: keyof typeof VARIANT_CLASS
 export function Text({ variant = "body", className, ...props }: TextProps) {
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={variant === "span" ? undefined : MAX_FONT_SCALE}
       className={cn(VARIANT_CLASSES[variant], className)}
       {...props}
     />
