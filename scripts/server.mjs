@@ -41,6 +41,13 @@ export function runPython(args, environment = {}) {
  * @param {Record<string, string>} environment
  */
 export function startServer(args, environment) {
-  const uvicornArgs = ["-m", "uvicorn", "config.asgi:application", "--log-level", "warning", ...args];
+  const uvicornArgs = [
+    "-m",
+    "uvicorn",
+    "config.asgi:application",
+    "--log-level",
+    "warning",
+    ...args,
+  ];
   return spawn(PYTHON_PATH, uvicornArgs, getSpawnOptions(environment));
 }

@@ -5,7 +5,9 @@ const TRANSFORMED_PACKAGES = [
   "jotai",
   "@formatjs",
   "@tabler",
-  "@shopify/flash-list", "fast-check", "pure-rand",
+  "@shopify/flash-list",
+  "fast-check",
+  "pure-rand",
 ];
 
 function createProject({ displayName, platform, testMatch, setupFiles }) {
