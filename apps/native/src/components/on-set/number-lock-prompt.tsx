@@ -14,7 +14,7 @@ export function NumberLockPrompt() {
 
   if (!isOffered) return null;
   return (
-    <View className="absolute inset-x-4 top-2 items-center" style={{ pointerEvents: "box-none" }}>
+    <View className="absolute inset-x-4 top-7 items-center" style={{ pointerEvents: "box-none" }}>
       <Card className="w-full max-w-100 gap-1 bg-surface-elevated p-3.5 shadow-xl shadow-black/50">
         <Text className="font-sans-semibold">{t("numbers.offerTitle")}</Text>
         <Text variant="secondary">{t("numbers.offerMessage")}</Text>

@@ -13,10 +13,14 @@ import type { SharedStoryboardProps } from "@/components/share/shared-frame";
 import { EmptyState } from "@/components/ui/empty-state";
 import { buildPageRows, getPageColumnCount, type PageRow } from "@/lib/share/page-rows";
 
+const NARROW_COLUMN_WIDTH = 260;
+
 export function SharedBoard({ token, storyboard }: SharedStoryboardProps) {
   const { t } = useTranslation("share");
   const { aspectRatio } = storyboard;
-  const columnCount = getPageColumnCount(useWindowDimensions().width, aspectRatio);
+  const { width } = useWindowDimensions();
+  const columnCount = getPageColumnCount(width, aspectRatio);
+  const isNarrow = width / columnCount < NARROW_COLUMN_WIDTH;
 
   function playFromShot(shotId: string) {
     router.push({ pathname: "/share/[token]", params: { token, play: shotId } });
@@ -29,7 +33,7 @@ export function SharedBoard({ token, storyboard }: SharedStoryboardProps) {
         {row.shots.map((shot, index) => (
           <View key={index} style={{ width: `${100 / columnCount}%` }}>
             <GridCell index={index} columnCount={columnCount}>
-              <SharedCard token={token} shot={shot} aspectRatio={aspectRatio} />
+              <SharedCard token={token} shot={shot} aspectRatio={aspectRatio} isNarrow={isNarrow} />
             </GridCell>
           </View>
         ))}

@@ -15,10 +15,11 @@ interface SharedCardProps {
   token: string;
   shot: SharedShot;
   aspectRatio: AspectRatio;
+  isNarrow: boolean;
 }
 
 /** The client page has no shot detail, so a card never truncates its text. */
-export function SharedCard({ token, shot, aspectRatio }: SharedCardProps) {
+export function SharedCard({ token, shot, aspectRatio, isNarrow }: SharedCardProps) {
   const { t } = useTranslation("film");
   const cameraFields = [
     t(`size.${shot.shotSize}`),
@@ -35,11 +36,12 @@ export function SharedCard({ token, shot, aspectRatio }: SharedCardProps) {
         <Text variant="mono" className="font-mono-semibold text-[13px]">
           {shot.number}
         </Text>
-        <ShotContent shot={shot} className="flex-1" />
-        <Text variant="mono" className="text-[13px]">
+        {!isNarrow && <ShotContent shot={shot} className="flex-1" />}
+        <Text variant="mono" className="ml-auto text-[13px]">
           {formatDuration(shot.durationSec)}
         </Text>
       </View>
+      {isNarrow && <ShotContent shot={shot} />}
       <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
         <Text variant="mono" className="text-muted">
           {cameraFields.filter(Boolean).join("  ")}
