@@ -3,7 +3,7 @@ import { useState } from "react";
 import { useScenes } from "@/hooks/use-scenes";
 import { useShootDays } from "@/hooks/use-schedule";
 import { useShotOutlines } from "@/hooks/use-shot-outlines";
-import { toWallClockDate } from "@/lib/format/date";
+import { useToday } from "@/hooks/use-today";
 import { type Cursor, findInitialShotId, getPageIds } from "@/lib/on-set/pages";
 import {
   getDefaultFilter,
@@ -33,9 +33,8 @@ export interface OnSetRun {
 /** Tracks the open page by shot id, so that no edit to the shots moves it. */
 export function useOnSetRun(): OnSetRun {
   const schedule = { shots: useShotOutlines(), scenes: useScenes(), days: useShootDays() };
-  const [selectedFilter, setSelectedFilter] = useState(() =>
-    getDefaultFilter(schedule, toWallClockDate(new Date())),
-  );
+  const today = useToday();
+  const [selectedFilter, setSelectedFilter] = useState(() => getDefaultFilter(schedule, today));
   const [cursor, setCursor] = useState<Cursor | null>(null);
   const [pagerKey, setPagerKey] = useState(0);
 

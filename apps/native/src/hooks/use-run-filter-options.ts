@@ -1,7 +1,8 @@
 import { useTranslation } from "react-i18next";
 
 import type { OnSetRun } from "@/hooks/use-on-set-run";
-import { formatWallClockDate, toWallClockDate } from "@/lib/format/date";
+import { useToday } from "@/hooks/use-today";
+import { formatWallClockDate } from "@/lib/format/date";
 import { getRunSceneIds, NO_SCENE } from "@/lib/on-set/run";
 import { getDayLabel } from "@/lib/plan/day-label";
 
@@ -20,7 +21,7 @@ interface RunFilterOptions {
 export function useRunFilterOptions({ schedule, filter }: OnSetRun): RunFilterOptions {
   const { t, i18n } = useTranslation(["onSet", "film", "common"]);
   const scenesById = new Map(schedule.scenes.map((scene) => [scene.id, scene]));
-  const today = toWallClockDate(new Date());
+  const today = useToday();
 
   const dayOptions = schedule.days.map((day, index) => {
     const name = getDayLabel(day, index, i18n.language);

@@ -38,18 +38,26 @@ export function BoardCard({ shotId }: { shotId: string }) {
     >
       <StoryboardCard frame={frame} status={shot.status}>
         <View className="flex-row items-center gap-1.5">
-          <Text variant="mono" className="font-mono-semibold text-[13px] text-foreground">
+          <Text
+            variant="mono"
+            maxFontSizeMultiplier={1.2}
+            className="font-mono-semibold text-[13px] text-foreground"
+          >
             {number}
           </Text>
           <StatusLabel status={shot.status} />
-          <Text variant="mono" className="ml-auto text-[13px] text-foreground">
+          <Text
+            variant="mono"
+            maxFontSizeMultiplier={1.2}
+            className="ml-auto text-[13px] text-foreground"
+          >
             {formatDuration(shot.durationSec)}
           </Text>
         </View>
         <ShotContent
           shot={shot}
           variant="secondary"
-          numberOfLines={1}
+          numberOfLines={2}
           placeholder={canEdit ? t("describeShot") : undefined}
         />
       </StoryboardCard>

@@ -44,7 +44,7 @@ export function Frame({
           recyclingKey={source.cacheKey ?? source.uri}
           contentFit="cover"
           accessible={false}
-          alt=""
+          accessibilityLabel=""
           style={[StyleSheet.absoluteFill, { pointerEvents: "none" }]}
           onError={() => setFailedSource(source)}
         />

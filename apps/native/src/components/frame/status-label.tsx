@@ -15,6 +15,7 @@ export function StatusLabel({ status }: { status: ShotStatus }) {
       <Text
         variant="caption"
         numberOfLines={1}
+        maxFontSizeMultiplier={1.3}
         className="shrink font-sans-semibold"
         style={{ color: colors.status[status] }}
       >

@@ -33,14 +33,22 @@ export function CameraFields({
           key={label}
           accessible
           className={cn(
-            "grow bg-card px-2.5 py-2",
-            isNarrow ? "flex-row flex-wrap items-center justify-between px-2 py-1.5" : "gap-0.5",
+            "grow bg-card px-2 py-2",
+            isNarrow ? "flex-row flex-wrap items-center justify-between py-1.5" : "gap-0.5",
           )}
         >
-          <Text variant="label" className={isNarrow ? "tracking-normal" : undefined}>
+          <Text
+            maxFontSizeMultiplier={1.2}
+            variant="label"
+            className={isNarrow ? "tracking-normal" : undefined}
+          >
             {label}
           </Text>
-          <Text variant={isNarrow ? "secondary" : "input"} className="font-mono text-foreground">
+          <Text
+            maxFontSizeMultiplier={1.2}
+            variant={isNarrow ? "secondary" : "input"}
+            className="font-mono text-foreground"
+          >
             {value}
           </Text>
         </View>

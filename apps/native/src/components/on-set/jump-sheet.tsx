@@ -35,6 +35,7 @@ export function JumpSheet({ run, isOpen, onClose }: JumpSheetProps) {
       aria-label={t("jump.title")}
       presentationStyle="pageSheet"
       animationType={useReducedMotion() ? "fade" : "slide"}
+      supportedOrientations={["portrait", "landscape"]}
       allowSwipeDismissal
       backdropColor={colors.background}
       onRequestClose={onClose}

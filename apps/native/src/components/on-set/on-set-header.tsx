@@ -38,7 +38,12 @@ export function OnSetHeader({ run, onClose, onOpenJumpSheet }: OnSetHeaderProps)
           </Text>
           <View className="shrink pb-1">
             {summary !== "" && (
-              <Text variant="caption" numberOfLines={1} className="font-sans-semibold text-primary">
+              <Text
+                variant="caption"
+                maxFontSizeMultiplier={1.2}
+                numberOfLines={1}
+                className="font-sans-semibold text-primary"
+              >
                 {summary}
               </Text>
             )}

@@ -8,7 +8,7 @@ export default {
   removeTake: "− 一条",
   markShot: "标为已拍",
   markedShot: "已标为已拍",
-  tapToUnmark: "轻点可取消",
+  tapToUnmark: "点按可取消",
   nextImage: "第 {{index}} 张参考图，共 {{total}} 张。显示下一张",
   next: "下一镜",
   lastRemaining: "这是最后一个镜头",

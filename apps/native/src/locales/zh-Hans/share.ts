@@ -10,7 +10,7 @@ export default {
   revokeTitle: "撤销此链接？",
   revokeMessage: "撤销后，所有人都无法再打开它。你可以随时创建新链接。",
   offline: "分享链接需要联网。",
-  forbidden: "只有所有者和可编辑成员才能分享此项目。",
+  forbidden: "只有所有者和编辑者才能分享此项目。",
   row: {
     on: "分享链接已开启",
     off: "分享给客户",

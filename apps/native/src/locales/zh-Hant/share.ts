@@ -10,7 +10,7 @@ export default {
   revokeTitle: "要撤銷這個連結嗎？",
   revokeMessage: "撤銷後，所有人都無法再開啟。你可以隨時建立新連結。",
   offline: "分享連結需要網路連線。",
-  forbidden: "只有擁有者和可編輯的成員才能分享這個專案。",
+  forbidden: "只有擁有者和編輯者才能分享這個專案。",
   row: {
     on: "分享連結已開啟",
     off: "分享給客戶",
