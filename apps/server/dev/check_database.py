@@ -13,9 +13,7 @@ def describe_failure(database_url: str, error: psycopg.OperationalError) -> str:
     database_name = options.get("dbname")
     if f'database "{database_name}" does not exist' in str(error):
         return f'Database "{database_name}" does not exist at {address}. Run: createdb {database_name}'
-    if error.pgconn is not None and (
-        error.pgconn.needs_password or "FATAL" in str(error)
-    ):
+    if error.pgconn is not None and (error.pgconn.needs_password or "FATAL" in str(error)):
         return (
             f"PostgreSQL at {address} refused the login. "
             f"Set DATABASE_URL=postgres://USER:PASSWORD@{address}/{database_name}"

@@ -9,12 +9,8 @@ from psycopg import sql
 
 def recreate_database(database_url: str, database_name: str) -> None:
     identifier = sql.Identifier(database_name)
-    with psycopg.connect(
-        database_url, dbname="postgres", autocommit=True
-    ) as connection:
-        connection.execute(
-            sql.SQL("DROP DATABASE IF EXISTS {} WITH (FORCE)").format(identifier)
-        )
+    with psycopg.connect(database_url, dbname="postgres", autocommit=True) as connection:
+        connection.execute(sql.SQL("DROP DATABASE IF EXISTS {} WITH (FORCE)").format(identifier))
         connection.execute(sql.SQL("CREATE DATABASE {}").format(identifier))
 
 
