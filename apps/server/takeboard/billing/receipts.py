@@ -12,7 +12,7 @@ from takeboard.accounts.models import User
 from takeboard.billing.models import Entitlement, Purchase, Subscription
 from takeboard.billing.services import update_entitlement
 from takeboard.billing.verifier import PurchaseVerifier, StoreUnavailableError, VerificationError, VerifiedPurchase
-from takeboard.core.errors import ConflictError, InvalidInputError, UnavailableError
+from takeboard.core.errors import ConflictError, InvalidInputError, NotFoundError, UnavailableError
 from takeboard.core.row_security import bypass_row_security
 
 
@@ -42,7 +42,7 @@ def apply_store_notification(*, body: bytes, headers: Mapping[str, str]) -> None
 @contextmanager
 def _use_verifier() -> Iterator[PurchaseVerifier]:
     if not settings.PURCHASE_VERIFIER:
-        raise UnavailableError("purchases_unavailable", "PURCHASE_VERIFIER is not configured.")
+        raise NotFoundError("purchases_unavailable", "PURCHASE_VERIFIER is not configured.")
     try:
         yield import_string(settings.PURCHASE_VERIFIER)()
     except VerificationError as error:

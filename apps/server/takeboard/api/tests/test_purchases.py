@@ -120,9 +120,10 @@ def test_unsigned_receipt_is_refused(user_client):
 
 def test_no_receipt_is_accepted_without_a_verifier(user_client, settings):
     settings.PURCHASE_VERIFIER = None
-    user_client.raise_request_exception = False
 
-    assert get_error_code(post_receipt(user_client, VerifiedPurchaseFactory())) == "purchases_unavailable"
+    response = post_receipt(user_client, VerifiedPurchaseFactory())
+
+    assert (response.status_code, get_error_code(response)) == (404, "purchases_unavailable")
 
 
 def test_production_settings_name_no_verifier():
