@@ -1,6 +1,8 @@
 import os
+from importlib import import_module
 from typing import Any
 
+from django.conf import settings
 from django.core.asgi import get_asgi_application
 
 from config.body_limit import limit_request_body
@@ -11,6 +13,8 @@ os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings")
 
 def create_application() -> Any:
     http_application = limit_request_body(serve_static_files(get_asgi_application()))
+    # Otherwise the first request imports every view, after /health has already reported success.
+    import_module(settings.ROOT_URLCONF)
     # The module imports models, which needs the django.setup() call in get_asgi_application().
     from takeboard.realtime.server import RealtimeServer
 

@@ -59,7 +59,13 @@ USE_I18N = False
 DATABASES = {"default": env.db_url("DATABASE_URL")}
 DATABASES["default"]["CONN_HEALTH_CHECKS"] = True
 DATABASES["default"].setdefault("OPTIONS", {}).update(
-    pool={"min_size": 1, "max_size": env.int("DATABASE_POOL_SIZE", default=10), "timeout": 10},
+    pool={
+        "min_size": 1,
+        "max_size": env.int("DATABASE_POOL_SIZE", default=10),
+        "timeout": 10,
+        # The pool doubles its retry delay until this timeout. At the default, 300 s, it outlasts an outage by minutes.
+        "reconnect_timeout": 2,
+    },
     # Prepared statements save planning the row-level policies on every query.
     server_side_binding=True,
     prepare_threshold=2,

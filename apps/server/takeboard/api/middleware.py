@@ -1,11 +1,14 @@
 import gzip
+import logging
 from collections.abc import Callable
 
-from django.db import transaction
-from django.http import HttpRequest, HttpResponse
+from django.db import OperationalError, transaction
+from django.http import HttpRequest, HttpResponse, JsonResponse
 from django.utils.cache import patch_vary_headers
 
 from takeboard.core.row_security import run_as_user
+
+logger = logging.getLogger(__name__)
 
 type Handler = Callable[[HttpRequest], HttpResponse]
 
@@ -22,10 +25,16 @@ def enforce_row_security(get_response: Handler) -> Handler:
     def handle_request(request: HttpRequest) -> HttpResponse:
         if not request.path_info.startswith("/api/"):
             return get_response(request)
-        with run_as_user(None, snapshot=request.method in ("GET", "HEAD")):
-            response = get_response(request)
-            if response.status_code >= 400 and not getattr(response, "keeps_writes", False):
-                transaction.set_rollback(True)
+        try:
+            with run_as_user(None, snapshot=request.method in ("GET", "HEAD")):
+                response = get_response(request)
+                if response.status_code >= 400 and not getattr(response, "keeps_writes", False):
+                    transaction.set_rollback(True)
+        except OperationalError as error:
+            # Connecting and committing happen outside the view, so the API's exception handler never sees these.
+            logger.error("The request's transaction failed: %r", error)
+            errors = [{"code": "server_busy", "detail": "The database is unavailable.", "attr": None}]
+            return JsonResponse({"type": "server_error", "errors": errors}, status=503)
         return response
 
     return handle_request

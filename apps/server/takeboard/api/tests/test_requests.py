@@ -4,6 +4,7 @@ import gzip
 import json
 
 import pytest
+from django.db import OperationalError, connection
 
 from takeboard.api.tests.helpers import get_error_code, get_project_url, get_shot_url
 from takeboard.shots.tests.factories import ShotFactory
@@ -41,3 +42,13 @@ def test_large_response_is_compressed(owner_client, project):
 
 def test_json_is_never_cached(user_client):
     assert user_client.get("/api/v1/projects")["Cache-Control"] == "no-store"
+
+
+def test_unreachable_database_answers_a_retryable_error(user_client):
+    def fail_query(*arguments):
+        raise OperationalError
+
+    with connection.execute_wrapper(fail_query):
+        response = user_client.get("/api/v1/projects")
+
+    assert (response.status_code, get_error_code(response)) == (503, "server_busy")
