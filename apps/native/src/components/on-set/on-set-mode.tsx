@@ -1,5 +1,5 @@
 import { useKeepAwake } from "expo-keep-awake";
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { View } from "react-native";
 
 import { JumpSheet } from "@/components/on-set/jump-sheet";
@@ -13,6 +13,7 @@ import { useKeyboardShortcuts } from "@/hooks/use-keyboard-shortcuts";
 import { useLayoutSize } from "@/hooks/use-layout-size";
 import { useOnSetRun } from "@/hooks/use-on-set-run";
 import { suppressHorizontalFling } from "@/lib/on-set/suppress-fling";
+import { dismissSnackbar } from "@/lib/snackbar";
 
 export function OnSetMode() {
   const run = useOnSetRun();
@@ -21,6 +22,8 @@ export function OnSetMode() {
   const [isJumpSheetOpen, setIsJumpSheetOpen] = useState(false);
   const openJumpSheet = () => setIsJumpSheetOpen(true);
 
+  // An Undo snackbar from the previous screen would cover the take buttons.
+  useEffect(() => dismissSnackbar(), []);
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   useKeyboardShortcuts(isJumpSheetOpen ? {} : { g: openJumpSheet, Escape: goBack });
 
