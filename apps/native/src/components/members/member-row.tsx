@@ -58,8 +58,8 @@ export function MemberRow({ member, isFirst, isLast }: MemberRowProps) {
     >
       <Avatar name={name} userId={member.userId} size={38} />
       <View className="flex-1">
-        <View className="flex-row gap-1">
-          <Text numberOfLines={1} className="font-sans-medium shrink">
+        <View className="flex-row flex-wrap gap-x-1">
+          <Text numberOfLines={2} className="font-sans-medium shrink">
             {name}
           </Text>
           {isCurrentUser && <Text className="text-muted">{t("you")}</Text>}

@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { LabelledField } from "@/components/pickers/picker-field";
 import { ROLE_ICONS } from "@/components/projects/role-badge";
 import { RadioCard } from "@/components/ui/radio-card";
 import { Text } from "@/components/ui/text";
@@ -13,8 +14,7 @@ export function RolePicker({ value, onChange }: RolePickerProps) {
   const { t } = useTranslation(["members", "film"]);
 
   return (
-    <View className="gap-2">
-      <Text variant="label">{t("form.role")}</Text>
+    <LabelledField label={t("form.role")}>
       <View role="radiogroup" aria-label={t("form.role")} className="gap-2">
         {ASSIGNABLE_ROLES.map((role) => {
           const Icon = ROLE_ICONS[role];
@@ -29,6 +29,6 @@ export function RolePicker({ value, onChange }: RolePickerProps) {
           );
         })}
       </View>
-    </View>
+    </LabelledField>
   );
 }

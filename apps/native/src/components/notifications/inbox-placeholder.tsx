@@ -17,9 +17,13 @@ export function InboxPlaceholder() {
         icon={IconAt}
         title={t("empty.title")}
         message={t("empty.message")}
-        className="py-20"
+        className="pt-28"
       />
     );
   }
-  return error ? <ErrorState error={error} onRetry={refetch} /> : <InboxSkeleton rowCount={4} />;
+  return error ? (
+    <ErrorState className="pt-28" error={error} onRetry={refetch} />
+  ) : (
+    <InboxSkeleton rowCount={4} />
+  );
 }

@@ -19,7 +19,7 @@ export function LabelledField({ label, children }: { label: string; children: Re
 /** The trigger of a picker or a menu, drawn like a TextField. */
 export function PickerValue({ icon: Icon, text }: { icon: IconComponent; text: string }) {
   return (
-    <View className="min-h-13 flex-row items-center gap-2.5 rounded-xl border border-input bg-card px-3.5">
+    <View className="min-h-13 flex-row items-center gap-2.5 rounded-xl border border-input bg-card px-3.5 py-3">
       <Icon size={20} color={colors.muted} strokeWidth={1.75} />
       <Text variant="input" numberOfLines={1} className="shrink grow">
         {text}

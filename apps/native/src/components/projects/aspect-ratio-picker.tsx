@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { PressableScale } from "@/components/ui/pressable-scale";
-import { Text } from "@/components/ui/text";
+import { MAX_CONTROL_FONT_SCALE, Text } from "@/components/ui/text";
 import type { AspectRatio } from "@/lib/api/types";
 import { ASPECT_RATIOS } from "@/lib/shots/fields";
 import { cn } from "@/utils/cn";
@@ -58,7 +58,9 @@ export function AspectRatioPicker({ value, onChange }: AspectRatioPickerProps) {
                 />
               </View>
               <Text className="font-mono-semibold">{ratio}</Text>
-              <Text variant="caption">{name}</Text>
+              <Text variant="caption" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
+                {name}
+              </Text>
             </PressableScale>
           );
         })}

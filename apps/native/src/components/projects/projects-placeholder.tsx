@@ -18,10 +18,16 @@ export function ProjectsPlaceholder() {
 
   if (!data && !isOnline) {
     return (
-      <EmptyState icon={IconCloudOff} title={t("offline.title")} message={t("offline.message")} />
+      <EmptyState
+        className="pt-28"
+        icon={IconCloudOff}
+        title={t("offline.title")}
+        message={t("offline.message")}
+      />
     );
   }
-  if (!data && error) return <ErrorState title={t("loadFailed")} error={error} onRetry={refetch} />;
+  if (!data && error)
+    return <ErrorState className="pt-28" title={t("loadFailed")} error={error} onRetry={refetch} />;
   if (!data) return <ProjectsSkeleton />;
   return (
     <EmptyState

@@ -11,7 +11,7 @@ import { EntryStatus, SavedNotice } from "@/components/shot-entry/entry-status";
 import { ShotTotals } from "@/components/shot-list/shot-totals";
 import { Button } from "@/components/ui/button";
 import { PressableScale } from "@/components/ui/pressable-scale";
-import { Text } from "@/components/ui/text";
+import { MAX_CONTROL_FONT_SCALE, Text } from "@/components/ui/text";
 import type { ShotEntry } from "@/hooks/use-shot-entry";
 import { colors } from "@/lib/theme";
 import { cn } from "@/utils/cn";
@@ -77,7 +77,9 @@ export function EntryToolbar({ entry, contentInputRef }: EntryToolbarProps) {
             {entry.savedShotId ? (
               <SavedNotice shotId={entry.savedShotId} />
             ) : (
-              <Text variant="secondary">{t("entry.hint")}</Text>
+              <Text variant="secondary" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
+                {t("entry.hint")}
+              </Text>
             )}
           </EntryStatus>
           <Button

@@ -4,8 +4,8 @@ import { Text } from "@/components/ui/text";
 import { cn } from "@/utils/cn";
 
 // The columns share 184 pt on a small phone, which leaves little room for spacing or larger text.
-const MAX_COLUMN_FONT_SCALE = 1.15;
-const VARIANT_CLASSES = { mono: "tracking-[-0.4px]", label: "tracking-[0.3px]" };
+const MAX_COLUMN_FONT_SCALE = 1.1;
+const VARIANT_CLASSES = { mono: "tracking-[-0.4px]", label: "tracking-normal" };
 
 type RowColumnsProps = {
   shotSize: string;

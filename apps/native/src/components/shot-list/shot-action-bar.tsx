@@ -27,14 +27,14 @@ function CommandButton({ command }: { command: MenuItem }) {
       aria-label={label}
       disabled={disabled}
       onPress={onSelect}
-      className="bg-surface-elevated min-h-14 min-w-11 flex-auto items-center justify-center gap-1 rounded-[10px] px-1 md:min-h-11 md:flex-none md:flex-row md:px-2.5"
+      className="bg-surface-elevated min-h-14 min-w-11 flex-auto items-center justify-center gap-1 rounded-[10px] px-0.5 md:min-h-11 md:flex-none md:flex-row md:px-2.5"
     >
       {Icon && <Icon size={20} color={color} />}
       <Text
         variant="caption"
-        numberOfLines={1}
+        numberOfLines={2}
         maxFontSizeMultiplier={1.1}
-        className="font-sans-medium text-[11px] md:text-[13px]"
+        className="text-center font-sans-medium text-[11px] md:text-[13px]"
         style={{ color }}
       >
         {label}

@@ -6,12 +6,13 @@ import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { getErrorMessage } from "@/lib/error-messages";
 
-type ErrorStateProps = { error: unknown; onRetry: () => void; title?: string };
+type ErrorStateProps = { error: unknown; onRetry: () => void; title?: string; className?: string };
 
-export function ErrorState({ error, onRetry, title }: ErrorStateProps) {
+export function ErrorState({ error, onRetry, title, className }: ErrorStateProps) {
   const { t } = useTranslation("common");
   return (
     <EmptyState
+      className={className}
       icon={IconAlertTriangle}
       title={title ?? t("loadFailed")}
       message={getErrorMessage(error)}

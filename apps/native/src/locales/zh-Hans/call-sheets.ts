@@ -120,7 +120,7 @@ export default {
   sun: {
     sunrise: "日出",
     sunset: "日落",
-    upAtCall: "集合时太阳位置",
+    upAtCall: "集合时有日照",
     downAtCall: "集合时无日照",
     polarDay: "极昼，太阳不落",
     polarNight: "极夜，太阳不升",

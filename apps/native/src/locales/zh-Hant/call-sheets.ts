@@ -120,7 +120,7 @@ export default {
   sun: {
     sunrise: "日出",
     sunset: "日落",
-    upAtCall: "集合時太陽位置",
+    upAtCall: "集合時有日照",
     downAtCall: "集合時無日照",
     polarDay: "永晝，太陽不落",
     polarNight: "永夜，太陽不升",

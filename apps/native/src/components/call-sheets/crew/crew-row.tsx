@@ -20,7 +20,6 @@ export function CrewRow({ crewCall }: { crewCall: CrewCall }) {
   const { updateRow } = useProjectActions();
   const { openCrewCall } = usePlanRoutes();
   const phoneUrl = getPhoneUrl(phone);
-  const detail = [role, phone.replaceAll(" ", "\u00A0")].filter(Boolean).join(" · ");
   const time = <Text className="px-3 font-mono-semibold">{callTime}</Text>;
 
   return (
@@ -32,7 +31,14 @@ export function CrewRow({ crewCall }: { crewCall: CrewCall }) {
         onPress={() => openCrewCall(callSheetId, id)}
       >
         <Text numberOfLines={2}>{name}</Text>
-        {detail !== "" && <Text variant="caption">{detail}</Text>}
+        <View className="flex-row flex-wrap gap-x-2">
+          {role !== "" && (
+            <Text variant="caption" className="shrink">
+              {role}
+            </Text>
+          )}
+          {phone !== "" && <Text variant="caption">{phone}</Text>}
+        </View>
       </Pressable>
       {phoneUrl && (
         <IconButton

@@ -52,7 +52,7 @@ function SheetSummary({ day, sheet }: SheetProps) {
           </View>
           <View className="flex-1 flex-row items-center gap-2 p-3.5">
             <IconMapPin size={20} color={colors.muted} />
-            <Text variant="input" numberOfLines={2} className="flex-1 font-sans-medium">
+            <Text variant="input" numberOfLines={3} className="flex-1 font-sans-medium">
               {formatPlace(sheet, t)}
             </Text>
           </View>

@@ -77,7 +77,7 @@ export function ConditionsPanel({ sheet, conditions }: ConditionsPanelProps) {
           }
         />
       )}
-      <View className="min-h-3 flex-row justify-between gap-3">
+      <View className="min-h-3 flex-row flex-wrap justify-between gap-x-3">
         {canEdit && <Footnote icon={IconPencil} text={t("weather.edit")} onPress={openWeather} />}
         {timeZone !== "" && (
           <Footnote
