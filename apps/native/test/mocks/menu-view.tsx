@@ -1,10 +1,10 @@
-import type { MenuComponentProps } from "@expo/ui/community/menu";
-import { useState } from "react";
+import { useImperativeHandle, useState } from "react";
 import { Pressable, Text, View } from "react-native";
 
 /** Stands in for the native menu: a press on the trigger lists the actions, with the role "menuitem". */
-export function MenuView({ actions, onPressAction, children, testID }: MenuComponentProps) {
+export function MenuView({ ref, actions, onPressAction, children, testID }) {
   const [isOpen, setIsOpen] = useState(false);
+  useImperativeHandle(ref, () => ({ show: () => setIsOpen(true) }));
   return (
     <View>
       <Pressable accessible={false} testID={testID} onPress={() => setIsOpen(true)}>
