@@ -1,7 +1,6 @@
 import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 
 import {
   CommentComposer,
@@ -13,6 +12,7 @@ import { ThreadEmptyState } from "@/components/comments/thread-empty-state";
 import { ThreadSkeleton } from "@/components/comments/thread-skeleton";
 import { PermissionPrompt } from "@/components/notifications/permission-prompt";
 import { Divider } from "@/components/ui/card";
+import { KeyboardFrame } from "@/components/ui/keyboard-frame";
 import { Notice } from "@/components/ui/notice";
 import { useComments } from "@/hooks/use-comments";
 import { useIsOnline } from "@/hooks/use-connection";
@@ -49,7 +49,7 @@ export function Thread({ shotId, linkedCommentId }: ThreadProps) {
   };
 
   return (
-    <KeyboardAvoidingView automaticOffset behavior="padding" style={{ flex: 1 }}>
+    <KeyboardFrame>
       <Divider className="md:hidden" />
       {isLinkedCommentMissing && hasRefreshed && (
         <Notice
@@ -73,6 +73,6 @@ export function Thread({ shotId, linkedCommentId }: ThreadProps) {
         )}
       </View>
       <CommentComposer ref={composerRef} threadId={shotId ?? projectId} onSend={sendComment} />
-    </KeyboardAvoidingView>
+    </KeyboardFrame>
   );
 }

@@ -4,7 +4,6 @@ import { Stack } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, View } from "react-native";
-import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 
 import { CurrentPositionButton } from "@/components/call-sheets/location/current-position-button";
 import { PinRow } from "@/components/call-sheets/location/pin-row";
@@ -14,6 +13,7 @@ import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { EmptyState } from "@/components/ui/empty-state";
 import { HeaderActions } from "@/components/ui/header-actions";
+import { KeyboardFrame } from "@/components/ui/keyboard-frame";
 import { Screen } from "@/components/ui/screen";
 import { READING_WIDTH } from "@/components/ui/scroll-screen";
 import { TextField } from "@/components/ui/text-field";
@@ -50,7 +50,7 @@ export function LocationEditor({ sheet }: SheetProps) {
       <HeaderActions>
         <Button label={t("common:save")} size="sm" onPress={form.save} />
       </HeaderActions>
-      <KeyboardAvoidingView automaticOffset behavior="padding" style={{ flex: 1 }}>
+      <KeyboardFrame>
         <View className="flex-1 gap-3 px-4 pt-1 pb-4 md:pt-5">
           <TextField
             label={t("location.search")}
@@ -94,7 +94,7 @@ export function LocationEditor({ sheet }: SheetProps) {
             onChangeText={changeName}
           />
         </View>
-      </KeyboardAvoidingView>
+      </KeyboardFrame>
     </Screen>
   );
 }
