@@ -31,9 +31,12 @@ export const STACK_OPTIONS: NativeStackNavigationOptions = {
 
 export const HEADERLESS_OPTIONS: NativeStackNavigationOptions = { headerShown: false };
 
+// Not a modal: on iOS, a modal would cover the screens that the root stack pushes, and the snackbar.
 export const FULL_SCREEN_OPTIONS: NativeStackNavigationOptions = {
   headerShown: false,
-  presentation: "fullScreenModal",
+  animation: "slide_from_bottom",
+  // The Back swipe would compete with the pager and the seek bar.
+  gestureEnabled: false,
 };
 
 // SheetFrame draws the scrim and the panel over the previous screen.

@@ -58,6 +58,7 @@ export function ImageViewer({ imageIds, initialIndex, onClose }: ImageViewerProp
   return (
     <Modal
       animationType="fade"
+      supportedOrientations={["portrait", "landscape"]}
       statusBarTranslucent
       navigationBarTranslucent
       onRequestClose={onClose}
