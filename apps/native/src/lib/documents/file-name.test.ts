@@ -4,6 +4,7 @@ test.each([
   ["Night Ferry – Call sheet", "Night Ferry – Call sheet.pdf"],
   ["夜戏 通告单", "夜戏 通告单.pdf"],
   ["../../Act 1/2: 100% #final?", "Act 1 2 100 final.pdf"],
+  ["[Draft] Night Ferry", "Draft Night Ferry.pdf"],
   ["First\nPour", "First Pour.pdf"],
   [" ... ", "Takeboard.pdf"],
 ])("turns %j into %j", (stem, expected) => {

@@ -2,8 +2,9 @@
 const MAX_STEM_CODE_POINTS = 60;
 const FALLBACK_STEM = "Takeboard";
 
-// `#` and `%` are valid in a file name but not in the file URI that the share sheet receives.
-const UNSAFE_CHARACTERS = /[\p{Cc}\p{Cf}/\\:*?"<>|#%]/gu;
+// `#`, `%`, `[` and `]` are valid in a file name but not in its URI. expo-file-system leaves the
+// brackets unescaped, and Android's URI parser then throws.
+const UNSAFE_CHARACTERS = /[\p{Cc}\p{Cf}/\\:*?"<>|#%[\]]/gu;
 
 /** Build a file name from user text that is valid on iOS, Android, Windows and macOS. */
 export function createSafeFileName(stem: string, extension: string): string {
