@@ -12,7 +12,10 @@ function addConditions(context, moduleName) {
 
 /** Create the Metro configuration for `projectRoot`: this directory, or `dev/`. */
 exports.createMetroConfig = (projectRoot) => {
-  const config = getSentryExpoConfig(projectRoot, { includeWebReplay: false });
+  const config = getSentryExpoConfig(projectRoot, {
+    includeWebReplay: false,
+    includeWebFeedback: false,
+  });
   const resolveWithSentry = config.resolver.resolveRequest;
   config.resolver.resolveRequest = (context, moduleName, platform) =>
     resolveWithSentry(addConditions(context, moduleName), moduleName, platform);

@@ -1,4 +1,9 @@
-import { formatRelativeTime, formatWallClockDate, toWallClockDate } from "@/lib/format/date";
+import {
+  formatInstant,
+  formatRelativeTime,
+  formatWallClockDate,
+  toWallClockDate,
+} from "@/lib/format/date";
 
 const NOW = new Date(2027, 4, 14, 12);
 
@@ -20,4 +25,15 @@ test.each([
   [new Date(2026, 4, 11), "May 11, 2026"],
 ])("%s is %s", (instant, expected) => {
   expect(formatRelativeTime(instant.toISOString(), "en", NOW)).toBe(expected);
+});
+
+test.each([
+  [-480, "UTC+08:00"],
+  [210, "UTC-03:30"],
+  [0, "UTC+00:00"],
+])("formatInstant labels a getTimezoneOffset of %i as %s", (offsetMinutes, expected) => {
+  const instant = new Date(2026, 2, 14, 23, 5);
+  instant.getTimezoneOffset = () => offsetMinutes;
+
+  expect(formatInstant(instant, "en")).toBe(`Mar 14, 2026 23:05 (${expected})`);
 });

@@ -48,6 +48,15 @@ export function formatDate(
   return formatWallClockDate(toWallClockDate(new Date(timestamp)), language, style);
 }
 
+/** Formats the device's date and time at `instant` with its UTC offset, for readers in other zones. */
+export function formatInstant(instant: Date, language: string): string {
+  const offsetMinutes = -instant.getTimezoneOffset();
+  const hours = padTwoDigits(Math.floor(Math.abs(offsetMinutes) / 60));
+  const minutes = padTwoDigits(Math.abs(offsetMinutes) % 60);
+  const offset = `UTC${offsetMinutes < 0 ? "-" : "+"}${hours}:${minutes}`;
+  return `${formatDate(instant.toISOString(), language)} ${toWallClockTime(instant)} (${offset})`;
+}
+
 /** Formats a past ISO `timestamp` as "Now", "16 min", "3 h", "Yesterday" or a date. */
 export function formatRelativeTime(timestamp: string, language: string, now = new Date()): string {
   const t = i18n.getFixedT(language, "common");

@@ -6,7 +6,7 @@ import { renderCrewTable, renderSceneTable } from "@/lib/call-sheets/pdf/tables"
 import { type Html, html } from "@/lib/documents/html";
 import { renderPrintDocument } from "@/lib/documents/print-document";
 import { renderPrintFrame } from "@/lib/documents/print-frame";
-import { formatWallClockDate } from "@/lib/format/date";
+import { formatInstant, formatWallClockDate } from "@/lib/format/date";
 import { i18n } from "@/lib/i18n";
 
 export type CallSheetDocument = CallSheetData & {
@@ -32,20 +32,10 @@ function renderShots(document: CallSheetDocument): Html {
     ${omittedShotCount > 0 && html`<p class="muted">${t("pdf.moreShots", { count: omittedShotCount })}</p>`}`;
 }
 
-/** Like every other time on the sheet, the time of issue is in the sheet's time zone. */
 function formatIssueNote({ conditions, issuedAt, language }: CallSheetDocument): string {
   const t = i18n.getFixedT(language, "callSheets");
-  const timeZone = conditions.timeZone || undefined;
-  const time = new Intl.DateTimeFormat(language, {
-    year: "numeric",
-    month: "short",
-    day: "numeric",
-    hour: "2-digit",
-    minute: "2-digit",
-    hourCycle: "h23",
-    timeZone,
-  }).format(issuedAt);
-  const issueText = t("pdf.issued", { time });
+  const { timeZone } = conditions;
+  const issueText = t("pdf.issued", { time: formatInstant(issuedAt, language) });
   if (!timeZone) return issueText;
   return `${issueText} · ${t("pdf.timeZoneNote", { timeZone: formatTimeZone(timeZone) })}`;
 }
