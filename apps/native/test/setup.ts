@@ -1,6 +1,8 @@
 // Without Nitro, react-native-mmkv uses its own in-memory implementation.
 jest.mock("react-native-nitro-modules", () => ({}));
 jest.mock("burnt", () => ({ toast: jest.fn(), alert: jest.fn(), dismissAllAlerts: jest.fn() }));
+// On the iOS preset too, so that getToastTitles reads every toast from burnt.
+jest.mock("@/lib/error-toast", () => jest.requireActual("@/lib/error-toast.ts"));
 jest.mock("expo-crypto", () => ({
   ...jest.requireActual("expo-crypto"),
   randomUUID: () => require("node:crypto").randomUUID(),

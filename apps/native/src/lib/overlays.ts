@@ -18,3 +18,5 @@ export const confirmRequestAtom = atom<
 >(null);
 
 export const undoSnackbarAtom = atom<UndoSnackbar | null>(null);
+
+export const errorToastAtom = atom<{ title: string } | null>(null);

@@ -1,6 +1,8 @@
 import { toast as showToast } from "burnt";
 
+import { showErrorToast } from "@/lib/error-toast";
+
 export const toast = {
   success: (title: string) => void showToast({ title, preset: "done", duration: 3 }),
-  error: (title: string) => void showToast({ title, preset: "error", haptic: "error" }),
+  error: showErrorToast,
 };

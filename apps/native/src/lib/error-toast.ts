@@ -1,0 +1,5 @@
+import { toast } from "burnt";
+
+export function showErrorToast(title: string): void {
+  toast({ title, preset: "error" });
+}
