@@ -59,6 +59,7 @@ export function ScopePicker({ value, disabled, onChange }: ScopePickerProps) {
       />
       {value.kind === "scene" && (
         <Menu
+          isStretched
           label={t("film:field.scene")}
           items={scenes.map((scene) => ({
             id: scene?.id ?? "none",

@@ -49,6 +49,7 @@ export function ColumnMapping({ columns, disabled, onChangeField }: ColumnMappin
           return (
             sample !== "" && (
               <Menu
+                isStretched
                 key={index}
                 label={`${name}: ${t(FIELD_LABEL_KEYS[field])}`}
                 items={FIELDS.map((option) => ({

@@ -26,6 +26,7 @@ function AssignDayMenu({ scene }: { scene: Scene }) {
 
   return (
     <Menu
+      isStretched
       items={items}
       label={t("assignSceneToDay", { scene: getSceneLabel(scene, i18n.language) })}
     >

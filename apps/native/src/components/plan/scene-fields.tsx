@@ -66,7 +66,7 @@ export function SceneFields({ form }: { form: RowForm<SceneValues> }) {
         />
       </LabelledField>
       <LabelledField label={t("scene.day")}>
-        <Menu items={[unscheduledItem, ...dayItems]} testID="scene-day">
+        <Menu isStretched items={[unscheduledItem, ...dayItems]} testID="scene-day">
           <PickerValue icon={IconCalendarEvent} text={(selectedDayItem ?? unscheduledItem).label} />
         </Menu>
       </LabelledField>

@@ -1,4 +1,3 @@
-import { useState } from "react";
 import { View } from "react-native";
 
 import type { OptionSelectProps } from "@/components/shot-fields/option-select-props";
@@ -12,8 +11,6 @@ export function OptionSelect<Value extends string>({
   className,
   children,
 }: OptionSelectProps<Value>) {
-  // The native menu sizes itself to its trigger, which therefore cannot stretch by flex.
-  const [width, setWidth] = useState<number>();
   const items = options.map((option) => ({
     id: option.value,
     label: option.label,
@@ -23,9 +20,9 @@ export function OptionSelect<Value extends string>({
   const selectedLabel = items.find((item) => item.selected)?.label;
 
   return (
-    <View className={className} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
-      <Menu label={`${label}, ${selectedLabel}`} items={items}>
-        <View style={{ width }}>{children}</View>
+    <View className={className}>
+      <Menu isStretched label={`${label}, ${selectedLabel}`} items={items}>
+        {children}
       </Menu>
     </View>
   );

@@ -22,6 +22,8 @@ export type MenuProps = {
   items: readonly MenuItem[];
   /** The accessibility label of the trigger. Defaults to the trigger's text. */
   label?: string;
+  /** The trigger is a row that fills the width of its parent. */
+  isStretched?: boolean;
   style?: StyleProp<ViewStyle>;
   testID?: string;
   /** The look of the trigger. It must not be pressable, because the menu handles the press. */

@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { View } from "react-native";
 
 import type { MenuItem, MenuProps } from "@/components/ui/menu-types";
@@ -5,12 +6,20 @@ import { SystemMenu } from "@/components/ui/system-menu";
 
 export type { MenuItem };
 
-export function Menu({ label, children, ...props }: MenuProps) {
+export function Menu({ label, isStretched, style, children, ...props }: MenuProps) {
+  // SwiftUI sizes the trigger to its content, so a stretched one needs the parent's width.
+  const [width, setWidth] = useState<number>();
+
   return (
-    <SystemMenu {...props}>
-      <View accessible role="button" aria-label={label}>
-        {children}
-      </View>
-    </SystemMenu>
+    <View
+      style={style}
+      onLayout={isStretched ? (event) => setWidth(event.nativeEvent.layout.width) : undefined}
+    >
+      <SystemMenu {...props}>
+        <View accessible role="button" aria-label={label} style={{ width }}>
+          {children}
+        </View>
+      </SystemMenu>
+    </View>
   );
 }

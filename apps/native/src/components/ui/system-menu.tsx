@@ -3,7 +3,7 @@ import type { Ref } from "react";
 
 import type { MenuItem, MenuProps } from "@/components/ui/menu-types";
 
-type SystemMenuProps = Omit<MenuProps, "label"> & { ref?: Ref<MenuComponentRef> };
+type SystemMenuProps = Omit<MenuProps, "label" | "isStretched"> & { ref?: Ref<MenuComponentRef> };
 
 function getMenuAction(item: MenuItem): MenuAction {
   const state = item.selected ? "on" : "off";
