@@ -44,6 +44,13 @@ describe("the release project", () => {
     expect(existsSync(app.getPath(filePath))).toBe(true);
   });
 
+  test("gives Android's system dialogs the primary color", () => {
+    expect(app.readText(`${RESOURCES}/values/styles.xml`)).toContain(
+      '<item name="colorAccent">@color/colorPrimary</item>',
+    );
+    expect(app.readText(`${RESOURCES}/values/colors.xml`)).toContain('"colorPrimary">#FF8A4C<');
+  });
+
   test("embeds the same seven font faces on both platforms", () => {
     const androidFiles = readdirSync(app.getPath(`${RESOURCES}/font`));
 
