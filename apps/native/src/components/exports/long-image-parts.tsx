@@ -14,7 +14,7 @@ import { toast } from "@/lib/toast";
 
 /** The share sheet takes one file, so each part has its own row. */
 export function LongImageParts({ files }: { files: LongImageFile[] }) {
-  const { t } = useTranslation("exports");
+  const { t } = useTranslation(["exports", "film"]);
   const [sharedFiles, setSharedFiles] = useState<LongImageFile[]>([]);
 
   const sharePart = (file: LongImageFile): Promise<void> =>
@@ -22,6 +22,12 @@ export function LongImageParts({ files }: { files: LongImageFile[] }) {
       () => setSharedFiles((previousFiles) => [...previousFiles, file]),
       () => toast.error(t("failed")),
     );
+
+  const formatShotRange = ({
+    firstShotNumber: first,
+    lastShotNumber: last,
+  }: LongImageFile): string =>
+    first === last ? t("film:shotTitle", { number: first }) : t("partShots", { first, last });
 
   return (
     <>
@@ -32,7 +38,7 @@ export function LongImageParts({ files }: { files: LongImageFile[] }) {
             key={file.fileName}
             icon={IconPhoto}
             title={t("partTitle", { number: index + 1, total: files.length })}
-            subtitle={t("partShots", { first: file.firstShotNumber, last: file.lastShotNumber })}
+            subtitle={formatShotRange(file)}
             trailing={
               sharedFiles.includes(file) ? (
                 <IconCircleCheck size={20} color={colors.status.shot} />

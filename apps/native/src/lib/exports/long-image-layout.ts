@@ -16,6 +16,7 @@ export const MAX_PART_HEIGHT_PX = 4000;
 const HEADER_AND_FOOTER_HEIGHT = 200;
 const SCENE_HEADER_HEIGHT = 44;
 const METADATA_HEIGHT = 44;
+const ASCII_WIDTH_EM = 0.6;
 
 export function getFrameSize(aspectRatio: AspectRatio): { width: number; height: number } {
   const ratio = parseAspectRatio(aspectRatio);
@@ -23,13 +24,19 @@ export function getFrameSize(aspectRatio: AspectRatio): { width: number; height:
   return { width, height: Math.round(width / ratio) };
 }
 
-/** An upper bound: it assumes that every character is full-width. */
+/** Counts every character outside ASCII as full-width. */
+function estimateWidthEm(line: string): number {
+  const asciiCount = line.match(/[ -~]/g)?.length ?? 0;
+  return asciiCount * ASCII_WIDTH_EM + countCodePoints(line) - asciiCount;
+}
+
+/** `getOutputSize` scales down a part that turns out taller than this estimate. */
 function estimateTextHeight(text: string, width: number, font: typeof CONTENT_FONT): number {
   if (text === "") return 0;
   const lineLength = Math.floor(width / font.fontSize);
   const lineCounts = text
     .split("\n")
-    .map((line) => Math.floor(countCodePoints(line) / lineLength) + 1);
+    .map((line) => Math.floor(estimateWidthEm(line) / lineLength) + 1);
   return lineCounts.reduce((sum, count) => sum + count) * font.lineHeight;
 }
 
