@@ -30,6 +30,7 @@ export function RowColumns({
       <Text
         variant={variant}
         numberOfLines={1}
+        allowFontScaling={variant === "mono"}
         maxFontSizeMultiplier={MAX_COLUMN_FONT_SCALE}
         className={cn(VARIANT_CLASSES[variant], className, isDimmed && "text-muted")}
       >

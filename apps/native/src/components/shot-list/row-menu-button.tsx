@@ -2,7 +2,7 @@ import IconDotsVertical from "@tabler/icons-react-native/IconDotsVertical";
 import { useSetAtom } from "jotai";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Pressable } from "react-native";
+import { type Insets, Pressable } from "react-native";
 
 import { activeRowAtom } from "@/lib/shot-list/active-row";
 import { colors } from "@/lib/theme";
@@ -13,6 +13,7 @@ type RowMenuButtonProps = {
   number: string;
   className?: string;
   tabIndex?: 0 | -1;
+  hitSlop?: Insets;
   children?: ReactNode;
 };
 

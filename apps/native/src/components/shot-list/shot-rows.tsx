@@ -27,10 +27,10 @@ function ListHeader() {
     <View>
       <ShotListTitle />
       <View aria-hidden className="border-border flex-row border-b pt-2.5 pr-13 pb-2">
-        <Text variant="label" maxFontSizeMultiplier={1.15} className="w-10.5 pl-4">
+        <Text variant="label" allowFontScaling={false} className="w-10.5 pl-4">
           {t("column.number")}
         </Text>
-        <Text variant="label" maxFontSizeMultiplier={1.15} className="w-20.5">
+        <Text variant="label" allowFontScaling={false} className="w-20.5">
           {t("column.frame")}
         </Text>
         <View className="flex-1">

@@ -26,17 +26,23 @@ function SceneValue({ shot, isSceneStart }: CellProps) {
       {isSceneStart ? (
         <SceneBadge number={scene.number} />
       ) : (
-        <Text variant="mono" numberOfLines={1} className="text-muted min-w-5.5 text-center">
+        <Text
+          variant="mono"
+          numberOfLines={1}
+          className="text-muted max-w-full min-w-5.5 shrink-0 text-center"
+        >
           {scene.number}
         </Text>
       )}
-      <Text
-        variant="secondary"
-        numberOfLines={1}
-        className={cn("hidden shrink lg:flex", isSceneStart && "font-sans-medium text-foreground")}
-      >
-        {scene.name}
-      </Text>
+      <View className="hidden shrink lg:flex">
+        <Text
+          variant="secondary"
+          numberOfLines={1}
+          className={cn(isSceneStart && "font-sans-medium text-foreground")}
+        >
+          {scene.name}
+        </Text>
+      </View>
     </>
   );
 }

@@ -110,6 +110,7 @@ export const TableRow = memo(function TableRow({ shotId, height, isSceneStart }:
           <RowMenuButton
             shotId={shotId}
             number={number}
+            hitSlop={{ left: 12 }}
             className={cn("pl-1", COLUMN_CLASSES.menu)}
           />
         ) : (
