@@ -1,11 +1,12 @@
 import { appendFile } from "node:fs/promises";
 import path from "node:path";
 
-import type { Page } from "@playwright/test";
+import type { BrowserContext, Page } from "@playwright/test";
 
 import { createShots } from "./support/api";
 import { DESKTOP_OPTIONS } from "./support/environment";
 import { expect, test } from "./support/fixtures";
+import { getContents } from "./support/shots";
 
 const INSTALLED_OPTIONS = { ...DESKTOP_OPTIONS, serviceWorkers: "allow" } as const;
 
@@ -13,6 +14,17 @@ test.skip(Boolean(process.env.E2E_APP_URL), "Metro's development server has no s
 
 const waitForWorker = (page: Page) =>
   page.waitForFunction(() => navigator.serviceWorker.controller, null, { timeout: 60_000 });
+
+const hasWaitingWorker = (page: Page) =>
+  page.evaluate(async () => (await navigator.serviceWorker.ready).waiting !== null);
+
+async function hasWaitingWorkerAtStart(context: BrowserContext) {
+  const page = await context.newPage();
+  await page.goto("/");
+  const isWaiting = await hasWaitingWorker(page);
+  await page.close();
+  return isWaiting;
+}
 
 test("the browser finds a valid manifest", async ({ openDevice }) => {
   const page = await openDevice(null, "/", INSTALLED_OPTIONS);
@@ -43,21 +55,42 @@ test("the app starts offline on a screen it has not loaded before", async ({
   ).toBeVisible();
 });
 
-test("a new version downloads in the background and applies at the next load", async ({
+test("edits made offline survive a full offline restart", async ({
+  owner,
+  projectId,
+  openDevice,
+}) => {
+  const page = await openDevice(owner, `/projects/${projectId}/shot-list`, INSTALLED_OPTIONS);
+  await expect(page.getByLabel("New shot")).toBeVisible();
+  await waitForWorker(page);
+  await page.context().setOffline(true);
+  await page.getByLabel("New shot").pressSequentially("Door opens\n");
+
+  await page.reload();
+  await expect(page.getByTestId("cell-content")).toHaveText("Door opens");
+  await page.context().setOffline(false);
+
+  await expect
+    .poll(() => getContents(owner, projectId), { timeout: 45_000 })
+    .toEqual(["Door opens"]);
+});
+
+test("a new version downloads in the background and applies at the next start", async ({
   openDevice,
 }) => {
   const page = await openDevice(null, "/", INSTALLED_OPTIONS);
   await waitForWorker(page);
-  const workerPath = path.join(__dirname, "../dev/dist/service-worker.js");
-  const getHasWaitingWorker = () =>
-    page
-      .evaluate(async () => (await navigator.serviceWorker.ready).waiting !== null)
-      .catch(() => true);
-  await appendFile(workerPath, "\n// A newer version");
+  await appendFile(path.join(__dirname, "../dev/dist/service-worker.js"), "\n// A newer version");
+  await expect
+    .poll(async () => {
+      await page.evaluate(() => window.dispatchEvent(new Event("focus")));
+      return hasWaitingWorker(page);
+    })
+    .toBe(true);
 
-  await page.evaluate(() => window.dispatchEvent(new Event("focus")));
-  await expect.poll(getHasWaitingWorker).toBe(true);
-  await page.reload();
+  await page.close();
 
-  await expect.poll(getHasWaitingWorker).toBe(false);
+  await expect
+    .poll(() => hasWaitingWorkerAtStart(page.context()), { intervals: [2000], timeout: 60_000 })
+    .toBe(false);
 });
