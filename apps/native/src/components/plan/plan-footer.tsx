@@ -7,12 +7,13 @@ import { Button } from "@/components/ui/button";
 import { PressableScale } from "@/components/ui/pressable-scale";
 import { usePlanRoutes } from "@/hooks/use-plan-routes";
 import { usePermissions } from "@/hooks/use-project";
-import type { Shot } from "@/lib/api/types";
+import { useSceneShots } from "@/hooks/use-scenes";
 import { NO_SCENE_ID } from "@/lib/plan/fields";
 
-export function PlanFooter({ shotsWithoutScene }: { shotsWithoutScene: readonly Shot[] }) {
+export function PlanFooter() {
   const { t } = useTranslation("plan");
   const { canEdit } = usePermissions();
+  const shotsWithoutScene = useSceneShots(null);
   const { openScene, openNewScene } = usePlanRoutes();
 
   return (
@@ -22,7 +23,7 @@ export function PlanFooter({ shotsWithoutScene }: { shotsWithoutScene: readonly 
           className="rounded-xl border border-dashed border-input"
           onPress={() => openScene(NO_SCENE_ID)}
         >
-          <SceneSummary scene={null} shots={shotsWithoutScene} />
+          <SceneSummary scene={null} />
         </PressableScale>
       )}
       {canEdit && (

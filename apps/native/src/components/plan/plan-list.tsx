@@ -12,10 +12,8 @@ import { useProjectActions } from "@/hooks/use-project-actions";
 import { useReorderGesture } from "@/hooks/use-reorder-gesture";
 import { useScenes } from "@/hooks/use-scenes";
 import { useShootDays } from "@/hooks/use-schedule";
-import { useShots } from "@/hooks/use-shots";
 import { createPlanRows, getSceneMove, type PlanRow } from "@/lib/plan/plan-rows";
 import { groupScenesByDay } from "@/lib/plan/scene-groups";
-import { groupShotsByScene } from "@/lib/plan/scene-shots";
 
 function UnscheduledHeader({ sceneCount }: { sceneCount: number }) {
   const { t } = useTranslation("plan");
@@ -32,7 +30,6 @@ function UnscheduledHeader({ sceneCount }: { sceneCount: number }) {
 export function PlanList() {
   const days = useShootDays();
   const scenes = useScenes();
-  const shotsByScene = groupShotsByScene(useShots(), scenes);
   const rows = createPlanRows(groupScenesByDay(days, scenes));
   const { moveRow, updateRow } = useProjectActions();
   const panGesture = useReorderGesture();
@@ -47,9 +44,7 @@ export function PlanList() {
   }
 
   function renderRow({ item: row }: { item: PlanRow }) {
-    if (row.type === "scene") {
-      return <PlanSceneRow row={row} shots={shotsByScene.get(row.scene.id) ?? []} />;
-    }
+    if (row.type === "scene") return <PlanSceneRow row={row} />;
     if (!row.day) return <UnscheduledHeader sceneCount={row.sceneCount} />;
     return <DayHeader day={row.day} dayIndex={row.dayIndex} sceneCount={row.sceneCount} />;
   }
@@ -60,10 +55,11 @@ export function PlanList() {
       data={rows}
       keyExtractor={(row) => row.key}
       renderItem={renderRow}
+      windowSize={5}
       shouldUpdateActiveItem
       onReorder={handleReorder}
       panGesture={panGesture}
-      ListFooterComponent={<PlanFooter shotsWithoutScene={shotsByScene.get(null) ?? []} />}
+      ListFooterComponent={<PlanFooter />}
       contentContainerStyle={{
         width: "100%",
         maxWidth: READING_WIDTH,

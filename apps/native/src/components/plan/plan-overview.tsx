@@ -39,7 +39,7 @@ export function PlanOverview() {
   const { t } = useTranslation(["plan", "common"]);
   const { canEdit } = usePermissions();
   const { openDayRoute } = usePlanRoutes();
-  const rowCount = useShootDays().length + useScenes().length + useShotIds().length;
+  const isEmpty = useShootDays().length + useScenes().length + useShotIds().length === 0;
 
   const addDayButton = canEdit && (
     <Button
@@ -56,7 +56,7 @@ export function PlanOverview() {
       <View className="px-4">
         <ScreenTitle title={t("common:navigation.plan")} accessory={addDayButton} />
       </View>
-      {rowCount === 0 ? <PlanEmptyState /> : <PlanList />}
+      {isEmpty ? <PlanEmptyState /> : <PlanList />}
     </Screen>
   );
 }

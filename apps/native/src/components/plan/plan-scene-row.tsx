@@ -11,7 +11,7 @@ import { useDayMenuItems } from "@/hooks/use-day-menu-items";
 import { usePlanRoutes } from "@/hooks/use-plan-routes";
 import { usePermissions } from "@/hooks/use-project";
 import { useProjectActions } from "@/hooks/use-project-actions";
-import type { Scene, Shot } from "@/lib/api/types";
+import type { Scene } from "@/lib/api/types";
 import type { SceneRow } from "@/lib/plan/plan-rows";
 import { getSceneLabel } from "@/lib/plan/scene-label";
 import { cn } from "@/utils/cn";
@@ -36,7 +36,7 @@ function AssignDayMenu({ scene }: { scene: Scene }) {
 }
 
 /** The rows of a day join into one card. An unscheduled scene is a dashed card of its own. */
-export function PlanSceneRow({ row, shots }: { row: SceneRow; shots: readonly Shot[] }) {
+export function PlanSceneRow({ row }: { row: SceneRow }) {
   const { scene, isScheduled, isFirst, isLast } = row;
   const { canEdit } = usePermissions();
   const { openScene } = usePlanRoutes();
@@ -68,7 +68,7 @@ export function PlanSceneRow({ row, shots }: { row: SceneRow; shots: readonly Sh
           onPress={() => openScene(scene.id)}
           onLongPress={canEdit ? handleLongPress : undefined}
         >
-          <SceneSummary scene={scene} shots={shots} />
+          <SceneSummary scene={scene} />
         </Pressable>
         {canEdit && !isScheduled && (
           <>

@@ -8,18 +8,15 @@ import { UnavailableSheet } from "@/components/plan/unavailable-sheet";
 import { Card } from "@/components/ui/card";
 import { SheetScreen } from "@/components/ui/sheet-screen";
 import { usePermissions } from "@/hooks/use-project";
-import { useScenes } from "@/hooks/use-scenes";
-import { useShots } from "@/hooks/use-shots";
+import { useScene, useSceneShots } from "@/hooks/use-scenes";
 import { NEW_ROW_ID, NO_SCENE_ID } from "@/lib/plan/fields";
-import { groupShotsByScene } from "@/lib/plan/scene-shots";
 
 /** `dayId` is the day that a new scene starts on. */
 export function SceneSheet({ sceneId, dayId }: { sceneId: string; dayId?: string }) {
   const { t } = useTranslation(["plan", "film"]);
   const { canEdit } = usePermissions();
-  const scenes = useScenes();
-  const scene = scenes.find(({ id }) => id === sceneId) ?? null;
-  const shots = groupShotsByScene(useShots(), scenes).get(scene?.id ?? null) ?? [];
+  const scene = useScene(sceneId) ?? null;
+  const shots = useSceneShots(scene?.id ?? null);
 
   if (sceneId === NEW_ROW_ID) {
     if (!canEdit) return <UnavailableSheet reason={t("editorsOnly")} />;
@@ -31,7 +28,7 @@ export function SceneSheet({ sceneId, dayId }: { sceneId: string; dayId?: string
   return (
     <SheetScreen title={scene ? t("film:sceneTitle", { number: scene.number }) : t("film:noScene")}>
       <Card>
-        <SceneSummary scene={scene} shots={shots} />
+        <SceneSummary scene={scene} />
       </Card>
       <SceneShots shots={shots} />
     </SheetScreen>

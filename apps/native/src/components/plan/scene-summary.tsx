@@ -7,27 +7,27 @@ import { ShotFrame } from "@/components/frame/shot-frame";
 import { TimeOfDayLabel } from "@/components/frame/time-of-day-label";
 import { SceneProgress } from "@/components/plan/scene-totals";
 import { Text } from "@/components/ui/text";
-import type { Scene, Shot } from "@/lib/api/types";
+import { useSceneCoverShotId, useSceneTotals } from "@/hooks/use-scenes";
+import type { Scene } from "@/lib/api/types";
 import { getSceneLabel } from "@/lib/plan/scene-label";
-import { calculateTotals } from "@/lib/shots/totals";
 import { colors } from "@/lib/theme";
 
 type SceneSummaryProps = {
   /** Null for the shots that have no scene. */
   scene: Scene | null;
-  shots: readonly Shot[];
 };
 
-export function SceneSummary({ scene, shots }: SceneSummaryProps) {
+export function SceneSummary({ scene }: SceneSummaryProps) {
   const { t, i18n } = useTranslation(["plan", "film"]);
-  const coverShot = shots.find((shot) => shot.status !== "dropped");
+  const coverShotId = useSceneCoverShotId(scene?.id ?? null);
+  const totals = useSceneTotals(scene?.id ?? null);
   const subtitle = scene ? scene.locationNote : t("noSceneHint");
 
   return (
     <View className="flex-row items-center gap-3 p-3">
       <View className="h-18 w-26 items-center justify-center overflow-hidden rounded-lg bg-surface-elevated">
-        {coverShot ? (
-          <ShotFrame shotId={coverShot.id} size="thumbnail" isCropped className="size-full" />
+        {coverShotId ? (
+          <ShotFrame shotId={coverShotId} size="thumbnail" isCropped className="size-full" />
         ) : (
           <IconMovie size={26} color={colors.input} strokeWidth={1.5} />
         )}
@@ -40,7 +40,7 @@ export function SceneSummary({ scene, shots }: SceneSummaryProps) {
       <View className="min-h-18 flex-1 justify-between gap-1">
         <View>
           <View className="flex-row items-center gap-2">
-            <Text variant="input" numberOfLines={1} className="flex-1 font-sans-semibold">
+            <Text variant="input" numberOfLines={2} className="flex-1 font-sans-semibold">
               {scene ? getSceneLabel(scene, i18n.language) : t("film:noScene")}
             </Text>
             {scene && <TimeOfDayLabel timeOfDay={scene.timeOfDay} />}
@@ -51,7 +51,7 @@ export function SceneSummary({ scene, shots }: SceneSummaryProps) {
             </Text>
           )}
         </View>
-        <SceneProgress totals={calculateTotals(shots)} />
+        <SceneProgress totals={totals} />
       </View>
     </View>
   );

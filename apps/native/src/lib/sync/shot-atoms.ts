@@ -22,9 +22,13 @@ export function createShotAtoms(
 
   return {
     shotIds,
+    getSceneShots,
     totals: selectAtom(shots.list, calculateTotals, isDeepEqual),
     getSceneTotals: memoize((sceneId: string | null) =>
       selectAtom(getSceneShots(sceneId), calculateTotals, isDeepEqual),
+    ),
+    getSceneCoverShotId: memoize((sceneId: string | null) =>
+      atom((get) => get(getSceneShots(sceneId)).find(({ status }) => status !== "dropped")?.id),
     ),
     getShotNumber: memoize((id: string) =>
       atom((get) => {
