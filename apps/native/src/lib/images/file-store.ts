@@ -9,6 +9,12 @@ export async function hasFile(path: string): Promise<boolean> {
   return getFile(path).exists;
 }
 
+/** Returns the paths of the files in `directoryPath`. */
+export async function listFiles(directoryPath: string): Promise<string[]> {
+  const directory = new Directory(Paths.document, "images", directoryPath);
+  return directory.exists ? directory.list().map(({ name }) => `${directoryPath}/${name}`) : [];
+}
+
 export async function getFileUri(path: string): Promise<string | null> {
   const file = getFile(path);
   return file.exists ? file.uri : null;

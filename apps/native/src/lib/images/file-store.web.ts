@@ -8,6 +8,13 @@ export async function hasFile(path: string): Promise<boolean> {
   return (await store("readonly", (objectStore) => promisifyRequest(objectStore.count(path)))) > 0;
 }
 
+export function listFiles(directoryPath: string): Promise<string[]> {
+  return store("readonly", async (objectStore) => {
+    const request = objectStore.getAllKeys(createPrefixRange(`${directoryPath}/`));
+    return (await promisifyRequest(request)).map(String);
+  });
+}
+
 export async function getFileUri(path: string): Promise<string | null> {
   const file = await readFile(path);
   return file && URL.createObjectURL(file);

@@ -1,8 +1,9 @@
 import { isRejection } from "@/lib/api/api-error";
 import type { ReferenceImage } from "@/lib/api/types";
-import { deleteFile } from "@/lib/images/file-store";
+import { deleteFile, listFiles } from "@/lib/images/file-store";
 import { cacheImage, getSessionImagePath } from "@/lib/images/image-cache";
-import { IMAGE_SIZES, type ImageReference } from "@/lib/images/image-path";
+import { getImageDirectory, IMAGE_SIZES, type ImageReference } from "@/lib/images/image-path";
+import { getSession } from "@/lib/session-state";
 import { RetryLoop } from "@/lib/sync/retry-loop";
 import { systemClock } from "@/lib/sync/system-clock";
 
@@ -16,6 +17,8 @@ function getKey({ imageId, size }: ImageReference): string {
 export class ImagePrefetcher {
   private remainingImages: ImageReference[] = [];
   private readonly statesByKey = new Map<string, "downloaded" | "deleted">();
+  /** Listed once, because a check for each image keeps a large project busy for seconds. */
+  private initialPaths: Set<string> | undefined;
   private readonly loop = new RetryLoop({
     runStep: () => this.downloadBatch(),
     clock: systemClock,
@@ -51,6 +54,8 @@ export class ImagePrefetcher {
   }
 
   private async downloadBatch(): Promise<boolean> {
+    const directoryPath = getImageDirectory(getSession()?.user.id ?? "", this.projectId);
+    this.initialPaths ??= new Set(await listFiles(directoryPath));
     const batch = this.remainingImages.splice(0, CONCURRENT_DOWNLOAD_COUNT);
     await Promise.all(batch.map((image) => this.download(image)));
     return batch.length > 0;
@@ -58,7 +63,7 @@ export class ImagePrefetcher {
 
   private async download(image: ImageReference): Promise<void> {
     try {
-      await cacheImage(image);
+      if (!this.initialPaths?.has(getSessionImagePath(image))) await cacheImage(image);
     } catch (error) {
       if (!isRejection(error)) {
         // Moved to the end, so that one failing image does not block the others.
