@@ -10,6 +10,8 @@ import { getServerNow, recordServerTime } from "@/lib/sync/server-clock";
 
 // A rebase replays the whole queue, so a long queue is rebased once per this many responses.
 const REBASE_INTERVAL = 25;
+// Drawing the pending count costs as much as sending an edit, so it falls in steps of this size.
+const PROGRESS_INTERVAL = 5;
 
 export type ProjectStatus = "loading" | "ready" | "failed" | "removed";
 
@@ -139,8 +141,8 @@ export class ProjectSync {
 
     const { length } = this.queue.items;
     this.isRebaseDeferred = length > REBASE_INTERVAL && length % REBASE_INTERVAL !== 0;
-    if (this.isRebaseDeferred) this.onChange();
-    else this.rebase();
+    if (!this.isRebaseDeferred) this.rebase();
+    else if (length % PROGRESS_INTERVAL === 0) this.onChange();
     return true;
   }
 
