@@ -80,6 +80,14 @@
     @variant web {
       display: flex !important;
       visibility: hidden;
+      content-visibility: hidden;
+    }
+  }
+
+  /* The other tabs stay behind the open one, where the browser would paint them in every frame. */
+  .tab-screens [inert] {
+    @variant web {
+      content-visibility: hidden;
     }
   }
 

@@ -1,4 +1,4 @@
-import { type Atom, useAtomValue } from "jotai";
+import { type Atom, useAtomValueRawSync } from "jotai";
 import { use } from "react";
 
 import type { ProjectAtoms } from "@/lib/sync/project-atoms";
@@ -11,5 +11,6 @@ export function useProjectData(): ProjectData {
 }
 
 export function useProjectAtom<T>(getAtom: (atoms: ProjectAtoms) => Atom<T>): T {
-  return useAtomValue(getAtom(useProjectData().atoms));
+  // `useAtomValue` renders twice when its atom changes, as it does in each recycled list cell.
+  return useAtomValueRawSync(getAtom(useProjectData().atoms));
 }

@@ -34,9 +34,10 @@ export function Timeline({ clips, renderThumbnail, onPressShot, className }: Tim
       className={cn("h-11 flex-row", className)}
       onLayout={(event) => handleResize(event.nativeEvent.layout.width)}
     >
-      {segments.map(({ firstShotId, durationMs, status }) => (
+      {segments.map(({ firstShotId, durationMs, status }, index) => (
         <Pressable
-          key={firstShotId}
+          // A new shot shifts the segments' first shots, which as keys would remount them all.
+          key={index}
           tabIndex={-1}
           disabled={!onPressShot}
           className="min-w-0 overflow-hidden active:opacity-70"

@@ -7,10 +7,13 @@ import { useCommentCount } from "@/hooks/use-comments";
 import { colors } from "@/lib/theme";
 
 export function CommentCount({ shotId }: { shotId: string }) {
-  const { t } = useTranslation("comments");
   const count = useCommentCount(shotId);
+  return count > 0 && <CountLabel count={count} />;
+}
 
-  if (count === 0) return null;
+function CountLabel({ count }: { count: number }) {
+  const { t } = useTranslation("comments");
+
   return (
     <View
       accessible

@@ -1,4 +1,5 @@
 import { Tabs } from "expo-router/js-tabs";
+import { View } from "react-native";
 import { SafeAreaInsetsContext, useSafeAreaInsets } from "react-native-safe-area-context";
 
 import type { Tab } from "@/components/navigation/tab-types";
@@ -12,18 +13,20 @@ export function TabNavigator({ tabs }: { tabs: Tab[] }) {
 
   return (
     <SafeAreaInsetsContext value={{ ...insets, bottom: 0 }}>
-      <Tabs
-        // Only "history" gives each tab a browser history entry. The anchor just picks the first tab.
-        backBehavior="history"
-        screenOptions={{ headerShown: false }}
-        tabBar={(props) =>
-          !isWide && <BottomTabBar {...props} tabs={tabs} bottomInset={insets.bottom} />
-        }
-      >
-        {tabs.map((tab) => (
-          <Tabs.Screen key={tab.name} name={tab.name} />
-        ))}
-      </Tabs>
+      <View className="tab-screens flex-1">
+        <Tabs
+          // Only "history" gives each tab a browser history entry. The anchor just picks the first tab.
+          backBehavior="history"
+          screenOptions={{ headerShown: false }}
+          tabBar={(props) =>
+            !isWide && <BottomTabBar {...props} tabs={tabs} bottomInset={insets.bottom} />
+          }
+        >
+          {tabs.map((tab) => (
+            <Tabs.Screen key={tab.name} name={tab.name} />
+          ))}
+        </Tabs>
+      </View>
     </SafeAreaInsetsContext>
   );
 }

@@ -91,8 +91,9 @@ export function SwipeScrollView({
 
   return (
     <SwipeStyleContext value={swipeStyle}>
-      {/* Each gesture sets an inline `touch-action: none`, which would stop touch scrolling. */}
-      <ScrollView {...props} className="web:touch-pan-y!">
+      {/* Each gesture sets an inline `touch-action: none`, which would stop touch scrolling. It also
+          toggles `user-select` in each render, which would recalculate every row's style. */}
+      <ScrollView {...props} className="web:touch-pan-y! web:select-none!">
         <GestureDetector gesture={gesture}>
           <View collapsable={false} className="web:touch-pan-y!">
             {children}
