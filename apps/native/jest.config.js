@@ -40,8 +40,8 @@ const createScreenProject = (platform) =>
   });
 
 module.exports = {
-  // The first test of a file loads every route.
-  testTimeout: 120_000,
+  // The first test of a file loads every route, and compiles them when the cache is cold.
+  testTimeout: 300_000,
   workerIdleMemoryLimit: "1500MB",
   projects: [
     createProject({

@@ -103,6 +103,15 @@ describe("location", () => {
     expect(mockAnimateCamera.mock.lastCall[0].center).toEqual({ latitude: 29.2, longitude: 120.3 });
   });
 
+  test("towns with the same name and label are told apart by their coordinates", async () => {
+    const { server } = await openLocation();
+    server.addRoute("GET", "/places", () => [HENGDIAN, { ...HENGDIAN, id: 2, lat: 30 }]);
+
+    await typeText("Search for a town or city", "横店");
+
+    expect(screen.getByText(/30.0000, 120.3000/)).toBeOnTheScreen();
+  });
+
   test("a search without a match says what to do", async () => {
     await openLocation();
 

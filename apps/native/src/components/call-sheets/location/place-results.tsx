@@ -9,6 +9,7 @@ import { ListRow } from "@/components/ui/list-row";
 import { Notice } from "@/components/ui/notice";
 import { Text } from "@/components/ui/text";
 import { getPlacesQuery, type Place } from "@/lib/call-sheets/queries";
+import { formatCoordinate } from "@/lib/map/coordinate";
 import { colors } from "@/lib/theme";
 
 type PlaceResultsProps = { searchText: string; onSelect: (place: Place) => void };
@@ -16,6 +17,19 @@ type PlaceResultsProps = { searchText: string; onSelect: (place: Place) => void 
 export function PlaceResults({ searchText, onSelect }: PlaceResultsProps) {
   const { t, i18n } = useTranslation(["callSheets", "common"]);
   const { data: places, isError, refetch } = useQuery(getPlacesQuery(searchText, i18n.language));
+
+  function describePlace(place: Place, allPlaces: Place[]): string {
+    const { name, nearestCity: city, country } = place;
+    const region = city ? t("location.near", { city, country }) : country;
+    const isAmbiguous = allPlaces.some(
+      (other) =>
+        other !== place &&
+        other.name === name &&
+        other.nearestCity === city &&
+        other.country === country,
+    );
+    return isAmbiguous ? `${region} · ${formatCoordinate(place)}` : region;
+  }
 
   function renderContent() {
     if (isError) {
@@ -33,11 +47,7 @@ export function PlaceResults({ searchText, onSelect }: PlaceResultsProps) {
             key={place.id}
             icon={IconMapPin}
             title={place.name}
-            subtitle={
-              place.nearestCity
-                ? t("location.near", { city: place.nearestCity, country: place.country })
-                : place.country
-            }
+            subtitle={describePlace(place, places)}
             onPress={() => onSelect(place)}
           />
         ))}
