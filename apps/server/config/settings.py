@@ -180,6 +180,7 @@ LOGGING: dict[str, Any] = {
         "takeboard": {"level": LOG_LEVEL},
         "django": {"handlers": [], "level": "ERROR"},
         "uvicorn": {"handlers": [], "propagate": True},
+        "uvicorn.error": {"level": LOG_LEVEL},
         "uvicorn.access": {"handlers": [], "propagate": False},
     },
 }
