@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, within } from "@testing-library/react-native";
+import { router } from "expo-router";
 import { Dimensions, Keyboard } from "react-native";
 import { useReorderableDrag } from "react-native-reorderable-list";
 
@@ -342,6 +343,38 @@ describe("render counts", () => {
     );
 
     expect(useReorderableDrag).toHaveBeenCalledTimes(1);
+  });
+
+  // Plan's scene rows call the same hook.
+  test("a take renders no scene row of the hidden Plan", async () => {
+    const { project } = await openShotList();
+    const [{ id: rowId }] = project.getRows("shots");
+    await runOnServer(() => {
+      project.updateRow("shots", rowId, { sceneId: project.addRow("scenes", { number: "1" }) });
+    });
+    jest.mocked(useReorderableDrag).mockClear();
+
+    await runOnServer(() =>
+      project.applyOperation({ kind: "takes", table: "shots", rowId, delta: 1 }),
+    );
+
+    expect(useReorderableDrag).toHaveBeenCalledTimes(1);
+  });
+
+  test("the hidden Board renders a new shot only once it is opened", async () => {
+    const { project } = await openShotList();
+    const queryCard = () =>
+      within(screen.getByTestId("board-grid", { includeHiddenElements: true })).queryByText(
+        "Door opens",
+        { includeHiddenElements: true },
+      );
+
+    await enterShot("Door opens");
+    expect(queryCard()).toBeNull();
+
+    await act(() => router.navigate(`/projects/${project.id}/board`));
+    await advanceTime();
+    expect(queryCard()).not.toBeNull();
   });
 });
 
