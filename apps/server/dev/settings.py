@@ -10,7 +10,7 @@ os.environ.setdefault("APP_URL", "http://localhost:8081")
 os.environ.setdefault("HTTPS_ONLY", "false")
 os.environ.setdefault("EMAIL_URL", "smtp://localhost")
 os.environ.setdefault("EMAIL_FROM", "Takeboard <hello@takeboard.test>")
-os.environ.setdefault("REDIS_URL", "memory://")
+os.environ.setdefault("REDIS_URL", "memory://localhost")
 os.environ.setdefault("LOG_LEVEL", "WARNING")
 os.environ.setdefault("MEDIA_ROOT", str(Path(__file__).resolve().parent / "data"))
 

@@ -1,7 +1,7 @@
 import { useMutation } from "@tanstack/react-query";
 
 import { api, unwrapResponse } from "@/lib/api/client";
-import { refreshInvites } from "@/lib/members/invites";
+import { refreshInvites, removeReceivedInvite } from "@/lib/members/invites";
 import { haptics } from "@/utils/haptics";
 
 export function useAcceptInvite(token: string, onJoined: (projectId: string) => void) {
@@ -9,6 +9,7 @@ export function useAcceptInvite(token: string, onJoined: (projectId: string) => 
     mutationFn: () =>
       unwrapResponse(api.POST("/invites/{token}/accept", { params: { path: { token } } })),
     onSuccess: ({ projectId }) => {
+      removeReceivedInvite(token);
       haptics.success();
       onJoined(projectId);
     },

@@ -306,6 +306,16 @@ describe("invite on Projects", () => {
     expect(app.getPathname()).toBe(projectPath);
   });
 
+  test("disappears once accepted, without waiting for the server's list", async () => {
+    const { server } = createInvitedServer();
+    await renderApp({ server });
+    server.addRoute("GET", "/invites", () => new Promise(() => {}));
+
+    await pressButton("Join Night Ferry");
+
+    expect(screen.queryByLabelText("Join Night Ferry", { includeHiddenElements: true })).toBeNull();
+  });
+
   test("can be declined", async () => {
     await renderApp({ server: createInvitedServer().server });
 

@@ -38,3 +38,10 @@ export function getInvitePreviewQuery(token: string, userId: string | undefined)
 export function refreshInvites(): Promise<void> {
   return queryClient.invalidateQueries({ queryKey: ["invites"] });
 }
+
+/** Hides the invite before the refetch, so that it never shows beside the project it led to. */
+export function removeReceivedInvite(token: string): void {
+  queryClient.setQueryData(receivedInvitesQuery.queryKey, (invites) =>
+    invites?.filter((invite) => invite.token !== token),
+  );
+}
