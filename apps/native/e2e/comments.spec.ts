@@ -139,6 +139,6 @@ for (const tab of ["shot-list", "board"]) {
 
     const page = await openDevice(owner, `/projects/${projectId}/${tab}`);
 
-    await expect(page.getByLabel("2 comments").first()).toBeVisible();
+    await expect(page.getByRole("img", { name: "2 comments" })).toBeVisible();
   });
 }
