@@ -45,6 +45,7 @@ test("the sidebar reaches every tab from a pushed screen", async ({
 test("opening a second project shows that project", async ({ openDevice, owner, projectId }) => {
   await createProject(owner, { title: "First Pour" });
   const page = await openDevice(owner, `/projects/${projectId}/board`);
+  await expect(page.getByRole("heading", { name: "Board", exact: true })).toBeVisible();
 
   await page.getByRole("button", { name: "Back" }).click();
   await page.getByRole("button", { name: "First Pour" }).click();
