@@ -209,6 +209,7 @@ test("Back returns from a mention's thread to the Inbox", async ({
   await mentionMember();
   const page = await openDevice(member, "/inbox");
   await page.getByRole("button", { name: /^Unread/ }).click();
+  await expect(page.getByRole("textbox")).toBeVisible();
 
   await page.getByRole("button", { name: "Back" }).click();
 
