@@ -1,14 +1,12 @@
 """Stored shot numbers, which exist while a project's numbers are locked."""
 
-from collections.abc import Sequence
-
 from django.db import models
 
 from takeboard.core.errors import ConflictError
 from takeboard.projects.models import Project
 from takeboard.projects.writes import ProjectWrite
 from takeboard.shots.models import Shot
-from takeboard.shots.numbering import format_position_number, get_highest_integer, get_inserted_number
+from takeboard.shots.numbering import format_position_number, get_inserted_number
 
 
 class ShotNumbersAction(models.TextChoices):
@@ -45,14 +43,6 @@ def number_added_shot(write: ProjectWrite, shot: Shot) -> None:
         if number:
             (deleted if deleted_at else before if sort_index < shot.sort_index else after).append(number)
     shot.number = get_inserted_number(before=before, after=after, deleted=deleted)
-
-
-def number_appended_shots(write: ProjectWrite, shots: Sequence[Shot]) -> None:
-    """Set the numbers of unsaved `shots` that will follow the project's last shot."""
-    if write.are_numbers_locked:
-        numbers = Shot.objects.filter(project_id=write.project_id).values_list("number", flat=True)
-        for index, shot in enumerate(shots, start=get_highest_integer(filter(None, numbers))):
-            shot.number = format_position_number(index)
 
 
 def check_edited_number(write: ProjectWrite, shot: Shot, number: str) -> None:
