@@ -7,10 +7,11 @@ import { Text } from "@/components/ui/text";
 import type { PendingCapture } from "@/hooks/use-export";
 import { captureView } from "@/lib/exports/capture-view";
 import { groupSceneRuns } from "@/lib/exports/export-data";
-import { formatExportSummary, formatSceneTitle } from "@/lib/exports/labels";
+import { formatExportSummary } from "@/lib/exports/labels";
 import { getOutputSize, PART_PADDING, PART_WIDTH } from "@/lib/exports/long-image-layout";
 import { ImageUnavailableError } from "@/lib/exports/thumbnails";
 import { formatRuntime } from "@/lib/format/duration";
+import { formatSceneTitle } from "@/lib/format/scene";
 import { calculateTotals } from "@/lib/shots/totals";
 
 /** Draws one part outside the screen, and captures it once it is laid out and its images have loaded. */

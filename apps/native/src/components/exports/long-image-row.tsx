@@ -13,6 +13,7 @@ import {
   ROW_GAP,
 } from "@/lib/exports/long-image-layout";
 import { formatDuration } from "@/lib/format/duration";
+import { formatFocalLength } from "@/lib/format/focal-length";
 import { cn } from "@/utils/cn";
 
 type LongImageRowProps = {
@@ -34,7 +35,7 @@ export function LongImageRow({
   const cameraLabels = [
     t(`size.${shot.shotSize}`),
     t(`movement.${shot.movement}`),
-    shot.focalLengthMm !== null && `${shot.focalLengthMm}mm`,
+    formatFocalLength(shot.focalLengthMm),
   ];
 
   return (

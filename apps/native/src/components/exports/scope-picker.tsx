@@ -10,8 +10,8 @@ import { SegmentedControl } from "@/components/ui/segmented-control";
 import { useScene, useScenes, useSceneTotals } from "@/hooks/use-scenes";
 import { useShots } from "@/hooks/use-shots";
 import type { ExportScope } from "@/lib/exports/export-data";
-import { formatSceneTitle } from "@/lib/exports/labels";
 import { formatSceneDuration } from "@/lib/format/duration";
+import { formatSceneName, formatSceneTitle } from "@/lib/format/scene";
 import { colors } from "@/lib/theme";
 
 function SceneRow({ sceneId }: { sceneId: string | null }) {
@@ -23,7 +23,7 @@ function SceneRow({ sceneId }: { sceneId: string | null }) {
     <Card>
       <ListRow
         leading={scene && <SceneBadge number={scene.number} />}
-        title={scene?.name || formatSceneTitle(scene, i18n.language)}
+        title={formatSceneName(scene, i18n.language)}
         value={`${t("shotCount", { count: shotCount })} · ${formatSceneDuration(durationSec)}`}
         trailing={<IconSelector size={18} color={colors.muted} />}
       />

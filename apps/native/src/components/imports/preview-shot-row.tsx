@@ -5,6 +5,7 @@ import { View } from "react-native";
 import { Frame } from "@/components/frame/frame";
 import { Text } from "@/components/ui/text";
 import { formatDuration } from "@/lib/format/duration";
+import { formatFocalLength } from "@/lib/format/focal-length";
 import type { ImportShot, ImportWarning } from "@/lib/imports/import-api";
 import { colors } from "@/lib/theme";
 import { cn } from "@/utils/cn";
@@ -21,7 +22,7 @@ export function PreviewShotRow({ shot, sceneTitle, warnings }: PreviewShotRowPro
     shot.number,
     t(`film:size.${shot.shotSize}`),
     t(`film:movement.${shot.movement}`),
-    shot.focalLengthMm && `${shot.focalLengthMm}mm`,
+    formatFocalLength(shot.focalLengthMm),
     formatDuration(shot.durationSec),
   ];
 

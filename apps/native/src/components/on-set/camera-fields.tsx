@@ -5,6 +5,7 @@ import { Card } from "@/components/ui/card";
 import { Text } from "@/components/ui/text";
 import type { Shot } from "@/lib/api/types";
 import { formatDuration } from "@/lib/format/duration";
+import { formatFocalLength } from "@/lib/format/focal-length";
 import { cn } from "@/utils/cn";
 
 type CameraFieldsProps = Pick<Shot, "shotSize" | "movement" | "focalLengthMm" | "durationSec"> & {
@@ -22,7 +23,7 @@ export function CameraFields({
   const fields = [
     [t("shortField.shotSize"), t(`size.${shotSize}`)],
     [t("field.movement"), t(`movement.${movement}`)],
-    [t("shortField.focalLength"), focalLengthMm === null ? "–" : `${focalLengthMm}mm`],
+    [t("shortField.focalLength"), formatFocalLength(focalLengthMm) || "–"],
     [t("field.duration"), formatDuration(durationSec)],
   ];
 

@@ -7,6 +7,7 @@ import { ShotFrame } from "@/components/frame/shot-frame";
 import { PressableScale } from "@/components/ui/pressable-scale";
 import { Text } from "@/components/ui/text";
 import { useShot, useShotNumber } from "@/hooks/use-shots";
+import { formatFocalLength } from "@/lib/format/focal-length";
 import { colors } from "@/lib/theme";
 import { cn } from "@/utils/cn";
 
@@ -49,7 +50,7 @@ function NextShotButton({ shotId, isHighlighted, onPress }: NextShotButtonProps)
 
   if (!shot) return null;
 
-  const focalLength = shot.focalLengthMm && `${shot.focalLengthMm}mm`;
+  const focalLength = formatFocalLength(shot.focalLengthMm);
   const summary = [t("next"), number, t(`film:size.${shot.shotSize}`), focalLength];
   const color = isHighlighted ? colors.primary : colors.muted;
 

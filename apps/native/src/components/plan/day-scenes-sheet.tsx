@@ -19,7 +19,7 @@ import { useProjectActions } from "@/hooks/use-project-actions";
 import { useScenes } from "@/hooks/use-scenes";
 import { useShootDay } from "@/hooks/use-shoot-day";
 import type { Scene } from "@/lib/api/types";
-import { getSceneLabel } from "@/lib/plan/scene-label";
+import { formatSceneName } from "@/lib/format/scene";
 import { colors } from "@/lib/theme";
 import { haptics } from "@/utils/haptics";
 
@@ -44,7 +44,7 @@ function SceneCheckbox({ scene, dayId }: { scene: Scene; dayId: string }) {
     >
       <SceneBadge number={scene.number} />
       <View className="flex-1">
-        <Text numberOfLines={1}>{getSceneLabel(scene, i18n.language)}</Text>
+        <Text numberOfLines={1}>{formatSceneName(scene, i18n.language)}</Text>
         <Text variant="secondary" numberOfLines={1}>
           {[assignedDay?.title ?? t("unscheduled"), scene.locationNote].filter(Boolean).join(" · ")}
         </Text>

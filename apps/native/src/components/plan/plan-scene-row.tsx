@@ -12,8 +12,8 @@ import { usePlanRoutes } from "@/hooks/use-plan-routes";
 import { usePermissions } from "@/hooks/use-project";
 import { useProjectActions } from "@/hooks/use-project-actions";
 import type { Scene } from "@/lib/api/types";
+import { formatSceneName } from "@/lib/format/scene";
 import type { SceneRow } from "@/lib/plan/plan-rows";
-import { getSceneLabel } from "@/lib/plan/scene-label";
 import { cn } from "@/utils/cn";
 import { haptics } from "@/utils/haptics";
 
@@ -28,7 +28,7 @@ function AssignDayMenu({ scene }: { scene: Scene }) {
     <Menu
       isStretched
       items={items}
-      label={t("assignSceneToDay", { scene: getSceneLabel(scene, i18n.language) })}
+      label={t("assignSceneToDay", { scene: formatSceneName(scene, i18n.language) })}
     >
       <ActionRow icon={IconCalendarPlus} label={t("assignToDay")} />
     </Menu>

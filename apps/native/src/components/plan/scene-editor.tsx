@@ -10,9 +10,9 @@ import { useScenes } from "@/hooks/use-scenes";
 import { useShootDays } from "@/hooks/use-schedule";
 import type { Scene, Shot } from "@/lib/api/types";
 import { confirm } from "@/lib/confirm";
+import { formatSceneName } from "@/lib/format/scene";
 import { sceneSchema } from "@/lib/plan/fields";
 import { groupScenesByDay } from "@/lib/plan/scene-groups";
-import { getSceneLabel } from "@/lib/plan/scene-label";
 
 export function SceneEditor({ scene, shots }: { scene: Scene; shots: readonly Shot[] }) {
   const { t, i18n } = useTranslation(["plan", "film", "common"]);
@@ -29,7 +29,7 @@ export function SceneEditor({ scene, shots }: { scene: Scene; shots: readonly Sh
 
   async function confirmDelete(): Promise<void> {
     const isConfirmed = await confirm({
-      title: t("scene.deleteTitle", { scene: getSceneLabel(scene, i18n.language) }),
+      title: t("scene.deleteTitle", { scene: formatSceneName(scene, i18n.language) }),
       message: t("scene.deleteMessage"),
       confirmLabel: t("common:delete"),
       destructive: true,

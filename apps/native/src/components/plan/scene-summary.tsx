@@ -9,7 +9,7 @@ import { SceneProgress } from "@/components/plan/scene-totals";
 import { Text } from "@/components/ui/text";
 import { useSceneCoverShotId, useSceneTotals } from "@/hooks/use-scenes";
 import type { Scene } from "@/lib/api/types";
-import { getSceneLabel } from "@/lib/plan/scene-label";
+import { formatSceneName } from "@/lib/format/scene";
 import { colors } from "@/lib/theme";
 
 type SceneSummaryProps = {
@@ -41,7 +41,7 @@ export function SceneSummary({ scene }: SceneSummaryProps) {
         <View>
           <View className="flex-row items-center gap-2">
             <Text variant="input" numberOfLines={2} className="flex-1 font-sans-semibold">
-              {scene ? getSceneLabel(scene, i18n.language) : t("film:noScene")}
+              {formatSceneName(scene, i18n.language)}
             </Text>
             {scene && <TimeOfDayLabel timeOfDay={scene.timeOfDay} />}
           </View>

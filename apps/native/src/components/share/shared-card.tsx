@@ -9,6 +9,7 @@ import { SharedFrame } from "@/components/share/shared-frame";
 import { Text } from "@/components/ui/text";
 import type { AspectRatio } from "@/lib/api/types";
 import { formatDuration } from "@/lib/format/duration";
+import { formatFocalLength } from "@/lib/format/focal-length";
 import type { SharedShot } from "@/lib/share/shared-storyboard";
 
 interface SharedCardProps {
@@ -24,7 +25,7 @@ export function SharedCard({ token, shot, aspectRatio, isNarrow }: SharedCardPro
   const cameraFields = [
     t(`size.${shot.shotSize}`),
     t(`movement.${shot.movement}`),
-    shot.focalLengthMm && `${shot.focalLengthMm}mm`,
+    formatFocalLength(shot.focalLengthMm),
   ];
 
   return (

@@ -3,12 +3,12 @@ import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 
 import type { PanelName } from "@/components/shot-entry/entry-panel";
-import { formatSceneLabel } from "@/components/shot-fields/use-field-options";
 import { Text } from "@/components/ui/text";
 import { useScene } from "@/hooks/use-scenes";
 import { formatDuration } from "@/lib/format/duration";
+import { formatFocalLength } from "@/lib/format/focal-length";
+import { formatShortSceneTitle } from "@/lib/format/scene";
 import { type EntryDraft, parseDraft } from "@/lib/shot-entry/draft";
-import { formatFocalLength } from "@/lib/shot-entry/text-fields";
 import { cn } from "@/utils/cn";
 
 type TabName = Exclude<PanelName, "images">;
@@ -82,7 +82,7 @@ export function EntryFieldTabs({ draft, openPanel, onToggle }: EntryFieldTabsPro
   const scene = useScene(draft.sceneId);
   const { values, errors } = parseDraft(draft);
   const tabs: [TabName, string][] = [
-    ["sceneId", scene ? formatSceneLabel(scene) : ""],
+    ["sceneId", scene ? formatShortSceneTitle(scene) : ""],
     ["movement", t(`movement.${values.movement}`)],
     ["focalLengthMm", formatFocalLength(values.focalLengthMm)],
     ["durationSec", formatDuration(values.durationSec)],

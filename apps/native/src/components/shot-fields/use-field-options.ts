@@ -2,7 +2,8 @@ import { useTranslation } from "react-i18next";
 
 import type { SelectOption } from "@/components/shot-fields/option-select-props";
 import { useScenes } from "@/hooks/use-scenes";
-import type { Movement, Scene, ShotSize } from "@/lib/api/types";
+import type { Movement, ShotSize } from "@/lib/api/types";
+import { formatShortSceneTitle } from "@/lib/format/scene";
 import { MOVEMENTS, SHOT_SIZES } from "@/lib/shots/fields";
 
 /** Stands for a null `sceneId`, because option values are strings. */
@@ -10,10 +11,6 @@ export const NO_SCENE = "none";
 
 export function getSceneId(optionValue: string): string | null {
   return optionValue === NO_SCENE ? null : optionValue;
-}
-
-export function formatSceneLabel(scene: Scene): string {
-  return `${scene.number} ${scene.name}`.trim();
 }
 
 type FieldOptions = {
@@ -29,7 +26,7 @@ export function useFieldOptions(): FieldOptions {
   return {
     sceneId: [
       { value: NO_SCENE, label: t("noScene", { ns: "film" }) },
-      ...scenes.map((scene) => ({ value: scene.id, label: formatSceneLabel(scene) })),
+      ...scenes.map((scene) => ({ value: scene.id, label: formatShortSceneTitle(scene) })),
     ],
     // The abbreviation comes first in every language, so that typing it selects the size.
     shotSize: SHOT_SIZES.map((value) => ({

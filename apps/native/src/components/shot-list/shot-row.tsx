@@ -15,7 +15,7 @@ import { Text } from "@/components/ui/text";
 import { usePermissions, useProjectId } from "@/hooks/use-project";
 import { useShot, useShotNumber } from "@/hooks/use-shots";
 import { formatDuration } from "@/lib/format/duration";
-import { formatFocalLength } from "@/lib/shot-entry/text-fields";
+import { formatFocalLength } from "@/lib/format/focal-length";
 import { openShot } from "@/lib/shot-list/open-shot";
 
 const DRAG_DELAY_MS = 300;

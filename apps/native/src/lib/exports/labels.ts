@@ -1,22 +1,8 @@
-import type { Scene } from "@/lib/api/types";
 import type { ExportData, ExportScope } from "@/lib/exports/export-data";
+import { formatSceneTitle } from "@/lib/format/scene";
 import { i18n } from "@/lib/i18n";
 import { calculateTotals } from "@/lib/shots/totals";
-
-const joinLabels = (labels: (string | false)[]): string => labels.filter(Boolean).join(" · ");
-
-/** Returns a label such as "Scene 1 · The Pier". */
-export function formatSceneTitle(scene: Scene | null, language: string): string {
-  const t = i18n.getFixedT(language, "film");
-  if (!scene) return t("noScene");
-  return joinLabels([t("sceneTitle", { number: scene.number }), scene.name]);
-}
-
-/** Returns a label such as "Pier 4 · Dusk". */
-export function formatSceneDetail(scene: Scene | null, language: string): string {
-  const t = i18n.getFixedT(language, "film");
-  return scene ? joinLabels([scene.locationNote, t(`timeOfDay.${scene.timeOfDay}`)]) : "";
-}
+import { joinLabels } from "@/utils/join-labels";
 
 /** Returns a label such as "4 scenes · 13 shots · 1 dropped · 16:9". */
 export function formatExportSummary({ project, shots }: ExportData, language: string): string {

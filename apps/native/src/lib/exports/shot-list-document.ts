@@ -9,10 +9,12 @@ import {
   groupSceneRuns,
   type SceneRun,
 } from "@/lib/exports/export-data";
-import { formatExportSummary, formatSceneDetail, formatSceneTitle } from "@/lib/exports/labels";
+import { formatExportSummary } from "@/lib/exports/labels";
 import type { Thumbnails } from "@/lib/exports/thumbnails";
 import { formatDate } from "@/lib/format/date";
 import { formatDuration, formatRuntime, formatSceneDuration } from "@/lib/format/duration";
+import { formatFocalLength } from "@/lib/format/focal-length";
+import { formatSceneDetail, formatSceneTitle } from "@/lib/format/scene";
 import { parseAspectRatio } from "@/lib/frame/aspect-ratio";
 import { i18n } from "@/lib/i18n";
 import { calculateTotals } from "@/lib/shots/totals";
@@ -66,7 +68,7 @@ function renderSceneRow({ scene, shots }: SceneRun, language: string): Html {
   return html`<tr class="scene">
     <td colspan="5">
       <strong>${formatSceneTitle(scene, language)}</strong
-      ><span class="muted">${formatSceneDetail(scene, language)}</span>
+      ><span class="muted">${scene && formatSceneDetail(scene, language)}</span>
     </td>
     <td colspan="2" class="value right">
       <strong>${formatSceneDuration(calculateTotals(shots).durationSec)}</strong>
@@ -102,7 +104,7 @@ function renderShotRow(shot: ExportShot, { aspectRatio, thumbnails, language }: 
       </td>
       <td class="value">${t(`size.${shot.shotSize}`)}</td>
       <td class="value">${t(`movement.${shot.movement}`)}</td>
-      <td class="value right">${shot.focalLengthMm === null ? "–" : `${shot.focalLengthMm}mm`}</td>
+      <td class="value right">${formatFocalLength(shot.focalLengthMm) || "–"}</td>
       <td class="value right">${formatDuration(shot.durationSec)}</td>
       <td class="value right">${shot.takes || "–"}</td>
       <td class="status status-${shot.status}" style="color: var(--${shot.status})">

@@ -1,5 +1,6 @@
 import type { Shot } from "@/lib/api/types";
 import { formatDuration } from "@/lib/format/duration";
+import { formatFocalLength } from "@/lib/format/focal-length";
 import { i18n } from "@/lib/i18n";
 import {
   DURATION_RANGE_SEC,
@@ -60,8 +61,4 @@ export function formatFieldText(shot: Pick<Shot, ShotTextField>, field: ShotText
   if (field === "durationSec") return formatDuration(shot.durationSec);
   if (field === "focalLengthMm") return formatFocalLength(shot.focalLengthMm);
   return shot[field] ?? "";
-}
-
-export function formatFocalLength(focalLengthMm: number | null): string {
-  return focalLengthMm === null ? "" : `${focalLengthMm}mm`;
 }

@@ -14,7 +14,7 @@ import { usePlanRoutes } from "@/hooks/use-plan-routes";
 import { usePermissions } from "@/hooks/use-project";
 import { useScenes, useSceneTotals } from "@/hooks/use-scenes";
 import type { Scene } from "@/lib/api/types";
-import { getSceneLabel } from "@/lib/plan/scene-label";
+import { formatSceneName } from "@/lib/format/scene";
 
 function SceneRow({ scene }: { scene: Scene }) {
   const { i18n } = useTranslation();
@@ -30,7 +30,7 @@ function SceneRow({ scene }: { scene: Scene }) {
       <SceneBadge number={scene.number} />
       <View className="flex-1 flex-row flex-wrap items-center gap-x-2">
         <Text numberOfLines={1} className="max-w-full font-sans-medium">
-          {getSceneLabel(scene, i18n.language)}
+          {formatSceneName(scene, i18n.language)}
         </Text>
         <TimeOfDayLabel timeOfDay={scene.timeOfDay} />
       </View>

@@ -1,8 +1,8 @@
 import type { CallSheetData } from "@/lib/call-sheets/pdf/call-sheet-data";
 import { type Html, html } from "@/lib/documents/html";
 import { formatSceneDuration } from "@/lib/format/duration";
+import { formatSceneName } from "@/lib/format/scene";
 import { i18n } from "@/lib/i18n";
-import { getSceneLabel } from "@/lib/plan/scene-label";
 
 export function renderSceneTable(scenes: CallSheetData["scenes"], language: string): Html {
   const t = i18n.getFixedT(language, ["callSheets", "plan", "film"]);
@@ -11,7 +11,7 @@ export function renderSceneTable(scenes: CallSheetData["scenes"], language: stri
       html`<tr>
         <td>
           <span class="scene-number">${scene.number}</span>
-          <strong>${getSceneLabel(scene, language)}</strong>
+          <strong>${formatSceneName(scene, language)}</strong>
         </td>
         <td>${scene.locationNote}</td>
         <td>${t(`film:timeOfDay.${scene.timeOfDay}`)}</td>
