@@ -99,7 +99,7 @@ MEDIA_ROOT: str = env.str("MEDIA_ROOT", default=str(BASE_DIR / "media"))
 # django-storages reads the credentials from AWS_ACCESS_KEY_ID and AWS_SECRET_ACCESS_KEY.
 AWS_STORAGE_BUCKET_NAME: str | None = env.str("S3_BUCKET", default=None)
 AWS_S3_ENDPOINT_URL: str | None = env.str("S3_ENDPOINT_URL", default=None)
-# A request holds a database connection while it waits, and the default timeouts are 60 s.
+# The default timeouts are 60 s, for which a request would hold its thread.
 AWS_S3_CLIENT_CONFIG = Config(connect_timeout=3, read_timeout=10, retries={"total_max_attempts": 2})
 STORAGES = {
     "default": {

@@ -1,8 +1,9 @@
 import logging
 
-from django.core.mail import send_mail
+from django.core.mail import EmailMessage
 
 from takeboard.accounts.models import Language
+from takeboard.core.connections import release_connection
 from takeboard.core.errors import UnavailableError
 
 logger = logging.getLogger(__name__)
@@ -27,12 +28,14 @@ SIGN_IN_TEMPLATES = {
 def send_sign_in_email(*, email: str, code: str, language: Language) -> None:
     """Send within the request, so that the code never enters the broker and the user learns of a failure."""
     subject, body = (template.format(code=code) for template in SIGN_IN_TEMPLATES[language])
-    send_email(email=email, subject=subject, body=body)
+    send_email(EmailMessage(subject, body, to=[email]))
 
 
-def send_email(*, email: str, subject: str, body: str) -> None:
+def send_email(message: EmailMessage) -> None:
+    """Call this outside a transaction, so that a slow mail server holds no database connection."""
+    release_connection()
     try:
-        send_mail(subject, body, None, [email])
+        message.send()
     except OSError as error:
         logger.exception("Sending an e-mail failed")
         raise UnavailableError("email_unavailable", "The mail server did not accept the message.") from error

@@ -32,8 +32,12 @@ def request_sign_in_code(*, email: str, ip_address: str, language: Language) -> 
     code = f"{secrets.randbelow(10**CODE_LENGTH):0{CODE_LENGTH}}"
     with bypass_row_security():
         _check_rate_limits(email=email, ip_address=ip_address)
-        SignInCode.objects.create(email=email, ip_address=ip_address, code_hash=_hash_code(email, code))
-    send_sign_in_email(email=email, code=code, language=language)
+        sign_in_code = SignInCode.objects.create(email=email, ip_address=ip_address, code_hash=_hash_code(email, code))
+    try:
+        send_sign_in_email(email=email, code=code, language=language)
+    except Exception:
+        _discard_unsent_code(sign_in_code)
+        raise
 
 
 def verify_sign_in_code(*, email: str, code: str, language: Language) -> User:
@@ -48,6 +52,12 @@ def verify_sign_in_code(*, email: str, code: str, language: Language) -> User:
         sign_in_code.failed_attempt_count += 1
         sign_in_code.save(update_fields=["failed_attempt_count"])
     raise WrongCodeError("invalid_code", "code does not match the latest code sent to email.")
+
+
+def _discard_unsent_code(sign_in_code: SignInCode) -> None:
+    """Restore the previous code and the rate limits. A code that was tried stays, or guesses would be unlimited."""
+    with bypass_row_security():
+        SignInCode.objects.filter(id=sign_in_code.id, failed_attempt_count=0, used_at=None).delete()
 
 
 def _widen_ipv6_address(ip_address: str) -> str:

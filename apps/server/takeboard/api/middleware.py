@@ -1,11 +1,13 @@
 import gzip
 import logging
 from collections.abc import Callable
+from contextlib import ExitStack
 
 from django.db import OperationalError, transaction
 from django.http import HttpRequest, HttpResponse, JsonResponse
 from django.utils.cache import patch_vary_headers
 
+from takeboard.core.connections import release_connection
 from takeboard.core.row_security import run_as_user
 
 logger = logging.getLogger(__name__)
@@ -14,6 +16,8 @@ type Handler = Callable[[HttpRequest], HttpResponse]
 
 # A smaller body fits in one packet anyway.
 MIN_COMPRESSED_BYTES = 1400
+# The request.META entry that holds the request's transaction until end_request_transaction() removes it.
+TRANSACTION_KEY = "takeboard.transaction"
 
 
 def enforce_row_security(get_response: Handler) -> Handler:
@@ -26,9 +30,12 @@ def enforce_row_security(get_response: Handler) -> Handler:
         if not request.path_info.startswith("/api/"):
             return get_response(request)
         try:
-            with run_as_user(None, snapshot=request.method in ("GET", "HEAD")):
+            with ExitStack() as stack:
+                stack.enter_context(run_as_user(None, snapshot=request.method in ("GET", "HEAD")))
+                request.META[TRANSACTION_KEY] = stack
                 response = get_response(request)
-                if response.status_code >= 400 and not getattr(response, "keeps_writes", False):
+                is_refused = response.status_code >= 400 and not getattr(response, "keeps_writes", False)
+                if is_refused and TRANSACTION_KEY in request.META:
                     transaction.set_rollback(True)
         except OperationalError as error:
             # Connecting and committing happen outside the view, so the API's exception handler never sees these.
@@ -38,6 +45,15 @@ def enforce_row_security(get_response: Handler) -> Handler:
         return response
 
     return handle_request
+
+
+def end_request_transaction(request: HttpRequest) -> None:
+    """Commit and release the connection before a view waits for an outside service, which could exhaust the pool.
+
+    The rest of the view must query inside `run_as_user` or `bypass_row_security` blocks, which commit separately.
+    """
+    request.META.pop(TRANSACTION_KEY).close()
+    release_connection()
 
 
 def disable_default_caching(get_response: Handler) -> Handler:

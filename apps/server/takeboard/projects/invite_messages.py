@@ -1,8 +1,8 @@
 """The link, the e-mail and the realtime event of an invite."""
 
 from django.conf import settings
+from django.core.mail import EmailMessage
 
-from takeboard.accounts.emails import send_email
 from takeboard.accounts.languages import get_user_language
 from takeboard.accounts.models import Language, User
 from takeboard.core.events import MEMBER_CHANGE_EVENT, publish_user_event
@@ -32,8 +32,8 @@ def get_invite_url(invite: Invite) -> str:
     return f"{settings.APP_URL}/invite/{invite.token}"
 
 
-def send_invite_email(invite: Invite) -> None:
-    """Send in the addressee's language, or in the inviter's if the addressee has no account."""
+def build_invite_email(invite: Invite) -> EmailMessage:
+    """Write in the addressee's language, or in the inviter's if the addressee has no account."""
     language = get_user_language(_find_addressee(invite) or invite.invited_by)
     values = {
         "inviter": _collapse_whitespace(invite.invited_by.display_name or invite.invited_by.email),
@@ -42,7 +42,7 @@ def send_invite_email(invite: Invite) -> None:
         "email": invite.email,
     }
     subject, body = (template.format(**values) for template in INVITE_TEMPLATES[language])
-    send_email(email=invite.email, subject=subject, body=body)
+    return EmailMessage(subject, body, to=[invite.email])
 
 
 def publish_invite_change(invite: Invite) -> None:

@@ -1,17 +1,19 @@
 """The owner's side of an invite."""
 
 import secrets
+from copy import copy
 from datetime import timedelta
 from uuid import UUID
 
 from django.db import transaction
 from django.utils import timezone
 
+from takeboard.accounts.emails import send_email
 from takeboard.accounts.models import User
 from takeboard.core.errors import NotFoundError, RateLimitError
-from takeboard.core.row_security import bypass_row_security
+from takeboard.core.row_security import bypass_row_security, run_as_user
 from takeboard.projects.access import require_role
-from takeboard.projects.invite_messages import publish_invite_change, send_invite_email
+from takeboard.projects.invite_messages import build_invite_email, publish_invite_change
 from takeboard.projects.invite_status import select_pending_invites, select_unanswered_invites
 from takeboard.projects.members import change_member_role
 from takeboard.projects.models import MAX_MEMBER_COUNT, Invite, Membership
@@ -29,33 +31,36 @@ def list_sent_invites(*, project_id: UUID, user_id: UUID) -> list[Invite]:
     return list(select_unanswered_invites().filter(project_id=project_id).order_by("created_at"))
 
 
-@transaction.atomic
 def send_invite(*, project_id: UUID, user_id: UUID, email: str, role: str) -> Invite:
     """Invite the lowercase `email`, or renew its unanswered invite, which keeps its link.
 
     If `email` is a member's, change that member's role and return an accepted invite.
+    The invite commits before its e-mail is sent, and is reverted if sending fails.
     """
-    require_role(project_id=project_id, user_id=user_id, roles=OWNER_ROLES)
-    # The owner's row serializes invites. The project's clock would block edits during the SMTP call.
-    owner = User.objects.select_for_update(no_key=True).get(id=user_id)
-    now = timezone.now()
-    invite = select_unanswered_invites().select_for_update().filter(project_id=project_id, email=email).first()
-    was_just_sent = invite is not None and now < invite.expires_at - INVITE_LIFETIME + MIN_RESEND_INTERVAL
+    with run_as_user(user_id):
+        require_role(project_id=project_id, user_id=user_id, roles=OWNER_ROLES)
+        # The owner's row serializes invites across projects, which the hourly limit needs.
+        owner = User.objects.select_for_update(no_key=True).get(id=user_id)
+        previous = select_unanswered_invites().select_for_update().filter(project_id=project_id, email=email).first()
+        invite = copy(previous) if previous else _build_invite(project_id=project_id, email=email, owner=owner)
+        invite.role = role
+        message = None
+        if member := Membership.objects.filter(project_id=project_id, email=email, deleted_at=None).first():
+            change_member_role(project_id=project_id, user_id=user_id, membership_id=member.id, role=role)
+            invite.accepted_at = invite.expires_at = timezone.now()
+        elif not (previous and _was_just_sent(previous)):
+            _check_invite_limits(invite)
+            invite.expires_at = timezone.now() + INVITE_LIFETIME
+            message = build_invite_email(invite)
+        invite.save()
+        publish_invite_change(invite)
 
-    if invite is None:
-        token = secrets.token_urlsafe(TOKEN_BYTES)
-        invite = Invite(project_id=project_id, email=email, token=token, invited_by=owner)
-    invite.role = role
-
-    if member := Membership.objects.filter(project_id=project_id, email=email, deleted_at=None).first():
-        change_member_role(project_id=project_id, user_id=user_id, membership_id=member.id, role=role)
-        invite.accepted_at = invite.expires_at = now
-    elif not was_just_sent:
-        _check_invite_limits(invite)
-        invite.expires_at = now + INVITE_LIFETIME
-        send_invite_email(invite)
-    invite.save()
-    publish_invite_change(invite)
+    if message:
+        try:
+            send_email(message)
+        except Exception:
+            _revert_invite(invite, previous)
+            raise
     return invite
 
 
@@ -68,6 +73,25 @@ def revoke_invite(*, project_id: UUID, user_id: UUID, invite_id: UUID) -> None:
     invite.revoked_at = timezone.now()
     invite.save(update_fields=["revoked_at"])
     publish_invite_change(invite)
+
+
+def _build_invite(*, project_id: UUID, email: str, owner: User) -> Invite:
+    return Invite(project_id=project_id, email=email, token=secrets.token_urlsafe(TOKEN_BYTES), invited_by=owner)
+
+
+def _was_just_sent(invite: Invite) -> bool:
+    return timezone.now() < invite.expires_at - INVITE_LIFETIME + MIN_RESEND_INTERVAL
+
+
+def _revert_invite(invite: Invite, previous: Invite | None) -> None:
+    """Restore `previous`, or delete a new invite, unless `invite` was answered or renewed in the meantime."""
+    with run_as_user(invite.invited_by_id):
+        unchanged_invite = select_unanswered_invites().filter(id=invite.id, expires_at=invite.expires_at)
+        if previous:
+            unchanged_invite.update(role=previous.role, expires_at=previous.expires_at)
+        else:
+            unchanged_invite.delete()
+        publish_invite_change(invite)
 
 
 def _check_invite_limits(invite: Invite) -> None:

@@ -9,6 +9,7 @@ from takeboard.api.apple.serializers import AppleConfigSerializer, AppleSignInSe
 from takeboard.api.auth.serializers import SignInSerializer
 from takeboard.api.auth.views import PublicView
 from takeboard.api.authentication import get_request_language
+from takeboard.api.middleware import end_request_transaction
 from takeboard.api.validation import validate_input
 from takeboard.core.row_security import run_as_user
 from takeboard.profiles.rename import rename_user
@@ -22,6 +23,7 @@ class AppleSignInView(PublicView):
     @extend_schema(request=AppleSignInSerializer, responses=SignInSerializer)
     def post(self, request: Request) -> Response:
         values = validate_input(AppleSignInSerializer, request.data)
+        end_request_transaction(request)
         identity = verify_identity_token(identity_token=values["identity_token"], nonce=values["nonce"])
         user = get_or_create_apple_user(identity=identity, language=get_request_language(request))
         # Apple sends the name with the first authorization only.

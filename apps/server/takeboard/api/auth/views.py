@@ -8,6 +8,7 @@ from takeboard.accounts.sessions import create_session, end_session
 from takeboard.accounts.sign_in import request_sign_in_code, verify_sign_in_code
 from takeboard.api.auth.serializers import RequestCodeSerializer, SignInSerializer, VerifyCodeSerializer
 from takeboard.api.authentication import get_request_language, get_session_id, get_user_id
+from takeboard.api.middleware import end_request_transaction
 from takeboard.api.validation import validate_input
 
 
@@ -22,6 +23,7 @@ class RequestCodeView(PublicView):
         values = validate_input(RequestCodeSerializer, request.data)
         # A client of a Unix socket has no address.
         ip_address = request.META.get("REMOTE_ADDR", "")
+        end_request_transaction(request)
         request_sign_in_code(**values, ip_address=ip_address, language=get_request_language(request))
         return Response(status=status.HTTP_204_NO_CONTENT)
 

@@ -7,6 +7,7 @@ from rest_framework.views import APIView
 from takeboard.api.auth.views import PublicView
 from takeboard.api.authentication import get_user_id
 from takeboard.api.billing.serializers import EntitlementSerializer, ReceiptSerializer
+from takeboard.api.middleware import end_request_transaction
 from takeboard.api.parsers import DEFAULT_MAX_BODY_BYTES
 from takeboard.api.validation import validate_input
 from takeboard.billing.receipts import apply_store_notification, submit_receipt
@@ -23,7 +24,9 @@ class EntitlementView(APIView):
 class PurchaseListView(APIView):
     @extend_schema(request=ReceiptSerializer, responses=EntitlementSerializer)
     def post(self, request: Request) -> Response:
-        entitlement = submit_receipt(user_id=get_user_id(request), **validate_input(ReceiptSerializer, request.data))
+        values = validate_input(ReceiptSerializer, request.data)
+        end_request_transaction(request)
+        entitlement = submit_receipt(user_id=get_user_id(request), **values)
         return Response(EntitlementSerializer(entitlement).data)
 
 
@@ -35,5 +38,6 @@ class StoreNotificationView(PublicView):
         body = request.read(DEFAULT_MAX_BODY_BYTES + 1)
         if len(body) > DEFAULT_MAX_BODY_BYTES:
             raise TooLargeError("body_too_large", f"The request body exceeds {DEFAULT_MAX_BODY_BYTES} bytes.")
+        end_request_transaction(request)
         apply_store_notification(body=body, headers=request.headers)
         return Response(status=status.HTTP_204_NO_CONTENT)

@@ -16,9 +16,7 @@ image_response_schema = extend_schema(
 )
 
 
-def build_image_response(
-    image: ReferenceImage | None, size: str, *, cache_control: str = IMMUTABLE_CACHE_CONTROL
-) -> HttpResponse:
+def build_image_response(image: ReferenceImage | None, size: str) -> HttpResponse:
     if image is None or size not in IMAGE_SIZES:
         raise NotFoundError("image_not_found", "The image was not found.")
     try:
@@ -26,5 +24,5 @@ def build_image_response(
             content = file.read()
     except FileNotFoundError as error:
         raise NotFoundError("image_not_found", f"The file of image {image.id} is missing from storage.") from error
-    headers = {"Cache-Control": cache_control, "Content-Length": str(len(content))}
+    headers = {"Cache-Control": IMMUTABLE_CACHE_CONTROL, "Content-Length": str(len(content))}
     return HttpResponse(content, content_type="image/jpeg", headers=headers)

@@ -15,6 +15,7 @@ from takeboard.api.members.serializers import (
     MemberRoleSerializer,
     ReceivedInviteSerializer,
 )
+from takeboard.api.middleware import end_request_transaction
 from takeboard.api.validation import validate_input
 from takeboard.projects.members import change_member_role, remove_member
 from takeboard.projects.received_invites import accept_invite, decline_invite, list_received_invites, preview_invite
@@ -43,6 +44,7 @@ class SentInviteListView(APIView):
     @extend_schema(request=InviteCreateSerializer, responses={201: InviteSerializer})
     def post(self, request: Request, project_id: UUID) -> Response:
         values = validate_input(InviteCreateSerializer, request.data)
+        end_request_transaction(request)
         invite = send_invite(project_id=project_id, user_id=get_user_id(request), **values)
         return Response(InviteSerializer(invite).data, status=status.HTTP_201_CREATED)
 

@@ -6,6 +6,7 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from takeboard.api.authentication import get_request_language
+from takeboard.api.middleware import end_request_transaction
 from takeboard.api.schedule.lookup_serializers import (
     ForecastQuerySerializer,
     ForecastSerializer,
@@ -23,6 +24,7 @@ class ForecastView(APIView):
     @extend_schema(parameters=[ForecastQuerySerializer], responses=ForecastSerializer)
     def get(self, request: Request) -> Response:
         values = validate_input(ForecastQuerySerializer, request.query_params)
+        end_request_transaction(request)
         return Response(ForecastSerializer(get_forecast(**values)).data)
 
 

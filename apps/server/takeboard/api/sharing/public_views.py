@@ -9,6 +9,7 @@ from rest_framework.response import Response
 
 from takeboard.api.auth.views import PublicView
 from takeboard.api.images.responses import build_image_response, image_response_schema
+from takeboard.api.middleware import end_request_transaction
 from takeboard.api.renderers import CamelCaseDict
 from takeboard.api.sharing.serializers import SharedStoryboardSerializer
 from takeboard.core.casing import to_camel_case
@@ -46,6 +47,7 @@ class SharedImageView(TokenView):
     @image_response_schema
     def get(self, request: Request, token: str, id: UUID, size: str) -> HttpResponse:
         image = get_shared_image(token, id)
+        end_request_transaction(request)
         # An image id never changes its content.
         etag = f'"{id}"'
         not_modified = get_conditional_response(request, etag=etag) if image else None
