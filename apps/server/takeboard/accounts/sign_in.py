@@ -1,4 +1,4 @@
-"""Sign-in with a one-time code sent by e-mail."""
+"""Sign-in with a one-time code sent by e-mail. Every `email` parameter is lowercase."""
 
 import secrets
 from datetime import timedelta
@@ -27,7 +27,6 @@ class WrongCodeError(InvalidInputError):
 
 def request_sign_in_code(*, email: str, ip_address: str, language: Language) -> None:
     """E-mail a new code, which replaces earlier ones. Known and unknown addresses take the same path."""
-    email = email.lower()
     ip_address = _widen_ipv6_address(ip_address)
     code = f"{secrets.randbelow(10**CODE_LENGTH):0{CODE_LENGTH}}"
     with bypass_row_security():
@@ -42,7 +41,6 @@ def request_sign_in_code(*, email: str, ip_address: str, language: Language) -> 
 
 def verify_sign_in_code(*, email: str, code: str, language: Language) -> User:
     """Consume the latest code of `email` and return its user, whom the first sign-in creates."""
-    email = email.lower()
     with bypass_row_security():
         sign_in_code = _lock_usable_code(email)
         if constant_time_compare(sign_in_code.code_hash, _hash_code(email, code)):

@@ -3,14 +3,12 @@ from typing import Any
 from rest_framework import serializers
 
 from takeboard.accounts.sign_in import CODE_LENGTH
+from takeboard.api.auth.fields import RecipientField
 from takeboard.api.me.serializers import UserSerializer
 
 
 class RequestCodeSerializer(serializers.Serializer[Any]):
-    email = serializers.EmailField(max_length=254)
-
-    def validate_email(self, email: str) -> str:
-        return email.lower()
+    email = RecipientField()
 
 
 class VerifyCodeSerializer(RequestCodeSerializer):

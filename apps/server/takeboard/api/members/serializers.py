@@ -3,6 +3,7 @@ from typing import Any
 from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
+from takeboard.api.auth.fields import RecipientField
 from takeboard.projects.invite_messages import get_invite_url
 from takeboard.projects.invite_status import InviteStatus, get_invite_status
 from takeboard.projects.models import Invite
@@ -15,10 +16,7 @@ class MemberRoleSerializer(serializers.Serializer[Any]):
 
 
 class InviteCreateSerializer(MemberRoleSerializer):
-    email = serializers.EmailField(max_length=254)
-
-    def validate_email(self, email: str) -> str:
-        return email.lower()
+    email = RecipientField()
 
 
 class InviteSerializer(serializers.Serializer[Any]):

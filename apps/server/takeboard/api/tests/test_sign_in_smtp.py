@@ -52,3 +52,18 @@ def test_unreachable_mail_server_is_reported_and_stores_no_code(anonymous_client
 
     assert (response.status_code, get_error_code(response)) == (503, "email_unavailable")
     assert not SignInCode.objects.exists()
+
+
+@pytest.mark.parametrize(
+    "email", ["ılık@example.test", '"a\x01"@example.test', "=?utf-8?q?a?=@example.test", f"a@{'例' * 60}.test"]
+)
+def test_address_that_smtp_cannot_carry_is_refused(anonymous_client, received_messages, email):
+    response = anonymous_client.post("/api/v1/auth/request-code", {"email": email})
+
+    assert (response.status_code, response.json()["errors"][0]["attr"]) == (400, "email")
+
+
+def test_address_with_a_chinese_domain_gets_its_code(anonymous_client, received_messages):
+    anonymous_client.post("/api/v1/auth/request-code", {"email": "lena@例子.test"})
+
+    assert len(received_messages) == 1
