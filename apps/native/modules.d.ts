@@ -5,5 +5,4 @@ declare module "@tabler/icons-react-native/*" {
   export default IconComponent;
 }
 
-declare module "@formatjs/intl-datetimeformat/locale-data/*";
 declare module "@formatjs/intl-pluralrules/locale-data/*";

@@ -12,13 +12,19 @@ afterAll(() => {
 });
 
 test.each([
-  ["en", "Saturday, March 14, 2026"],
-  ["zh-Hans", "2026年3月14日星期六"],
-  ["zh-Hant", "2026年3月14日 星期六"],
-])("formats a date in %s without time zone data", (language, expected) => {
+  ["en", "short", "Sat, Mar 14"],
+  ["en", "medium", "Mar 14, 2026"],
+  ["en", "long", "Saturday, March 14, 2026"],
+  ["zh-Hans", "short", "3月14日周六"],
+  ["zh-Hans", "medium", "2026年3月14日"],
+  ["zh-Hans", "long", "2026年3月14日星期六"],
+  ["zh-Hant", "short", "3月14日週六"],
+  ["zh-Hant", "medium", "2026年3月14日"],
+  ["zh-Hant", "long", "2026年3月14日 星期六"],
+])("formats a date in %s in the %s style with the trimmed data", (language, style, expected) => {
   const { formatWallClockDate } = require("@/lib/format/date");
 
-  expect(formatWallClockDate("2026-03-14", language, "long")).toBe(expected);
+  expect(formatWallClockDate("2026-03-14", language, style)).toBe(expected);
 });
 
 test.each([
