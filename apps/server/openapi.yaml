@@ -2244,6 +2244,12 @@ components:
           type: string
           minLength: 1
           maxLength: 128
+        authorizationCode:
+          type: string
+          minLength: 1
+          description: Lets the server revoke the authorization when the account is
+            deleted
+          maxLength: 1024
         displayName:
           type: string
           maxLength: 40

@@ -130,6 +130,9 @@ MAILERS = {
 SIGN_IN_CODES_PER_HOUR_BY_EMAIL = 8
 SIGN_IN_CODES_PER_HOUR_BY_IP = 100
 APPLE_CLIENT_ID: str | None = env.str("APPLE_CLIENT_ID", default=None)
+APPLE_KEY_ID: str = env.str("APPLE_KEY_ID", default="")
+APPLE_PRIVATE_KEY: str = env.str("APPLE_PRIVATE_KEY", default="", multiline=True)
+APPLE_API_URL: str = env.str("APPLE_API_URL", default="https://appleid.apple.com").rstrip("/")
 
 # Dotted class paths. Without one, the feature reports that it is unavailable.
 PUSH_BACKEND: str | None = env.str("PUSH_BACKEND", default=None)
@@ -143,6 +146,10 @@ CELERY_TASK_PUBLISH_RETRY = False
 CELERY_BROKER_TRANSPORT_OPTIONS = {"max_retries": 0, "socket_connect_timeout": 1}
 CELERY_BEAT_SCHEDULE = {
     "resend-pending-pushes": {"task": "takeboard.comments.tasks.resend_pending_pushes", "schedule": 30},
+    "retry-apple-revocations": {
+        "task": "takeboard.accounts.tasks.retry_apple_revocations",
+        "schedule": crontab("*/15"),
+    },
     "purge-credentials": {"task": "takeboard.accounts.tasks.purge_credentials", "schedule": crontab(0, 3)},
     "purge-idempotency-keys": {"task": "takeboard.projects.tasks.purge_idempotency_keys", "schedule": crontab(5, 3)},
     "purge-deleted-projects": {"task": "takeboard.projects.tasks.purge_deleted_projects", "schedule": crontab(10, 3)},

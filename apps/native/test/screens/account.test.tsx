@@ -171,6 +171,17 @@ describe("Apple sign-in", () => {
     expect([identityToken, getPathname()]).toEqual(["token", "/"]);
   });
 
+  test("asks Apple for an authorization code and sends it to the server", async () => {
+    const { server } = await openSignIn({ clientId: "app.takeboard.web" });
+    returnFromApple({ id_token: "token", code: "code-1" });
+
+    await pressButton("Sign in with Apple");
+
+    const authorizationUrl = new URL(jest.mocked(openAuthSessionAsync).mock.lastCall[0]);
+    expect(authorizationUrl.searchParams.get("response_type")).toBe("code id_token");
+    expect(getPostedBodies(server, "/auth/apple")).toMatchObject([{ authorizationCode: "code-1" }]);
+  });
+
   test("refuses a response with another state", async () => {
     await openSignIn({ clientId: "app.takeboard.web" });
     returnFromApple({ id_token: "token", state: "other" });

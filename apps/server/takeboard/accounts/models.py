@@ -53,6 +53,15 @@ class Session(models.Model):
     expires_at = models.DateTimeField()
 
 
+class AppleToken(models.Model):
+    """The refresh token of `User.apple_subject`. It outlives a deleted account until Apple has revoked it."""
+
+    subject = models.CharField(primary_key=True, max_length=255)
+    refresh_token = models.TextField()
+    # The time of the first failed attempt.
+    revocation_failed_at = models.DateTimeField(null=True, blank=True)
+
+
 class SignInCode(models.Model):
     """A one-time code. Used and expired rows stay, because the rate limits count them."""
 

@@ -6,7 +6,6 @@ RESOURCES = [
     "auth",
     "apple",
     "me",
-    "profiles",
     "billing",
     "projects",
     "members",

@@ -3,6 +3,7 @@ from uuid import UUID
 from django.db import transaction
 
 from takeboard.accounts.models import User
+from takeboard.accounts.tasks import revoke_apple_token
 from takeboard.comments.models import Comment
 from takeboard.core.events import MEMBER_CHANGE_EVENT, SESSION_END_EVENT, publish_user_event
 from takeboard.core.row_security import bypass_row_security
@@ -32,6 +33,8 @@ def delete_account(*, user_id: UUID) -> None:
         user.delete()
     publish_user_event(user_id, SESSION_END_EVENT, {})
     transaction.on_commit(lambda: delete_stored_files.delay(file_names), robust=True)
+    if apple_subject := user.apple_subject:
+        transaction.on_commit(lambda: revoke_apple_token.delay(apple_subject), robust=True)
 
 
 def _erase_member(write: ProjectWrite, user: User) -> None:

@@ -49,6 +49,11 @@ export async function signInWithApple(clientId: string): Promise<void> {
   const fields = await authorizeWithApple(clientId, nonce);
   if (!fields) return;
 
-  const body = { identityToken: fields.id_token, nonce, displayName: parseAppleName(fields.user) };
+  const body = {
+    identityToken: fields.id_token,
+    authorizationCode: fields.code,
+    nonce,
+    displayName: parseAppleName(fields.user),
+  };
   startSession(await unwrapResponse(api.POST("/auth/apple", { body })));
 }

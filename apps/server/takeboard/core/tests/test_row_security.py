@@ -54,9 +54,10 @@ def test_snapshot_selects_repeatable_read():
         assert execute_sql("SHOW transaction_isolation") == [("repeatable read",)]
 
 
-def test_sign_in_codes_are_unreadable(user):
+@pytest.mark.parametrize("table", ["accounts_signincode", "accounts_appletoken"])
+def test_credentials_are_unreadable(user, table):
     with expect_denial():
-        execute_as(user, "SELECT FROM accounts_signincode")
+        execute_as(user, f"SELECT FROM {table}")
 
 
 def test_user_reads_only_their_own_account(user, project):

@@ -2,18 +2,19 @@
 
 import hashlib
 from dataclasses import dataclass
+from functools import cache
 
 import jwt
 from django.conf import settings
+from django.db import transaction
 
+from takeboard.accounts.apple.api import APPLE_ISSUER, TIMEOUT_SECONDS, is_apple_api_configured
 from takeboard.accounts.models import Language, User
+from takeboard.accounts.tasks import fetch_apple_token
 from takeboard.core.errors import InvalidInputError, NotFoundError, UnavailableError
 from takeboard.core.row_security import bypass_row_security
 
-APPLE_ISSUER = "https://appleid.apple.com"
 CLOCK_SKEW_SECONDS = 30
-
-apple_keys = jwt.PyJWKClient(f"{APPLE_ISSUER}/auth/keys", timeout=5)
 
 
 @dataclass(frozen=True)
@@ -21,6 +22,12 @@ class AppleIdentity:
     subject: str
     # A relay address when the user hides their own. None when Apple sent none or has not verified it.
     verified_email: str | None
+
+
+@cache
+def get_key_client() -> jwt.PyJWKClient:
+    """Return the process's client for Apple's signing keys, which caches them."""
+    return jwt.PyJWKClient(f"{settings.APPLE_API_URL}/auth/keys", timeout=TIMEOUT_SECONDS)
 
 
 def verify_identity_token(*, identity_token: str, nonce: str) -> AppleIdentity:
@@ -33,7 +40,7 @@ def verify_identity_token(*, identity_token: str, nonce: str) -> AppleIdentity:
     try:
         claims = jwt.decode(
             identity_token,
-            apple_keys.get_signing_key_from_jwt(identity_token),
+            get_key_client().get_signing_key_from_jwt(identity_token),
             algorithms=["RS256"],
             issuer=APPLE_ISSUER,
             audience=settings.APPLE_CLIENT_ID,
@@ -61,3 +68,9 @@ def get_or_create_apple_user(*, identity: AppleIdentity, language: Language) -> 
             raise InvalidInputError("apple_email_missing", "identityToken has no verified email to link an account by.")
         values = {"apple_subject": identity.subject, "device_language": language}
         return User.objects.update_or_create(email=email, defaults=values)[0]
+
+
+def queue_code_exchange(*, subject: str, code: str, redirect_uri: str) -> None:
+    """Have a worker exchange `code`, so that the sign-in neither waits for Apple nor fails with the broker."""
+    if is_apple_api_configured():
+        transaction.on_commit(lambda: fetch_apple_token.delay(subject, code, redirect_uri), robust=True)
