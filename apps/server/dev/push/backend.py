@@ -1,5 +1,4 @@
 from dataclasses import asdict
-from uuid import uuid4
 
 from dev.outbox import record_push_message
 from takeboard.comments.push import PushMessage, TokenRejectedError
@@ -14,4 +13,4 @@ class FakePush:
     def send(self, *, token: str, platform: str, message: PushMessage) -> None:
         if not token.startswith(TOKEN_PREFIX):
             raise TokenRejectedError(f"Token {token!r} does not start with {TOKEN_PREFIX!r}.")
-        record_push_message({"id": uuid4(), "token": token, "platform": platform, **asdict(message)})
+        record_push_message({"id": message.deduplication_id, "token": token, "platform": platform, **asdict(message)})

@@ -17,6 +17,11 @@ class PushMessage:
     # notificationId, recipientId, projectId, commentId, and shotId unless the comment is on the project.
     data: dict[str, str]
 
+    @property
+    def deduplication_id(self) -> str:
+        """The same UUID in every attempt. Delivery is at least once, so the device must replace a repeat by it."""
+        return self.data["notificationId"]
+
 
 class TokenRejectedError(Exception):
     """The provider will never deliver to this token again."""

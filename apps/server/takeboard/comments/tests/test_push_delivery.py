@@ -1,4 +1,5 @@
 from datetime import timedelta
+from unittest.mock import patch
 from uuid import uuid4
 
 import pytest
@@ -8,7 +9,7 @@ from dev.outbox import read_push_messages
 from dev.push.backend import FakePush
 from takeboard.api.tests.helpers import create_client, get_project_url, run_concurrently
 from takeboard.comments.models import Notification
-from takeboard.comments.push_delivery import FIRST_RETRY_DELAY, MAX_ATTEMPT_COUNT
+from takeboard.comments.push_delivery import FIRST_RETRY_DELAY, MAX_ATTEMPT_COUNT, deliver_push
 from takeboard.comments.tasks import resend_pending_pushes, send_push
 from takeboard.comments.tests.factories import NotificationFactory
 from takeboard.comments.tests.helpers import create_named_client, post_comment, register_device
@@ -190,6 +191,26 @@ def test_retry_reaches_only_the_device_that_failed(commit_comment, recipient_cli
     resend_pending_pushes()
 
     assert get_pushed_tokens() == ["fake-phone", "fake-tablet"]
+
+
+def test_push_repeated_after_a_worker_crash_has_the_same_deduplication_id(recipient_client, project, time_machine):
+    time_machine.move_to(timezone.now(), tick=False)
+    NotificationFactory(comment__project=project, recipient=recipient_client.user, push_due_at=timezone.now())
+    with patch.object(FakePush, "send", side_effect=SystemExit) as interrupted_send, pytest.raises(SystemExit):
+        deliver_push(Notification.objects.get().id)
+
+    time_machine.shift(FIRST_RETRY_DELAY)
+    resend_pending_pushes()
+
+    [repeat] = read_push_messages()
+    assert repeat["id"] == interrupted_send.call_args.kwargs["message"].deduplication_id
+
+
+def test_each_mention_has_its_own_deduplication_id(commit_comment):
+    commit_comment()
+    commit_comment()
+
+    assert len({message["id"] for message in read_push_messages()}) == 2
 
 
 def test_retry_waits_for_its_delay(commit_comment, failing_tokens, time_machine):
