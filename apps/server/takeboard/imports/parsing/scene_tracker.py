@@ -22,26 +22,26 @@ class SceneTracker:
         """
         cells_by_field = {column.field: cell for column, cell in cells}
         label = cells_by_field.get(ColumnField.SCENE, heading or "")
-        name = unescape_cell(cells_by_field.get(ColumnField.SCENE_NAME, ""))
+        name_cell = cells_by_field.get(ColumnField.SCENE_NAME, "")
+        name = "" if is_no_value(name_cell) else unescape_cell(name_cell)
         if heading:
             self._enter_scene(builder, parse_scene_label(heading))
-        if is_no_value(label):
+        if name:
+            number = "" if is_no_value(label) else unescape_cell(label)
+            self._enter_scene(builder, ParsedScene(number=number, name=name))
+        elif is_no_value(label):
             self._current_index = None
-        elif name:
-            self._enter_scene(builder, ParsedScene(number=unescape_cell(label), name=name))
         elif label != (heading or ""):
             self._enter_scene(builder, parse_scene_label(unescape_cell(label)))
         builder.shot.scene_index = self._current_index
 
         for column, cell in cells:
             is_detail = column.field in {ColumnField.LOCATION, ColumnField.TIME_OF_DAY}
-            if is_detail and not self._set_detail(column.field, unescape_cell(cell)):
+            if is_detail and not is_no_value(cell) and not self._set_detail(column.field, unescape_cell(cell)):
                 builder.add_cell(Column(column.header), cell)
 
     def _enter_scene(self, builder: ShotBuilder, scene: ParsedScene) -> None:
         label = (scene.number, scene.name)
-        if self._current_index is not None and label == (self.scenes[self._current_index].number, ""):
-            return
         if label not in self._indexes_by_label:
             self._indexes_by_label[label] = len(self.scenes)
             self.scenes.append(scene)
@@ -50,6 +50,9 @@ class SceneTracker:
                 scene.number = scene.number[: limits.MAX_SCENE_NUMBER_LENGTH]
                 scene.name = scene.name[: limits.MAX_SCENE_NAME_LENGTH]
         self._current_index = self._indexes_by_label[label]
+        # A later row may repeat only the number, or only the name under a merged number cell.
+        for partial_label in {(label[0], ""), ("", label[1])} - {("", "")}:
+            self._indexes_by_label[partial_label] = self._current_index
 
     def _set_detail(self, field: ColumnField, text: str) -> bool:
         """Set the current scene's location or time of day. Return False if `text` does not fit."""

@@ -20,7 +20,19 @@ _MARKDOWN_SYNTAX = re.compile(r"^(#{1,6} +[^\s,;|#]|[ |:]*-{3,}[ :]*\|[ |:-]*$|\
 _CODE_FENCE = re.compile(r"^```\w* *$", re.MULTILINE)
 _LIST_MARKER = re.compile(r"^\s*(?:[-*•·] +(?:\[[ xX]\] +)?|\d{1,4}(?:[.)] +|[、）]\s*))")
 
-csv.field_size_limit(MAX_FILE_BYTES)
+# _has_unclosed_quote and _escape_inline_quotes lengthen the text.
+csv.field_size_limit(3 * MAX_FILE_BYTES)
+
+
+def _escape_inline_quotes(text: str, delimiter: str) -> str:
+    """Quote each cell such as `"Wait," she says`, which a spreadsheet copies as is and `csv` reads without quotes."""
+
+    def quote_cell(match: re.Match[str]) -> str:
+        is_inline = match["rest"].strip() and "\n" not in match["quoted"]
+        return '"' + match[0].lstrip(" ").replace('"', '""') + '"' if is_inline else match[0]
+
+    boundary = re.escape(delimiter) + r"\n"
+    return re.sub(rf'(?<![^{boundary}]) *(?P<quoted>"(?:[^"]++|"")*+")(?P<rest>[^{boundary}]*)', quote_cell, text)
 
 
 def _read_delimited(text: str, delimiter: str) -> Iterator[SourceRow]:
@@ -65,6 +77,7 @@ def read_text(text: str, file_name: str) -> list[SourceRow]:
         return collect_rows(read_markdown(text))
     if delimiter is None:
         return collect_rows(_read_lines(text))
+    text = _escape_inline_quotes(text, delimiter)
     rows = collect_rows(_read_delimited(text, delimiter))
     if _has_unclosed_quote(text, delimiter):
         raise UnclosedQuoteError

@@ -36,6 +36,41 @@ def test_intercut_scenes_are_created_once():
     assert get_values(parse_text("Scene,Content\n1,First\n2,Second\n1,Third"), "scene_index") == [(0,), (1,), (0,)]
 
 
+@pytest.mark.parametrize("scene_cells", ["3,", ",Pier", "3,-", "-,Pier"])
+def test_number_or_name_alone_returns_to_its_scene(scene_cells):
+    preview = parse_text(f"Scene,Scene name,Content\n3,Pier,First\n4,Deck,Second\n{scene_cells},Third")
+
+    assert get_values(preview, "scene_index") == [(0,), (1,), (0,)]
+
+
+def test_number_alone_continues_the_latest_scene_with_that_number():
+    preview = parse_text("Scene,Scene name,Content\n3,Pier,First\n3,Deck,Second\n3,,Third")
+
+    assert get_values(preview, "scene_index") == [(0,), (1,), (1,)]
+
+
+def test_dash_is_no_location():
+    preview = parse_text("Scene,Location,Content\n1,-,First\n1,Pier,Second")
+
+    assert (preview.scenes[0].location_note, get_values(preview, "notes")) == ("Pier", [("",), ("",)])
+
+
+@pytest.mark.parametrize("field", ["number", "scene", "sceneName", "duration", "takes"])
+def test_second_column_of_a_single_value_field_goes_to_notes(field):
+    preview = parse_text("Content,Size,Planned,Actual\nDoor,CU,1,2", fields=["content", "shotSize", field, field])
+
+    assert get_values(preview, "notes") == [("Actual: 2",)]
+
+
+@pytest.mark.parametrize("delimiter", ["\t", ",", "|"])
+def test_cell_that_starts_with_a_quotation_keeps_its_marks(delimiter):
+    rows = [["Content", "Dialogue"], ["Door", '"Wait," she says "go"'], ['"Two\n""lines"" "', "Go"]]
+
+    preview = parse_text("\n".join(delimiter.join(row) for row in rows))
+
+    assert get_values(preview, "content", "dialogue") == [("Door", '"Wait," she says "go"'), ('Two\n"lines"', "Go")]
+
+
 def test_second_location_in_a_scene_goes_to_notes():
     preview = parse_text("Scene,Location,Content\n1,Pier,First\n1,Deck,Second")
 

@@ -23,6 +23,7 @@ FILES_BY_CASE = {
     "image": (b"\x89PNG\r\n\x1a\n\0\0\0\rIHDR\0\0\0\x01" + bytes(range(256)), "import_unreadable"),
     "truncated workbook": (create_workbook([["Content"]])[:400], "import_unreadable"),
     "unclosed quote": (b'Content,Size\n"Door opens,CU\nKeys,MS\n', "import_unclosed_quote"),
+    "unclosed quote of 5 MB": (b'"'.ljust(5 * 1024 * 1024 - 2, b"x") + b"\tx", "import_unclosed_quote"),
     "5,001 rows": (b"Door opens\n" * 5001, "import_too_many_rows"),
     "101 columns": (b"Content,Size" + b",x" * 99, "import_too_many_columns"),
     "sparse workbook": (create_sparse_workbook(), "import_too_many_columns"),
