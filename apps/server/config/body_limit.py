@@ -8,7 +8,7 @@ type AsgiApplication = Callable[[Any, Any, Any], Awaitable[None]]
 
 
 def limit_request_body(application: AsgiApplication) -> AsgiApplication:
-    """Refuse an oversized or unsized body unread. Django would write all of it to disk before any view runs."""
+    """Refuse an oversized or unsized body unread. All of it would be written to disk before any view runs."""
 
     async def handle_request(scope: dict[str, Any], receive: Any, send: Any) -> None:
         if scope["type"] != "http":
