@@ -537,6 +537,44 @@ paths:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
           description: Error
+  /projects/{projectId}/batch:
+    post:
+      operationId: projectsBatchCreate
+      parameters:
+      - in: path
+        name: projectId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: updatedAfter
+        schema:
+          type: string
+          format: date-time
+      tags:
+      - projects
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/BatchRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BatchResult'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: Error
   /projects/{projectId}/call-sheets:
     post:
       operationId: projectsCallSheetsCreate
@@ -2265,6 +2303,48 @@ components:
       - '4:5'
       - 2.39:1
       type: string
+    BatchRequest:
+      type: object
+      properties:
+        writes:
+          type: array
+          items:
+            $ref: '#/components/schemas/BatchWriteRequest'
+          maxItems: 50
+          minItems: 1
+      required:
+      - writes
+    BatchResult:
+      type: object
+      properties:
+        appliedCount:
+          type: integer
+          description: The number of leading writes that are stored, replays included
+        changeSet:
+          $ref: '#/components/schemas/ChangeSet'
+      required:
+      - appliedCount
+      - changeSet
+    BatchWriteRequest:
+      type: object
+      properties:
+        method:
+          $ref: '#/components/schemas/Method'
+        path:
+          type: string
+          description: Relative to /projects/{projectId}
+          maxLength: 200
+        body:
+          type: object
+          additionalProperties: {}
+        idempotencyKey:
+          type: string
+          minLength: 1
+          maxLength: 128
+      required:
+      - idempotencyKey
+      - method
+      - path
     CallSheet:
       type: object
       properties:
@@ -3223,6 +3303,12 @@ components:
       - end
       - start
       - userId
+    Method:
+      enum:
+      - POST
+      - PATCH
+      - DELETE
+      type: string
     MoveRequest:
       type: object
       properties:

@@ -16,6 +16,7 @@ RESOURCES = [
     "comments",
     "sharing",
     "imports",
+    "batch",
 ]
 
 urlpatterns = [

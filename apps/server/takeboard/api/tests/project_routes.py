@@ -45,6 +45,10 @@ def build_crew_call_values(project):
     return {"callSheetId": CallSheetFactory(shoot_day__project=project).id}
 
 
+def build_batch_values(project):
+    return {"writes": [{"method": "POST", "path": "/shots", "body": {"id": uuid4()}, "idempotencyKey": uuid4()}]}
+
+
 @dataclass(frozen=True)
 class Route:
     method: str
@@ -76,6 +80,7 @@ ROUTES = [
     Route("PATCH", "", EDITOR_ROLES, {"title": "Changed"}),
     Route("DELETE", "", OWNER_ROLES),
     Route("GET", "/changes", MEMBER_ROLES),
+    Route("POST", "/batch", EDITOR_ROLES, build_batch_values),
     Route("POST", "/shots", EDITOR_ROLES),
     Route("PATCH", "/shots/{id}", EDITOR_ROLES, {"content": "Changed"}),
     Route("PATCH", "/shots/{id}", TRACKER_ROLES, {"status": "shot"}),
