@@ -111,6 +111,23 @@ export function addProjectRoutes(server: TestServer): void {
     return new TextEncoder().encode(`${request.params.id}-${request.params.size}`);
   });
 
+  server.addRoute("POST", "/projects/:projectId/batch", (request) => {
+    const project = getProject(request);
+    let appliedCount = 0;
+    try {
+      for (const write of request.body.writes) {
+        const path = `/projects/${project.id}${write.path}`;
+        const result = server.callRoute({ ...write, path, query: {}, token: request.token });
+        // A test's route can stall a write, which stalls its batch.
+        if (result instanceof Promise) return result;
+        appliedCount += 1;
+      }
+    } catch (error) {
+      if (appliedCount === 0 || !(error instanceof HttpError)) throw error;
+    }
+    return { appliedCount, changeSet: project.getChangeSet(request.query.updatedAfter ?? null) };
+  });
+
   addWriteRoute("PATCH", "", ({ params, body: { editedAt: _, ...values } }) => ({
     kind: "update",
     table: "projects",

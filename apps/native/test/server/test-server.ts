@@ -117,9 +117,13 @@ export class TestServer {
     for (const listener of this.eventListeners) listener(name, payload, userId);
   }
 
-  /** Returns the handler's result, or throws an `HttpError`. */
+  /** Records `request`. Returns the handler's result, or throws an `HttpError`. */
   handleRequest(request: ServerRequest): unknown {
     this.requests.push(request);
+    return this.callRoute(request);
+  }
+
+  callRoute(request: ServerRequest): unknown {
     const route = this.routes.find(
       ({ method, pattern }) => method === request.method && pattern.test(request.path),
     );

@@ -1,5 +1,4 @@
 import { ApiError, NetworkError } from "@/lib/api/api-error";
-import type { ChangeSet } from "@/lib/api/types";
 import type { Transport } from "@/lib/sync/dependencies";
 import { createMutationRequest } from "@/lib/sync/mutation-request";
 
@@ -22,35 +21,40 @@ export class SimulatedNetwork {
   constructor(private readonly server: TestServer) {}
 
   createTransport(token: string, owner: object): Transport {
+    const send = <T>(
+      projectId: string,
+      updatedAfter: string | undefined,
+      request: Omit<ServerRequest, "query">,
+    ) =>
+      this.send<T>(
+        {
+          ...copyJson(request),
+          path: `/projects/${projectId}${request.path}`,
+          query: { updatedAfter },
+          token,
+        },
+        owner,
+      );
     return {
       fetchChanges: (projectId, updatedAfter) =>
-        this.send(
-          { method: "GET", path: `/projects/${projectId}/changes`, query: { updatedAfter }, token },
-          owner,
-        ),
-      sendMutation: (mutation, updatedAfter) => {
-        const { method, path, body } = createMutationRequest(mutation);
-        return this.send(
-          {
-            method: method.toUpperCase(),
-            path,
-            body: copyJson(body),
-            query: { updatedAfter },
-            token,
-            idempotencyKey: mutation.id,
-          },
-          owner,
-        );
-      },
+        send(projectId, updatedAfter, { method: "GET", path: "/changes" }),
+      sendMutation: (mutation, updatedAfter) =>
+        send(mutation.projectId, updatedAfter, createMutationRequest(mutation)),
+      sendBatch: (mutations, updatedAfter) =>
+        send(mutations[0].projectId, updatedAfter, {
+          method: "POST",
+          path: "/batch",
+          body: { writes: mutations.map(createMutationRequest) },
+        }),
     };
   }
 
-  send(request: ServerRequest, owner: object): Promise<ChangeSet> {
+  private send<T>(request: ServerRequest, owner: object): Promise<T> {
     return new Promise((resolve, reject) => {
       const deliver = () => {
         try {
-          const changeSet = copyJson(this.server.handleRequest(request) as ChangeSet);
-          this.packets.push({ deliver: () => resolve(changeSet), fail: reject, owner });
+          const body = copyJson(this.server.handleRequest(request) as T);
+          this.packets.push({ deliver: () => resolve(body), fail: reject, owner });
         } catch (error) {
           if (!(error instanceof HttpError)) throw error;
           this.packets.push({ deliver: () => reject(new ApiError(error)), fail: reject, owner });

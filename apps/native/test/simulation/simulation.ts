@@ -50,16 +50,16 @@ export class Simulation {
     return () => void this.timers.delete(timer);
   }
 
-  /** Runs the clients until each waits for the network or a timer. */
+  /** Runs the clients until each waits for the network or a timer that is not due. */
   async flush(): Promise<void> {
+    for (const timer of this.timers) {
+      if (timer.dueAt <= this.now && this.timers.delete(timer)) timer.callback();
+    }
     await setImmediate();
   }
 
   async advanceTime(durationMs: number): Promise<void> {
     this.now += durationMs;
-    for (const timer of this.timers) {
-      if (timer.dueAt <= this.now && this.timers.delete(timer)) timer.callback();
-    }
     await this.flush();
   }
 

@@ -3,6 +3,7 @@ import type { components } from "@/lib/api/schema";
 export type Schemas = components["schemas"];
 
 export type AspectRatio = Schemas["AspectRatio"];
+export type BatchResult = Schemas["BatchResult"];
 export type CallSheet = Schemas["CallSheet"];
 export type ChangeSet = Schemas["ChangeSet"];
 export type Comment = Schemas["Comment"];

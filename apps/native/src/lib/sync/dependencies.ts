@@ -1,4 +1,4 @@
-import type { ChangeSet } from "@/lib/api/types";
+import type { BatchResult, ChangeSet } from "@/lib/api/types";
 import type { Mutation, Rejection } from "@/lib/sync/mutation";
 import type { CachedProject, Cursor } from "@/lib/sync/row-cache-format";
 import type { TableRows } from "@/lib/sync/tables";
@@ -10,6 +10,8 @@ export type ProjectEvent = ChangeSet | Pick<ChangeSet, "projectId" | "epoch" | "
 export interface Transport {
   fetchChanges(projectId: string, updatedAfter: string | undefined): Promise<ChangeSet>;
   sendMutation(mutation: Mutation, updatedAfter: string | undefined): Promise<ChangeSet>;
+  /** The server applies `mutations`, which share a project, until one fails. It rejects if that is the first. */
+  sendBatch(mutations: readonly Mutation[], updatedAfter: string | undefined): Promise<BatchResult>;
 }
 
 export interface KeyValueStorage {

@@ -15,6 +15,8 @@ export const projectEventSchema = z.object({
   updatedAt: z.string(),
 });
 
+const batchResultSchema = z.object({ appliedCount: z.int().min(1), changeSet: projectEventSchema });
+
 type RequestOptions = {
   method: string;
   path: string;
@@ -50,13 +52,25 @@ async function requestChangeSet({
 
 export const httpTransport: Transport = {
   fetchChanges: (projectId, updatedAfter) =>
-    requestChangeSet({ method: "get", path: `/projects/${projectId}/changes`, updatedAfter }),
-  sendMutation: (mutation, updatedAfter) =>
-    requestChangeSet({
-      ...createMutationRequest(mutation),
+    requestChangeSet({ method: "GET", path: `/projects/${projectId}/changes`, updatedAfter }),
+  sendMutation(mutation, updatedAfter) {
+    const { path, ...request } = createMutationRequest(mutation);
+    return requestChangeSet({
+      ...request,
+      path: `/projects/${mutation.projectId}${path}`,
       updatedAfter,
-      idempotencyKey: mutation.id,
-    }),
+    });
+  },
+  async sendBatch(mutations, updatedAfter) {
+    const result = await unwrapResponse(
+      api.POST("/projects/{projectId}/batch", {
+        params: { path: { projectId: mutations[0].projectId }, query: { updatedAfter } },
+        body: { writes: mutations.map(createMutationRequest) },
+      }),
+    );
+    batchResultSchema.parse(result);
+    return result;
+  },
 };
 
 export async function sendUpload(
@@ -75,7 +89,7 @@ export async function sendUpload(
   body.append("id", id);
   body.append("file", file);
   return requestChangeSet({
-    method: "post",
+    method: "POST",
     path: `/projects/${projectId}/shots/${shotId}/images`,
     body,
     idempotencyKey: id,

@@ -1,43 +1,44 @@
+import type { Schemas } from "@/lib/api/types";
 import type { Mutation } from "@/lib/sync/mutation";
 
-export type MutationRequest = { method: "post" | "patch" | "delete"; path: string; body?: object };
+/** `path` is relative to `/projects/{projectId}`. */
+type MutationRequest = Schemas["BatchWriteRequest"];
 
-export function createMutationRequest(mutation: Mutation): MutationRequest {
-  const projectPath = `/projects/${mutation.projectId}`;
-  const tablePath = `${projectPath}/${mutation.table.replace(/[A-Z]/g, "-$&").toLowerCase()}`;
-  const rowPath = mutation.table === "projects" ? projectPath : `${tablePath}/${mutation.rowId}`;
+function getRoute(mutation: Mutation): Omit<MutationRequest, "idempotencyKey"> {
+  const tablePath = `/${mutation.table.replace(/[A-Z]/g, "-$&").toLowerCase()}`;
+  const rowPath = mutation.table === "projects" ? "" : `${tablePath}/${mutation.rowId}`;
   const anchorField = mutation.table === "shots" ? "afterShotId" : "afterId";
 
   switch (mutation.kind) {
     case "create":
       return {
-        method: "post",
+        method: "POST",
         path: tablePath,
         body: { ...mutation.values, id: mutation.rowId, [anchorField]: mutation.afterId },
       };
     case "update":
       return {
-        method: "patch",
+        method: "PATCH",
         path: rowPath,
         body: { ...mutation.values, editedAt: mutation.editedAt },
       };
     case "move":
       return {
-        method: "post",
+        method: "POST",
         path: `${rowPath}/move`,
         body: { [anchorField]: mutation.afterId, sceneId: mutation.sceneId },
       };
     case "delete":
-      return { method: "delete", path: rowPath };
+      return { method: "DELETE", path: rowPath };
     case "restore":
-      return { method: "post", path: `${rowPath}/restore` };
+      return { method: "POST", path: `${rowPath}/restore` };
     case "takes":
-      return { method: "post", path: `${rowPath}/takes`, body: { delta: mutation.delta } };
+      return { method: "POST", path: `${rowPath}/takes`, body: { delta: mutation.delta } };
     case "numbers":
-      return {
-        method: "post",
-        path: `${projectPath}/shot-numbers`,
-        body: { action: mutation.action },
-      };
+      return { method: "POST", path: "/shot-numbers", body: { action: mutation.action } };
   }
+}
+
+export function createMutationRequest(mutation: Mutation): MutationRequest {
+  return { ...getRoute(mutation), idempotencyKey: mutation.id };
 }

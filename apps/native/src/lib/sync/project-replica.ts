@@ -3,10 +3,7 @@ import type { SyncDependencies } from "@/lib/sync/dependencies";
 import type { ProjectView } from "@/lib/sync/project-view";
 import type { Cursor } from "@/lib/sync/row-cache-format";
 import { createTableRows, type TableRows } from "@/lib/sync/tables";
-
-function isSamePosition(a: Cursor, b: Cursor | null): boolean {
-  return a.epoch === b?.epoch && a.updatedAt === b.updatedAt && a.mutationId === b.mutationId;
-}
+import { isDeepEqual } from "@/utils/is-equal";
 
 /** Keeps one project's confirmed rows and cursor in memory and in the row cache. */
 export class ProjectReplica {
@@ -31,7 +28,7 @@ export class ProjectReplica {
       if (this.hasReadCache) {
         const cursor = await rowCache.readCursor(this.projectId);
         if (!cursor) this.isCacheCurrent = false;
-        if (!cursor || isSamePosition(cursor, this.cachedCursor)) return false;
+        if (!cursor || isDeepEqual(cursor, this.cachedCursor)) return false;
       }
       const { cursor, rows } = await rowCache.read(this.projectId);
       this.view.confirmRows(rows, { isComplete: true });
@@ -47,22 +44,9 @@ export class ProjectReplica {
     }
   }
 
-  /** Returns whether `changeSet` is complete, or continues from the cursor without a gap. */
-  canApply(changeSet: ChangeSet): boolean {
-    if (changeSet.updatedAfter === null) return true;
-    return (
-      changeSet.epoch === this.cursor?.epoch &&
-      Date.parse(changeSet.updatedAfter) === Date.parse(this.cursor.updatedAt)
-    );
-  }
-
-  /** `mutationId` names the queued mutation that `changeSet` acknowledges. */
-  async apply(changeSet: ChangeSet, mutationId: string | null): Promise<void> {
-    const cursor = {
-      epoch: changeSet.epoch,
-      updatedAt: changeSet.updatedAt,
-      mutationId,
-    };
+  /** `mutationIds` names the queued mutations that `changeSet` acknowledges. */
+  async apply(changeSet: ChangeSet, mutationIds: string[]): Promise<void> {
+    const cursor = { epoch: changeSet.epoch, updatedAt: changeSet.updatedAt, mutationIds };
     const isComplete = changeSet.updatedAfter === null;
     const { rowCache, onNotice } = this.dependencies;
     try {
@@ -70,9 +54,7 @@ export class ProjectReplica {
         this.projectId,
         isComplete || this.isCacheCurrent ? changeSet : this.mergeRows(changeSet),
         cursor,
-        {
-          isComplete: isComplete || !this.isCacheCurrent,
-        },
+        { isComplete: isComplete || !this.isCacheCurrent },
       );
       this.cachedCursor = cursor;
       this.isCacheCurrent = true;

@@ -1,3 +1,5 @@
+import { setImmediate } from "node:timers/promises";
+
 import { HttpError } from "../../../test/server/http-error";
 import {
   addTake,
@@ -23,6 +25,15 @@ describe("local writes", () => {
 
     expect(getVisibleShot(client, "a").content).toBe("Door slams");
     expect(server.requests).toEqual([]);
+  });
+
+  test("an edit starts no request in the task of its tap", async () => {
+    const { simulation, client } = await createScenario();
+
+    client.project.enqueue(addTake("a"));
+    await setImmediate();
+
+    expect(simulation.network.packets).toEqual([]);
   });
 
   test("an edit that cannot be stored throws and is not shown", async () => {
@@ -106,17 +117,6 @@ describe("requests", () => {
     ]);
   });
 
-  test("a long queue that stalls shows the changes received so far", async () => {
-    const { simulation, project, client } = await createScenario();
-    for (let count = 0; count < 30; count += 1) client.project.enqueue(addTake("a"));
-    project.updateRow("shots", "b", { content: "She looks away" });
-
-    await simulation.resolvePackets("deliver", "deliver", "drop");
-
-    expect(getVisibleShot(client, "a").takes).toBe(30);
-    expect(getVisibleShot(client, "b").content).toBe("She looks away");
-  });
-
   test("one request is in flight at a time", async () => {
     const { simulation, client } = await createScenario();
 
@@ -176,6 +176,28 @@ describe("requests", () => {
     expect(server.requests).toEqual([]);
   });
 
+  test("events that arrive together change the screen once", async () => {
+    const { simulation, project, client } = await createScenario();
+    client.onChange = jest.fn();
+
+    for (const content of ["Door slams", "Door slams shut"])
+      project.updateRow("shots", "a", { content });
+    await simulation.settle();
+
+    expect(getVisibleShot(client, "a").content).toBe("Door slams shut");
+    expect(client.onChange).toHaveBeenCalledTimes(1);
+  });
+
+  test("an edit and its own event take the lock once", async () => {
+    const { simulation, client } = await createScenario();
+    const runExclusive = jest.spyOn(client.device, "runExclusive");
+
+    client.project.enqueue(addTake("a"));
+    await simulation.settle();
+
+    expect(runExclusive).toHaveBeenCalledTimes(1);
+  });
+
   test("an event without rows causes a fetch", async () => {
     const { simulation, project, client } = await createScenario();
     project.updateRow("shots", "a", { content: "Door slams" });
@@ -184,6 +206,83 @@ describe("requests", () => {
     await simulation.settle();
 
     expect(getVisibleShot(client, "a").content).toBe("Door slams");
+  });
+});
+
+describe("batches", () => {
+  function enqueueTakes(client, count) {
+    for (let index = 0; index < count; index += 1) client.project.enqueue(addTake("a"));
+  }
+
+  function getBatchSizes(server) {
+    return server.requests.map(({ body }) => body?.writes?.length ?? 1);
+  }
+
+  test("a queue is sent 50 mutations at a time", async () => {
+    const { simulation, server, project, client } = await createScenario();
+    enqueueTakes(client, 70);
+
+    await simulation.settle();
+
+    expect(getBatchSizes(server)).toEqual([50, 20]);
+    expect(project.tables.shots.get("a").takes).toBe(70);
+  });
+
+  test("long text makes a batch shorter", async () => {
+    const { simulation, server, client } = await createScenario();
+    for (let index = 0; index < 20; index += 1)
+      client.project.enqueue(updateShot("a", { notes: "x".repeat(2000) }));
+
+    await simulation.settle();
+
+    expect(getBatchSizes(server)).toEqual([14, 6]);
+  });
+
+  test("a long queue that stalls shows the changes received so far", async () => {
+    const { simulation, project, client } = await createScenario();
+    enqueueTakes(client, 70);
+    project.updateRow("shots", "b", { content: "She looks away" });
+
+    await simulation.resolvePackets("deliver", "deliver", "drop");
+
+    expect(getVisibleShot(client, "a").takes).toBe(70);
+    expect(getVisibleShot(client, "b").content).toBe("She looks away");
+  });
+
+  test("a mutation that fails with a server error blocks only those behind it", async () => {
+    const { simulation, server, client } = await createScenario();
+    failShotEdits(server, 500, "error");
+    client.project.enqueue(addTake("a"));
+    const failingMutation = client.project.enqueue(updateShot("a", { content: "Door slams" }));
+    const blockedMutation = client.project.enqueue(addTake("b"));
+
+    await simulation.resolvePackets("deliver", "deliver", "deliver", "deliver");
+
+    expect(client.project.queue.items).toEqual([failingMutation, blockedMutation]);
+  });
+
+  test("a refusal of the batch itself rejects no mutation", async () => {
+    const { simulation, server, project, client } = await createScenario();
+    server.addRoute("POST", "/projects/:projectId/batch", () => {
+      throw new HttpError(400, "parse_error");
+    });
+    enqueueTakes(client, 3);
+
+    await simulation.settle();
+
+    expect(project.tables.shots.get("a").takes).toBe(3);
+  });
+
+  test("a cursor that was stored with one mutation still acknowledges it", async () => {
+    const { simulation, project, client } = await createScenario();
+    const { id: mutationId } = client.project.enqueue(addTake("a"));
+    const { epoch, updatedAt } = project;
+    client.device.rowValues.set("v1.cursor", JSON.stringify({ epoch, updatedAt, mutationId }));
+
+    client.restart();
+    await simulation.flush();
+
+    expect(client.project.queue.items).toEqual([]);
   });
 });
 

@@ -7,8 +7,8 @@ const MAX_DELAY_MS = 30_000;
 type RetryLoopOptions = {
   /** Does one unit of work and returns whether there may be more. */
   runStep: () => Promise<boolean>;
-  /** Called when the loop runs out of work or a step fails. */
-  onSettled?: () => void;
+  /** Called when a step fails, and when one succeeds after that. */
+  onErrorChange?: () => void;
   clock: Clock;
 };
 
@@ -50,22 +50,27 @@ export class RetryLoop {
   }
 
   private async run(): Promise<void> {
-    // Yields first, so that the caller's tap is answered before any storage or network work.
+    // Yields first, so that `currentRun` is assigned before a step can call `wake`.
     await Promise.resolve();
     try {
       while (this.hasNewWork && !this.isStopped) {
         this.hasNewWork = false;
         if (await this.options.runStep()) this.hasNewWork = true;
-        this.error = null;
         this.failureCount = 0;
+        this.setError(null);
       }
     } catch (error) {
-      this.error = error;
       this.isWaiting = true;
       if (!isUnauthorized(error) && !this.isStopped) this.scheduleRetry();
+      this.setError(error);
     }
     this.currentRun = null;
-    if (!this.isStopped) this.options.onSettled?.();
+  }
+
+  private setError(error: unknown): void {
+    if (error === this.error) return;
+    this.error = error;
+    if (!this.isStopped) this.options.onErrorChange?.();
   }
 
   private scheduleRetry(): void {

@@ -14,12 +14,21 @@ const FORMAT_VERSION = 1;
 
 export const CURSOR_KEY = `v${FORMAT_VERSION}.cursor`;
 
-const cursorSchema = z.object({
-  epoch: z.string(),
-  updatedAt: z.string(),
-  /** The last mutation that the rows include. A crash can leave it in the queue. */
-  mutationId: z.string().nullable(),
-});
+const positionSchema = z.object({ epoch: z.string(), updatedAt: z.string() });
+
+const cursorSchema = z.union([
+  positionSchema.extend({
+    /** The mutations that the last response acknowledged. A crash can leave them in the queue. */
+    mutationIds: z.array(z.string()),
+  }),
+  // Devices hold cursors that were stored with at most one mutation.
+  positionSchema
+    .extend({ mutationId: z.string().nullable() })
+    .transform(({ mutationId, ...position }) => ({
+      ...position,
+      mutationIds: mutationId ? [mutationId] : [],
+    })),
+]);
 
 // Rows are the server's own output, and a check of each field would slow the start of a large project.
 const rowSchema = z.custom<Row>((row) => typeof (row as Row | null)?.id === "string");
