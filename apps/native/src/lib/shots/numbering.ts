@@ -14,8 +14,8 @@ function formatSuffix(index: number): string {
   return prefix + SUFFIX_LETTERS.charAt(index % SUFFIX_LETTERS.length);
 }
 
-function parseLeadingIntegers(numbers: readonly string[]): number[] {
-  return numbers.filter((number) => /^\d/.test(number)).map((number) => parseInt(number, 10));
+function startsWithDigit(number: string): boolean {
+  return number[0] >= "0" && number[0] <= "9";
 }
 
 /** Returns the number of the shot at the zero-based `index` in story order. */
@@ -43,13 +43,19 @@ export type NumberNeighbors = {
 
 /** Returns the number of a shot that is added while the project's numbers are locked. */
 export function getInsertedNumber({ before, after, deleted }: NumberNeighbors): string {
-  const numbers = [...before, ...after, ...deleted];
+  const numbers = before.concat(after, deleted);
   if (after.length === 0) {
-    return formatInteger(parseLeadingIntegers(numbers).reduce((a, b) => Math.max(a, b), 0) + 1);
+    let maxInteger = 0;
+    for (const number of numbers) {
+      if (startsWithDigit(number)) maxInteger = Math.max(maxInteger, parseInt(number, 10));
+    }
+    return formatInteger(maxInteger + 1);
   }
 
-  const base = formatInteger(parseLeadingIntegers(before).at(-1) ?? 0);
-  const usedNumbers = new Set(numbers.map((number) => number.toUpperCase()));
+  const base = formatInteger(parseInt(before.findLast(startsWithDigit) ?? "0", 10));
+  const usedNumbers = new Set(
+    numbers.filter((number) => number.startsWith(base)).map((number) => number.toUpperCase()),
+  );
   let suffixIndex = 0;
   while (usedNumbers.has(base + formatSuffix(suffixIndex))) suffixIndex += 1;
   return base + formatSuffix(suffixIndex);

@@ -13,11 +13,12 @@ export function getSortIndexes(
 ): Map<string, number> {
   if (afterId === id) return new Map();
 
-  const rows = sortedRows.filter((row) => row.id !== id);
-  const index =
-    afterId === null ? 0 : rows.findIndex((row) => row.id === afterId) + 1 || rows.length;
-  const previous: OrderedRow | undefined = rows[index - 1];
-  const next: OrderedRow | undefined = rows[index];
+  // Scans without copying, because a replay of the queue calls this for each new row.
+  const anchorIndex = afterId ? sortedRows.findIndex((row) => row.id === afterId) : -1;
+  const index = afterId === null ? 0 : anchorIndex + 1 || sortedRows.length;
+  const previous: OrderedRow | undefined =
+    sortedRows[sortedRows[index - 1]?.id === id ? index - 2 : index - 1];
+  const next: OrderedRow | undefined = sortedRows[sortedRows[index]?.id === id ? index + 1 : index];
 
   if (!next) return new Map([[id, (previous?.sortIndex ?? 0) + 1]]);
   if (!previous) return new Map([[id, next.sortIndex - 1]]);
@@ -25,7 +26,7 @@ export function getSortIndexes(
     return new Map([[id, (previous.sortIndex + next.sortIndex) / 2]]);
   }
 
-  const ids = rows.map((row) => row.id);
-  ids.splice(index, 0, id);
+  const ids = sortedRows.map((row) => row.id).filter((rowId) => rowId !== id);
+  ids.splice(ids.indexOf(next.id), 0, id);
   return new Map(ids.map((rowId, rowIndex) => [rowId, rowIndex + 1]));
 }

@@ -1,5 +1,9 @@
 import type { Shot } from "@/lib/api/types";
-import { formatPositionNumber, getInsertedNumber } from "@/lib/shots/numbering";
+import {
+  formatPositionNumber,
+  getInsertedNumber,
+  type NumberNeighbors,
+} from "@/lib/shots/numbering";
 import type { MutationOf } from "@/lib/sync/mutation";
 import type { RowTables } from "@/lib/sync/row-table";
 
@@ -17,13 +21,15 @@ export function assignShotNumber(tables: RowTables, projectId: string, shotId: s
   const shot = tables.shots.get(shotId);
   if (!shot || shot.number !== null || !tables.projects.get(projectId)?.numbersLockedAt) return;
 
-  const shots = tables.shots.getAll();
-  const index = shots.indexOf(shot);
-  const number = getInsertedNumber({
-    before: getShotNumbers(shots.slice(0, index), { isDeleted: false }),
-    after: getShotNumbers(shots.slice(index + 1), { isDeleted: false }),
-    deleted: getShotNumbers(shots, { isDeleted: true }),
-  });
+  // One pass, because a replay of the queue calls this for each new shot.
+  const neighbors: Record<keyof NumberNeighbors, string[]> = { before: [], after: [], deleted: [] };
+  let liveNumbers = neighbors.before;
+  for (const other of tables.shots.getAll()) {
+    if (other === shot) liveNumbers = neighbors.after;
+    else if (other.number !== null)
+      (other.deletedAt === null ? liveNumbers : neighbors.deleted).push(other.number);
+  }
+  const number = getInsertedNumber(neighbors);
   tables.shots.set(shotId, { ...shot, number });
 }
 
