@@ -5,23 +5,36 @@ import { getIsOnline, isOnlineAtom } from "@/lib/connection-state";
 import { ImagePrefetcher } from "@/lib/images/image-prefetcher";
 import type { ProjectData } from "@/lib/sync/project-context";
 
-export function useImagePrefetch({ projectId, sync, atoms }: ProjectData): void {
-  useEffect(() => {
-    const store = getDefaultStore();
-    const imagesAtom = atoms.tables.images.list;
-    const prefetcher = new ImagePrefetcher(projectId);
-    const updateImages = (): void => prefetcher.setImages(sync.view.tables.images.getAll());
+// Listing a large project's stored images would delay its first screen.
+const PREFETCH_DELAY_MS = 1000;
 
-    updateImages();
-    const unsubscribeFromImages = store.sub(imagesAtom, updateImages);
-    const unsubscribeFromConnection = store.sub(
-      isOnlineAtom,
-      () => getIsOnline() && prefetcher.resume(),
-    );
+/** Returns a function that stops. */
+function startPrefetch({ projectId, sync, atoms }: ProjectData): () => void {
+  const store = getDefaultStore();
+  const prefetcher = new ImagePrefetcher(projectId);
+  const updateImages = (): void => prefetcher.setImages(sync.view.tables.images.getAll());
+
+  updateImages();
+  const unsubscribeFromImages = store.sub(atoms.tables.images.list, updateImages);
+  const unsubscribeFromConnection = store.sub(
+    isOnlineAtom,
+    () => getIsOnline() && prefetcher.resume(),
+  );
+  return () => {
+    unsubscribeFromImages();
+    unsubscribeFromConnection();
+    prefetcher.stop();
+  };
+}
+
+export function useImagePrefetch(data: ProjectData, { isEnabled }: { isEnabled: boolean }): void {
+  useEffect(() => {
+    if (!isEnabled) return;
+    let stopPrefetch: (() => void) | undefined;
+    const timer = setTimeout(() => (stopPrefetch = startPrefetch(data)), PREFETCH_DELAY_MS);
     return () => {
-      unsubscribeFromImages();
-      unsubscribeFromConnection();
-      prefetcher.stop();
+      clearTimeout(timer);
+      stopPrefetch?.();
     };
-  }, [projectId, sync, atoms]);
+  }, [data, isEnabled]);
 }

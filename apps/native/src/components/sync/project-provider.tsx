@@ -33,7 +33,7 @@ function OpenProject({
     void data.sync.refresh();
     return () => updateProjectSummary(data.sync);
   }, [account, projectId, data]);
-  useImagePrefetch(data);
+  useImagePrefetch(data, { isEnabled: status === "ready" });
 
   return (
     <ProjectContext value={data}>
