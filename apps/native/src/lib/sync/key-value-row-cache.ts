@@ -32,7 +32,7 @@ function applyJournal(
   storage.remove(JOURNAL_KEY);
 }
 
-/** A row cache with one key a row, in one synchronous store a project. */
+/** A row cache in one synchronous store a project. */
 export function createKeyValueRowCache(
   getProjectStorage: (projectId: string) => ProjectStorage,
 ): RowCache {
@@ -55,7 +55,7 @@ export function createKeyValueRowCache(
     },
     async write(projectId, rows, cursor, { isComplete }) {
       const storage = getProjectStorage(projectId);
-      const journal = { isComplete, entries: serializeCacheEntries(rows, cursor) };
+      const journal = { isComplete, entries: serializeCacheEntries(rows, cursor, { isComplete }) };
       storage.set(JOURNAL_KEY, JSON.stringify(journal));
       applyJournal(storage, journal);
     },

@@ -1,14 +1,19 @@
 import { deleteDirectory } from "@/lib/images/file-store";
+import { getImageDirectory } from "@/lib/images/image-path";
 import { forgetImageUris } from "@/lib/images/image-uris";
 import { getAccountStorage } from "@/lib/storage";
-import { createRowCache } from "@/lib/sync/row-cache";
+import { clearRowCaches } from "@/lib/sync/row-cache";
 
 // MMKV cannot list its instances, so each project with local data has a marker key.
 const MARKER_PREFIX = "stored-project.";
 
 export function markProjectStored(userId: string, projectId: string): void {
   const storage = getAccountStorage(userId);
-  if (!storage.contains(MARKER_PREFIX + projectId)) storage.set(MARKER_PREFIX + projectId, true);
+  try {
+    if (!storage.contains(MARKER_PREFIX + projectId)) storage.set(MARKER_PREFIX + projectId, true);
+  } catch {
+    // Full storage must not keep a project from opening. The next list or open marks it.
+  }
 }
 
 export function getStoredProjectIds(userId: string): string[] {
@@ -19,18 +24,15 @@ export function getStoredProjectIds(userId: string): string[] {
 }
 
 export async function clearProjectImages(userId: string, projectId: string): Promise<void> {
-  forgetImageUris(`${userId}/${projectId}`);
-  await deleteDirectory(`${userId}/${projectId}`);
+  const directoryPath = getImageDirectory(userId, projectId);
+  forgetImageUris(directoryPath);
+  await deleteDirectory(directoryPath);
   getAccountStorage(userId).remove(MARKER_PREFIX + projectId);
 }
 
 export async function clearAccountData(userId: string): Promise<void> {
   const projectIds = getStoredProjectIds(userId);
-  const rowCache = createRowCache(userId);
   getAccountStorage(userId).clearAll();
   forgetImageUris(userId);
-  await Promise.all([
-    deleteDirectory(userId),
-    ...projectIds.map((projectId) => rowCache.clear(projectId)),
-  ]);
+  await Promise.all([deleteDirectory(userId), clearRowCaches(userId, projectIds)]);
 }

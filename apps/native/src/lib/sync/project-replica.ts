@@ -11,8 +11,8 @@ export class ProjectReplica {
   hasReadCache = false;
   /** The last cursor that this instance read from or wrote to the cache. */
   private cachedCursor: Cursor | null = null;
-  /** Whether the cache holds exactly the confirmed rows, so that a partial write is safe. */
-  private isCacheCurrent = false;
+  /** False while the cache differs from the confirmed rows or needs compaction. */
+  private canWritePartially = false;
   private hasWriteFailed = false;
 
   constructor(
@@ -27,17 +27,17 @@ export class ProjectReplica {
     try {
       if (this.hasReadCache) {
         const cursor = await rowCache.readCursor(this.projectId);
-        if (!cursor) this.isCacheCurrent = false;
+        if (!cursor) this.canWritePartially = false;
         if (!cursor || isDeepEqual(cursor, this.cachedCursor)) return false;
       }
-      const { cursor, rows } = await rowCache.read(this.projectId);
+      const { cursor, rows, needsCompaction } = await rowCache.read(this.projectId);
       this.view.confirmRows(rows, { isComplete: true });
       this.cursor = this.cachedCursor = cursor;
-      this.isCacheCurrent = cursor !== null;
+      this.canWritePartially = cursor !== null && !needsCompaction;
       return true;
     } catch {
       // The server has every confirmed row, so an unreadable cache must not block the queue.
-      this.isCacheCurrent = false;
+      this.canWritePartially = false;
       return false;
     } finally {
       this.hasReadCache = true;
@@ -52,15 +52,15 @@ export class ProjectReplica {
     try {
       await rowCache.write(
         this.projectId,
-        isComplete || this.isCacheCurrent ? changeSet : this.mergeRows(changeSet),
+        isComplete || this.canWritePartially ? changeSet : this.mergeRows(changeSet),
         cursor,
-        { isComplete: isComplete || !this.isCacheCurrent },
+        { isComplete: isComplete || !this.canWritePartially },
       );
       this.cachedCursor = cursor;
-      this.isCacheCurrent = true;
+      this.canWritePartially = true;
       this.hasWriteFailed = false;
     } catch {
-      this.isCacheCurrent = false;
+      this.canWritePartially = false;
       if (!this.hasWriteFailed) onNotice({ kind: "cache-write-failed" });
       this.hasWriteFailed = true;
       // If this fails too, the old cursor remains, and a fetch from it repairs the rows.

@@ -93,9 +93,33 @@ describe("local writes", () => {
     expect([getVisibleShot(client, "a").takes, getVisibleShot(client, "b").takes]).toEqual([1, 1]);
   });
 
-  test("a corrupt cached row is fetched again", async () => {
+  test("a cache with a key for each row and no snapshot opens without a connection", async () => {
+    const { simulation, project, client } = await createScenario();
+    client.device.rowValues.delete("v1.snapshot");
+    client.device.rowValues.set("v1.shots.a", JSON.stringify(project.tables.shots.get("a")));
+
+    client.restart();
+    await simulation.flush();
+
+    expect(getVisibleShot(client, "a").content).toBe("Door opens");
+  });
+
+  test("a cache with many changed rows is compacted after the next start", async () => {
+    const { simulation, project, client } = await createScenario();
+    for (let count = 0; count < 250; count += 1) project.addRow("shots");
+    await simulation.settle();
+
+    client.restart();
+    await simulation.settle();
+
+    const { rows } = await client.dependencies.rowCache.read(project.id);
+    expect(rows.shots).toHaveLength(252);
+    expect([...client.device.rowValues.keys()]).toEqual(["v1.snapshot", "v1.cursor"]);
+  });
+
+  test.each(["v1.snapshot", "v1.shots.a"])("a corrupt %s is fetched again", async (key) => {
     const { simulation, client } = await createScenario();
-    client.device.rowValues.set("v1.shots.a", "{");
+    client.device.rowValues.set(key, "{");
 
     client.restart();
     await simulation.settle();

@@ -13,6 +13,13 @@ import { createPrefixRange } from "@/utils/create-prefix-range";
 // MMKV's web backend is localStorage, whose 5 MB cannot hold a few large projects.
 const store = createStore("takeboard-rows", "rows");
 
+function deleteByPrefix(prefix: string): Promise<void> {
+  return store("readwrite", (objectStore) => {
+    objectStore.delete(createPrefixRange(prefix));
+    return promisifyRequest(objectStore.transaction);
+  });
+}
+
 export function createRowCache(userId: string): RowCache {
   const getPrefix = (projectId: string): string => `${userId}/${projectId}/`;
 
@@ -35,15 +42,16 @@ export function createRowCache(userId: string): RowCache {
       store("readwrite", (objectStore) => {
         const prefix = getPrefix(projectId);
         if (isComplete) objectStore.delete(createPrefixRange(prefix));
-        for (const [key, json] of serializeCacheEntries(rows, cursor))
+        for (const [key, json] of serializeCacheEntries(rows, cursor, { isComplete }))
           objectStore.put(json, prefix + key);
         return promisifyRequest(objectStore.transaction);
       }),
     deleteCursor: (projectId) => del(getPrefix(projectId) + CURSOR_KEY, store),
-    clear: (projectId) =>
-      store("readwrite", (objectStore) => {
-        objectStore.delete(createPrefixRange(getPrefix(projectId)));
-        return promisifyRequest(objectStore.transaction);
-      }),
+    clear: (projectId) => deleteByPrefix(getPrefix(projectId)),
   };
+}
+
+/** Also finds a project that is missing from `projectIds`, as one is when localStorage was full. */
+export function clearRowCaches(userId: string, _projectIds: string[]): Promise<void> {
+  return deleteByPrefix(`${userId}/`);
 }
