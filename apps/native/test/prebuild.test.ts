@@ -11,7 +11,10 @@ let devApp;
 let infoPlist;
 
 beforeAll(async () => {
-  app = await prebuildProject("apps/native", { APP_URL: "https://takeboard.test" });
+  app = await prebuildProject("apps/native", {
+    APP_URL: "https://takeboard.test",
+    EXPO_PUBLIC_API_URL: "https://takeboard.test",
+  });
   devApp = await prebuildProject("apps/native/dev");
   infoPlist = app.readPlist("ios/Takeboard/Info.plist");
 });
@@ -26,6 +29,15 @@ function getLinkFilters({ manifest }) {
 }
 
 describe("the release project", () => {
+  test.each(["", "http://takeboard.test"])(
+    "is not generated with EXPO_PUBLIC_API_URL=%j",
+    async (apiUrl) => {
+      await expect(prebuildProject("apps/native", { EXPO_PUBLIC_API_URL: apiUrl })).rejects.toThrow(
+        "needs an https URL in EXPO_PUBLIC_API_URL",
+      );
+    },
+  );
+
   test("has the application id on both platforms", () => {
     expect(app.readText("ios/Takeboard.xcodeproj/project.pbxproj")).toMatch(
       /PRODUCT_BUNDLE_IDENTIFIER = "?app\.takeboard"?;/,

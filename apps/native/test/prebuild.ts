@@ -37,7 +37,13 @@ export async function prebuildProject(projectPath, environment = {}) {
 
   const getPath = (filePath) => path.join(directory, filePath);
   const readText = (filePath) => readFileSync(getPath(filePath), "utf8");
-  await runScript("expo/bin/cli", ["prebuild", "--no-install"]);
+  const remove = () => rmSync(copyDirectory, { recursive: true });
+  try {
+    await runScript("expo/bin/cli", ["prebuild", "--no-install"]);
+  } catch (error) {
+    remove();
+    throw error;
+  }
   const { manifest } = await AndroidConfig.Manifest.readAndroidManifestAsync(
     getPath("android/app/src/main/AndroidManifest.xml"),
   );
@@ -56,6 +62,6 @@ export async function prebuildProject(projectPath, environment = {}) {
         ...Object.keys(dependencies),
       ].sort();
     },
-    remove: () => rmSync(copyDirectory, { recursive: true }),
+    remove,
   };
 }
