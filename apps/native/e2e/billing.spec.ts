@@ -71,11 +71,13 @@ test("Pro bought on one device shows on another, and a lapse keeps the fourth pr
   await expect(phone.getByText("3 of 3 free projects")).toBeVisible();
   await getButton(phone, "New project").click();
   await startTrial(phone);
+  await getButton(phone, "Start your next project").click();
   await phone.getByRole("textbox", { name: "Title" }).fill("Four");
   await getButton(phone, "Create project").click();
   await expect(phone).toHaveURL(/shot-list/);
 
-  await expect(getPaywall(tablet)).toBeHidden();
+  await expect(tablet.getByRole("heading", { name: "Takeboard Pro is on" })).toBeVisible();
+  await getButton(tablet, "Continue").click();
   await expect(tablet.getByText("7 days left")).toBeVisible();
 
   await getButton(tablet, "Test store: lapse").click();

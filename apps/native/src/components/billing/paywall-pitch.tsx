@@ -1,19 +1,11 @@
-import IconCloud from "@tabler/icons-react-native/IconCloud";
-import IconDevices from "@tabler/icons-react-native/IconDevices";
-import IconInfinity from "@tabler/icons-react-native/IconInfinity";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions, View } from "react-native";
 
+import { BenefitList } from "@/components/billing/benefit-list";
 import { PaywallArtwork } from "@/components/billing/paywall-artwork";
 import { Text } from "@/components/ui/text";
 import { useProjectUsage } from "@/hooks/use-project-usage";
-import { colors } from "@/lib/theme";
 
-const BENEFITS = [
-  { name: "unlimitedProjects", icon: IconInfinity },
-  { name: "noStorageQuota", icon: IconCloud },
-  { name: "everyDevice", icon: IconDevices },
-] as const;
 // Below this height the artwork would push the plans out of view.
 const MIN_HEIGHT_FOR_ARTWORK = 800;
 
@@ -42,14 +34,7 @@ export function PaywallPitch() {
           {isAtLimit ? t("paywall.limitReached", usage) : t("paywall.subtitle")}
         </Text>
       </View>
-      <View className="gap-3 px-3.5">
-        {BENEFITS.map(({ name, icon: Icon }) => (
-          <View key={name} className="flex-row items-center gap-3">
-            <Icon size={22} color={colors.primary} strokeWidth={1.75} />
-            <Text className="flex-1">{t(`paywall.${name}`)}</Text>
-          </View>
-        ))}
-      </View>
+      <BenefitList />
     </View>
   );
 }

@@ -10,7 +10,6 @@ import { PressableScale } from "@/components/ui/pressable-scale";
 import { SheetScreen } from "@/components/ui/sheet-screen";
 import { Text } from "@/components/ui/text";
 import { useCheckout } from "@/hooks/use-checkout";
-import { useCloseWhenPro } from "@/hooks/use-close-when-pro";
 import { useOffers } from "@/hooks/use-offers";
 import { colors } from "@/lib/theme";
 import { cn } from "@/utils/cn";
@@ -20,7 +19,6 @@ export function Paywall() {
   const state = useOffers();
   const checkout = useCheckout();
   const [selectedOfferId, setSelectedOfferId] = useState<string>();
-  useCloseWhenPro();
 
   const offers = state.status === "ready" ? state.offers : [];
   const selectedOffer = offers.find((offer) => offer.id === selectedOfferId) ?? offers[0];

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { PlanCard } from "@/components/billing/plan-card";
 import { Button } from "@/components/ui/button";
-import type { Entitlement } from "@/lib/billing/entitlement";
+import { type Entitlement, getPeriodEndKey } from "@/lib/billing/entitlement";
 import { formatDate } from "@/lib/format/date";
 import { countDaysUntil } from "@/utils/count-days-until";
 
@@ -11,22 +11,19 @@ const TRIAL_DAYS = 7;
 
 export function ProPlanCard({ entitlement }: { entitlement: Entitlement }) {
   const { t, i18n } = useTranslation("billing");
-  const { status, expiresAt, willRenew, manageUrl } = entitlement;
+  const { status, expiresAt, manageUrl } = entitlement;
   if (!expiresAt) return null;
 
-  const date = formatDate(expiresAt, i18n.language);
+  const periodEnd = t(getPeriodEndKey(entitlement), { date: formatDate(expiresAt, i18n.language) });
   const daysLeft = countDaysUntil(expiresAt);
   const details =
     status === "trial"
       ? {
           subtitle: t("subscription.daysLeft", { count: daysLeft }),
           meter: { filled: daysLeft, total: TRIAL_DAYS },
-          note: t(willRenew ? "subscription.trialRenews" : "subscription.trialEnds", { date }),
+          note: periodEnd,
         }
-      : {
-          subtitle: t(willRenew ? "subscription.renews" : "subscription.ends", { date }),
-          note: t("subscription.proNote"),
-        };
+      : { subtitle: periodEnd, note: t("subscription.proNote") };
 
   return (
     <PlanCard

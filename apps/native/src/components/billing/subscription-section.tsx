@@ -1,5 +1,6 @@
 import { useQuery } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
 import { FreePlanCard } from "@/components/billing/free-plan-card";
 import { ProPlanCard } from "@/components/billing/pro-plan-card";
@@ -24,7 +25,13 @@ function SubscriptionCard() {
 
   if (entitlement?.tier === "pro") return <ProPlanCard entitlement={entitlement} />;
   if (entitlement) return <FreePlanCard entitlement={entitlement} />;
-  if (isLoading) return <Skeleton className="h-27 rounded-xl" />;
+  if (isLoading) {
+    return (
+      <View accessible role="progressbar" aria-label={t("common:loading")}>
+        <Skeleton className="h-28 rounded-xl" />
+      </View>
+    );
+  }
   return (
     <Notice
       message={t("subscription.loadFailed")}

@@ -16,6 +16,12 @@ export function getRefetchInterval(entitlement: Entitlement | undefined): number
   return Math.min(Math.max(remainingMs, MIN_REFETCH_INTERVAL_MS), MAX_REFETCH_INTERVAL_MS);
 }
 
+/** Returns the key of the text that says what happens at `expiresAt`. */
+export function getPeriodEndKey({ status, willRenew }: Entitlement) {
+  if (status === "trial") return willRenew ? "subscription.trialRenews" : "subscription.trialEnds";
+  return willRenew ? "subscription.renews" : "subscription.ends";
+}
+
 export const entitlementQuery = queryOptions({
   queryKey: ["entitlement"],
   queryFn: () => unwrapResponse(api.GET("/entitlement")),

@@ -46,6 +46,7 @@ export default {
     terms: "Terms",
     privacy: "Privacy",
     success: "Takeboard Pro is on",
+    startProject: "Start your next project",
   },
   blocked: {
     offline: {

@@ -44,7 +44,8 @@ export default {
     },
     terms: "使用条款",
     privacy: "隐私政策",
-    success: "Takeboard Pro 已开通",
+    success: "Pro 已开通",
+    startProject: "开始新项目",
   },
   blocked: {
     offline: {

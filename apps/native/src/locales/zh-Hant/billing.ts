@@ -44,7 +44,8 @@ export default {
     },
     terms: "使用條款",
     privacy: "隱私權政策",
-    success: "Takeboard Pro 已啟用",
+    success: "Pro 已啟用",
+    startProject: "開始新專案",
   },
   blocked: {
     offline: {
