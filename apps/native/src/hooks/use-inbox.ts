@@ -1,9 +1,15 @@
 import { useInfiniteQuery, useMutation, useQueryClient } from "@tanstack/react-query";
+import { useEffect } from "react";
 
 import { useServerEvent } from "@/hooks/use-server-event";
 import { useSession } from "@/hooks/use-session";
 import { api, unwrapResponse } from "@/lib/api/client";
 import { applyRead, type InboxData, type ReadSelection } from "@/lib/notifications/inbox";
+import {
+  addPendingRead,
+  getPendingReads,
+  removePendingRead,
+} from "@/lib/notifications/pending-reads";
 
 const INBOX_QUERY_KEY = ["notifications"];
 
@@ -42,6 +48,7 @@ export function useMarkRead(): (selection: ReadSelection) => void {
     networkMode: "online",
     retry: 3,
     onMutate: async (selection) => {
+      addPendingRead(selection);
       await queryClient.cancelQueries({ queryKey: INBOX_QUERY_KEY });
       queryClient.setQueriesData<InboxData>(
         { queryKey: INBOX_QUERY_KEY },
@@ -50,5 +57,16 @@ export function useMarkRead(): (selection: ReadSelection) => void {
     },
     // A refetch after a failure would restore the unread state and make an open thread try again.
     onSuccess: () => queryClient.invalidateQueries({ queryKey: INBOX_QUERY_KEY }),
+    onSettled: (_data, _error, selection) => removePendingRead(selection),
   }).mutate;
+}
+
+/** Sends the reads that were pending when the app last stopped. Mount it once. */
+export function useResendPendingReads(): void {
+  const userId = useSession()?.user.id;
+  const markRead = useMarkRead();
+
+  useEffect(() => {
+    if (userId) for (const selection of getPendingReads()) markRead(selection);
+  }, [userId, markRead]);
 }

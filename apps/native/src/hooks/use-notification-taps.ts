@@ -1,8 +1,9 @@
-import { useRouter, useSegments } from "expo-router";
+import { useNavigationContainerRef, useRouter, useSegments } from "expo-router";
 import { atom, useAtom } from "jotai";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 
+import { isSheet } from "@/components/navigation/screen-options";
 import { useServices } from "@/hooks/use-services";
 import { useSession } from "@/hooks/use-session";
 import { getThreadHref } from "@/lib/comments/thread-href";
@@ -20,7 +21,8 @@ export function useNotificationTaps(): void {
   const { push } = useServices();
   const router = useRouter();
   const userId = useSession()?.user.id;
-  const isSigningIn = SIGN_IN_SEGMENTS.has(useSegments()[0]);
+  const navigation = useNavigationContainerRef();
+  const segments = useSegments();
   const [pendingTap, setPendingTap] = useAtom(pendingTapAtom);
 
   useEffect(
@@ -30,9 +32,13 @@ export function useNotificationTaps(): void {
   );
 
   useEffect(() => {
-    if (!pendingTap || !userId || isSigningIn) return;
+    if (!pendingTap || !userId || SIGN_IN_SEGMENTS.has(segments[0])) return;
+    const isRecipient = pendingTap.recipientId === userId;
+    // iOS pushes a screen behind an open sheet. The dismissal changes `segments`, which reruns this.
+    if (isRecipient && isSheet(navigation.getCurrentOptions() ?? {})) return router.dismiss();
+
     setPendingTap(null);
-    if (pendingTap.recipientId === userId) router.navigate(getThreadHref(pendingTap));
+    if (isRecipient) router.navigate(getThreadHref(pendingTap));
     else toast.error(t("push.otherAccount"));
-  }, [isSigningIn, pendingTap, router, setPendingTap, t, userId]);
+  }, [navigation, pendingTap, router, segments, setPendingTap, t, userId]);
 }

@@ -45,6 +45,10 @@ const WEB_SHEET_OPTIONS: NativeStackNavigationOptions = {
   presentation: "transparentModal",
 };
 
+export function isSheet({ presentation }: NativeStackNavigationOptions): boolean {
+  return presentation === getSheetOptions().presentation;
+}
+
 /**
  * `heightFraction` is the share of the screen that the sheet covers. There is one detent, because
  * Android lays the content out for the tallest and would hide the footer at the others.

@@ -1,8 +1,8 @@
 import { FlashList } from "@shopify/flash-list";
 import { useRouter } from "expo-router";
-import { type ReactElement, useState } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { RefreshControl, View } from "react-native";
+import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { InboxPlaceholder } from "@/components/notifications/inbox-placeholder";
@@ -11,9 +11,9 @@ import { NotificationRow } from "@/components/notifications/notification-row";
 import { Section } from "@/components/ui/section";
 import { useCurrentMinute } from "@/hooks/use-current-minute";
 import { useInbox, useMarkRead } from "@/hooks/use-inbox";
+import { useRefreshControl } from "@/hooks/use-refresh-control";
 import { getThreadHref } from "@/lib/comments/thread-href";
 import { getInboxRows, getNotifications, type Notification } from "@/lib/notifications/inbox";
-import { colors } from "@/lib/theme";
 
 export function InboxList({ header }: { header: ReactElement }) {
   const { t } = useTranslation("inbox");
@@ -22,14 +22,8 @@ export function InboxList({ header }: { header: ReactElement }) {
   const now = useCurrentMinute();
   const { data, refetch, hasNextPage, fetchNextPage, isFetchingNextPage } = useInbox();
   const markRead = useMarkRead();
-  // The query's own isRefetching would also show the spinner for background refetches.
-  const [isRefreshing, setIsRefreshing] = useState(false);
+  const refreshControl = useRefreshControl(refetch);
 
-  const refreshInbox = async () => {
-    setIsRefreshing(true);
-    await refetch();
-    setIsRefreshing(false);
-  };
   const openNotification = (notification: Notification) => {
     router.push(getThreadHref(notification));
     if (!notification.isRead) markRead({ ids: [notification.id] });
@@ -60,13 +54,7 @@ export function InboxList({ header }: { header: ReactElement }) {
       ListEmptyComponent={InboxPlaceholder}
       ListFooterComponent={isFetchingNextPage ? <InboxSkeleton rowCount={1} /> : null}
       onEndReached={() => hasNextPage && fetchNextPage({ cancelRefetch: false })}
-      refreshControl={
-        <RefreshControl
-          refreshing={isRefreshing}
-          tintColor={colors.muted}
-          onRefresh={refreshInbox}
-        />
-      }
+      refreshControl={refreshControl}
     />
   );
 }

@@ -27,12 +27,13 @@ export function NotificationRow({
   onPress,
 }: NotificationRowProps) {
   const { t, i18n } = useTranslation(["inbox", "comments"]);
-  const { isRead, shot, shotId, projectTitle: project } = notification;
+  const { isRead, shot, shotId, projectTitle } = notification;
   const authorName = notification.authorName ?? t("comments:formerMember");
   const time = formatRelativeTime(notification.createdAt, i18n.language, now);
-  const sourceLabel = shot
-    ? t("source.shot", { project, number: shot.number })
-    : t(shotId ? "source.deletedShot" : "source.project", { project });
+  const threadLabel = shot
+    ? t("source.shot", { number: shot.number })
+    : t(shotId ? "source.deletedShot" : "source.project");
+  const sourceLabel = `${projectTitle} · ${threadLabel}`;
   const labelParts = [!isRead && t("unread"), authorName, notification.body, sourceLabel, time];
 
   return (
@@ -65,7 +66,7 @@ export function NotificationRow({
             mentionClassName={isRead ? "font-sans-semibold" : undefined}
           />
         </Text>
-        <NotificationSource notification={notification} label={sourceLabel} />
+        <NotificationSource notification={notification} threadLabel={threadLabel} />
       </View>
     </Pressable>
   );

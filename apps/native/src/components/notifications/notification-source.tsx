@@ -11,11 +11,11 @@ import { colors } from "@/lib/theme";
 
 const THUMBNAIL_CLASS_NAME = "h-7 w-12.5 rounded-md";
 
-type NotificationSourceProps = { notification: Notification; label: string };
+type NotificationSourceProps = { notification: Notification; threadLabel: string };
 
 /** Where a mention was made: the shot's thumbnail, or an icon for the project or a deleted shot. */
-export function NotificationSource({ notification, label }: NotificationSourceProps) {
-  const { projectId, shotId, shot } = notification;
+export function NotificationSource({ notification, threadLabel }: NotificationSourceProps) {
+  const { projectId, projectTitle, shotId, shot } = notification;
   const source = useImageSource({
     projectId,
     imageId: shot?.imageId ?? undefined,
@@ -32,9 +32,14 @@ export function NotificationSource({ notification, label }: NotificationSourcePr
           <Icon size={16} color={colors.muted} />
         </View>
       )}
-      <Text variant="secondary" numberOfLines={1} ellipsizeMode="middle" className="flex-1">
-        {label}
-      </Text>
+      <View className="flex-1 flex-row gap-1">
+        <Text variant="secondary" numberOfLines={1} className="shrink">
+          {projectTitle}
+        </Text>
+        <Text variant="secondary" numberOfLines={1} className="max-w-2/3 shrink-0">
+          · {threadLabel}
+        </Text>
+      </View>
       <IconChevronRight size={16} color={colors.muted} />
     </View>
   );

@@ -1,7 +1,7 @@
 import { useEffect } from "react";
 
 import { useDeviceRegistration } from "@/hooks/use-device-registration";
-import { useInboxEvents } from "@/hooks/use-inbox";
+import { useInboxEvents, useResendPendingReads } from "@/hooks/use-inbox";
 import { useNotificationTaps } from "@/hooks/use-notification-taps";
 import { useServices } from "@/hooks/use-services";
 import { useUnreadCount } from "@/hooks/use-unread-count";
@@ -14,6 +14,7 @@ export function PushCoordinator() {
   useDeviceRegistration();
   useNotificationTaps();
   useInboxEvents();
+  useResendPendingReads();
   useEffect(() => {
     void push.setBadgeCount(unreadCount);
   }, [push, unreadCount]);

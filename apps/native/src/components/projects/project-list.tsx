@@ -1,12 +1,12 @@
 import { FlashList } from "@shopify/flash-list";
-import { type ReactElement, useState } from "react";
-import { RefreshControl, useWindowDimensions, View } from "react-native";
+import type { ReactElement } from "react";
+import { useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { ProjectCard } from "@/components/projects/project-card";
 import { ProjectsPlaceholder } from "@/components/projects/projects-placeholder";
 import { useProjects } from "@/hooks/use-projects";
-import { colors } from "@/lib/theme";
+import { useRefreshControl } from "@/hooks/use-refresh-control";
 
 const MIN_COLUMN_WIDTH = 380;
 const MAX_COLUMN_COUNT = 4;
@@ -15,14 +15,7 @@ export function ProjectList({ header }: { header: ReactElement }) {
   const { data, refetch } = useProjects();
   const insets = useSafeAreaInsets();
   const fittingColumnCount = Math.floor(useWindowDimensions().width / MIN_COLUMN_WIDTH);
-  // The query's own isRefetching would also show the spinner for background refetches.
-  const [isRefreshing, setIsRefreshing] = useState(false);
-
-  async function refreshProjects() {
-    setIsRefreshing(true);
-    await refetch({ cancelRefetch: false });
-    setIsRefreshing(false);
-  }
+  const refreshControl = useRefreshControl(() => refetch({ cancelRefetch: false }));
 
   return (
     <FlashList
@@ -39,13 +32,7 @@ export function ProjectList({ header }: { header: ReactElement }) {
       contentContainerStyle={{ paddingHorizontal: 10, paddingBottom: insets.bottom + 12 }}
       ListHeaderComponent={<View className="gap-2 px-1.5 md:pt-3">{header}</View>}
       ListEmptyComponent={ProjectsPlaceholder}
-      refreshControl={
-        <RefreshControl
-          refreshing={isRefreshing}
-          tintColor={colors.muted}
-          onRefresh={refreshProjects}
-        />
-      }
+      refreshControl={refreshControl}
     />
   );
 }

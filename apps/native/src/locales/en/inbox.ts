@@ -3,9 +3,9 @@ export default {
   sections: { unread: "New", read: "Earlier" },
   unread: "Unread",
   source: {
-    shot: "{{project}} · Shot {{number}}",
-    deletedShot: "{{project}} · Deleted shot",
-    project: "{{project}} · Project comments",
+    shot: "Shot {{number}}",
+    deletedShot: "Deleted shot",
+    project: "Comments",
   },
   empty: {
     title: "No mentions yet",

@@ -3,9 +3,9 @@ export default {
   sections: { unread: "未读", read: "更早" },
   unread: "未读",
   source: {
-    shot: "{{project}} · 镜头 {{number}}",
-    deletedShot: "{{project}} · 已删除的镜头",
-    project: "{{project}} · 项目评论",
+    shot: "镜头 {{number}}",
+    deletedShot: "已删除的镜头",
+    project: "项目评论",
   },
   empty: {
     title: "还没有人提到你",

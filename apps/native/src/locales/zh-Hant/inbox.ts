@@ -3,9 +3,9 @@ export default {
   sections: { unread: "未讀", read: "稍早" },
   unread: "未讀",
   source: {
-    shot: "{{project}} · 鏡頭 {{number}}",
-    deletedShot: "{{project}} · 已刪除的鏡頭",
-    project: "{{project}} · 專案留言",
+    shot: "鏡頭 {{number}}",
+    deletedShot: "已刪除的鏡頭",
+    project: "專案留言",
   },
   empty: {
     title: "還沒有人提及你",

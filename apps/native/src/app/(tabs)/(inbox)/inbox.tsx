@@ -6,12 +6,13 @@ import { PermissionPrompt } from "@/components/notifications/permission-prompt";
 import { HeaderActions } from "@/components/ui/header-actions";
 import { Screen } from "@/components/ui/screen";
 import { ScreenTitle } from "@/components/ui/screen-title";
+import { READING_WIDTH } from "@/components/ui/scroll-screen";
 
 export default function InboxScreen() {
   const { t } = useTranslation("common");
 
   return (
-    <Screen edges={[]} maxWidth={720}>
+    <Screen edges={[]} maxWidth={READING_WIDTH}>
       <HeaderActions>
         <MarkAllReadButton />
       </HeaderActions>
