@@ -24,13 +24,6 @@ jest.mock("react-native-maps", () => {
   const { View } = require("react-native");
   return { __esModule: true, default: View, Marker: View, PROVIDER_GOOGLE: "google" };
 });
-jest.mock("expo-notifications", () => ({
-  addNotificationResponseReceivedListener: jest.fn(() => ({ remove() {} })),
-  clearLastNotificationResponse: jest.fn(),
-  getLastNotificationResponse: jest.fn(() => null),
-  setBadgeCountAsync: jest.fn(async () => true),
-  setNotificationHandler: jest.fn(),
-}));
 jest.mock("expo-clipboard", () => ({
   setStringAsync: jest.fn(async () => true),
   getStringAsync: jest.fn(async () => ""),
@@ -41,3 +34,10 @@ jest.mock("@sentry/react-native", () => ({
   captureException: jest.fn(),
   wrap: (component) => component,
 }));
+
+// At sign-in, Expo Router renders the tabs one commit before it stores them. It reports their first
+// preload as an error, and the next one succeeds. dev/index.ts hides the same message.
+const logError = console.error;
+console.error = (...args) => {
+  if (!String(args[0]).startsWith("The action 'PRELOAD'")) logError(...args);
+};
