@@ -105,6 +105,21 @@ test("System follows the device live, and reports it to the server", async ({
   expect((await report).headers()["accept-language"]).toBe("zh-Hant");
 });
 
+test("an error that is already shown follows a language change", async ({ openDevice, owner }) => {
+  const page = await openDevice(owner, "about:blank");
+  const json = { errors: [{ code: "error", detail: "Server error" }] };
+  await page.route("**/api/v1/projects", (route) => route.fulfill({ status: 500, json }));
+  await page.goto("/");
+  await expect(page.getByText("The server had a problem.")).toBeVisible();
+
+  await page.evaluate(() => {
+    Object.defineProperty(navigator, "languages", { value: ["zh-CN"] });
+    window.dispatchEvent(new Event("languagechange"));
+  });
+
+  await expect(page.getByText("服务器出了问题")).toBeVisible();
+});
+
 test("a new display name shows in the member list", async ({ openDevice, owner, projectId }) => {
   const membersPage = await openDevice(owner, `/projects/${projectId}/members`);
   const page = await openDevice(owner, "/account");

@@ -5,14 +5,14 @@ import { useTranslation } from "react-i18next";
 import { confirm } from "@/lib/confirm";
 
 /**
- * Asks before the screen is left while `hasUnsavedInput` is true. Returns a function that lifts
+ * Asks before the screen is left while `hasUnsavedInput` is true. Returns a function that disables
  * the guard, to call before navigating away after a save.
  */
 export function useDiscardGuard(hasUnsavedInput: boolean): () => void {
   const { t } = useTranslation("common");
-  const [isLifted, setIsLifted] = useState(false);
+  const [isDisabled, setIsDisabled] = useState(false);
 
-  const disablePrevention = usePreventRemove(hasUnsavedInput && !isLifted, async ({ repeat }) => {
+  const disablePrevention = usePreventRemove(hasUnsavedInput && !isDisabled, async ({ repeat }) => {
     const isConfirmed = await confirm({
       title: t("discardTitle"),
       message: t("discardMessage"),
@@ -21,12 +21,12 @@ export function useDiscardGuard(hasUnsavedInput: boolean): () => void {
       destructive: true,
     });
     if (!isConfirmed) return;
-    setIsLifted(true);
+    setIsDisabled(true);
     repeat();
   });
 
   return () => {
-    setIsLifted(true);
+    setIsDisabled(true);
     disablePrevention();
   };
 }

@@ -17,7 +17,7 @@ export function useLeaveProject(): { leaveProject: () => Promise<void>; isLeavin
   const router = useRouter();
   const { id: projectId, title } = useProject();
   const membership = useMember(useSession()?.user.id ?? null);
-  const count = useAtomValue(pendingMutationsAtom).filter(
+  const pendingCount = useAtomValue(pendingMutationsAtom).filter(
     (mutation) => mutation.projectId === projectId,
   ).length;
   const departure = useMutation({
@@ -38,7 +38,9 @@ export function useLeaveProject(): { leaveProject: () => Promise<void>; isLeavin
   async function leaveProject() {
     const isConfirmed = await confirm({
       title: t("leave.title", { title }),
-      message: t("leave.message") + (count > 0 ? `\n\n${t("leave.unsynced", { count })}` : ""),
+      message:
+        t("leave.message") +
+        (pendingCount > 0 ? `\n\n${t("leave.unsynced", { count: pendingCount })}` : ""),
       confirmLabel: t("leave.confirm"),
       destructive: true,
     });

@@ -3,6 +3,7 @@ import { i18n } from "@/lib/i18n";
 import type errors from "@/locales/en/errors";
 
 type ErrorKey = keyof typeof errors;
+type ApiFailure = Pick<ApiError, "status" | "code">;
 
 const KEYS_BY_CODE: Record<string, ErrorKey> = {
   invalid_code: "invalidCode",
@@ -26,14 +27,20 @@ const KEYS_BY_STATUS: Record<number, ErrorKey> = {
   429: "tooManyRequests",
 };
 
-export function getApiErrorMessage({ status, code }: Pick<ApiError, "status" | "code">): string {
-  const key =
-    KEYS_BY_CODE[code] ?? KEYS_BY_STATUS[status] ?? (status >= 500 ? "server" : "unknown");
-  return i18n.t(key, { ns: "errors" });
+function getApiErrorKey({ status, code }: ApiFailure): ErrorKey {
+  return KEYS_BY_CODE[code] ?? KEYS_BY_STATUS[status] ?? (status >= 500 ? "server" : "unknown");
+}
+
+export function getErrorKey(error: unknown): ErrorKey {
+  if (error instanceof ApiError) return getApiErrorKey(error);
+  return error instanceof NetworkError ? "unreachable" : "unknown";
+}
+
+export function getApiErrorMessage(failure: ApiFailure): string {
+  return i18n.t(getApiErrorKey(failure), { ns: "errors" });
 }
 
 /** Returns a localized sentence. A feature maps its own error codes before it calls this. */
 export function getErrorMessage(error: unknown): string {
-  if (error instanceof ApiError) return getApiErrorMessage(error);
-  return i18n.t(error instanceof NetworkError ? "unreachable" : "unknown", { ns: "errors" });
+  return i18n.t(getErrorKey(error), { ns: "errors" });
 }

@@ -256,6 +256,38 @@ describe("Me", () => {
     expect(getSession()).not.toBeNull();
   });
 
+  test("closing Account with an unsaved name asks first", async () => {
+    const { getPathname } = await renderApp({ route: "/account" });
+    await enterText("Your name", "Lena O.");
+
+    await pressButton("Close");
+    await pressAlertButton("Keep editing");
+
+    expect(getPathname()).toBe("/account");
+  });
+
+  test("closing Account after saving the name does not ask", async () => {
+    const { getPathname } = await renderApp({ route: "/account" });
+    await enterText("Your name", "Lena O. ");
+    await pressButton("Save");
+
+    await pressButton("Close");
+
+    expect(getPathname()).toBe("/");
+  });
+
+  test("an unsaved name does not hold Account open after the deletion", async () => {
+    const server = new TestServer();
+    server.addRoute("DELETE", "/me", () => undefined);
+    const { getPathname } = await renderApp({ server, route: "/account" });
+    await enterText("Your name", "Lena O.");
+
+    await pressButton("Delete account");
+    await pressAlertButton("Delete account");
+
+    expect([getPathname(), jest.mocked(Alert.alert).mock.calls.length]).toEqual(["/sign-in", 1]);
+  });
+
   test("the deletion confirmation lists only the owned projects", async () => {
     const server = new TestServer();
     server.addProject({ title: "Night Ferry" });

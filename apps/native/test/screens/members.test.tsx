@@ -1,6 +1,6 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen, within } from "@testing-library/react-native";
 import { setStringAsync } from "expo-clipboard";
-import { Platform, Share } from "react-native";
+import { Dimensions, Platform, Share } from "react-native";
 
 import {
   getToastTitles,
@@ -76,6 +76,18 @@ describe("member list", () => {
 
     expect(project.getRole(jun.id)).toBe("status");
     expect(screen.getByRole("button", { name: /Jun Wei, Status only/ })).toBeOnTheScreen();
+  });
+
+  test("puts the role below the name with large text on a small phone", async () => {
+    const { jun } = await openMembers();
+    const window = Dimensions.get("window");
+
+    await act(() => Dimensions.set({ window: { ...window, width: 360, fontScale: 1.6 } }));
+    const textColumn = within(screen.getByText(jun.email).parent);
+    const roleMenu = textColumn.queryByRole("button", { name: /Jun Wei/ });
+    await act(() => Dimensions.set({ window }));
+
+    expect(roleMenu).not.toBeNull();
   });
 
   test("keeps the old role and reports a refused change", async () => {

@@ -35,6 +35,15 @@ describe("Projects", () => {
     ).toBeOnTheScreen();
   });
 
+  test("a card without shots says so", async () => {
+    const server = new TestServer();
+    server.addProject();
+
+    await renderApp({ server });
+
+    expect(screen.getByText("No shots yet")).toBeOnTheScreen();
+  });
+
   test("a card opens the project's Shot List", async () => {
     const server = new TestServer();
     const project = server.addProject();

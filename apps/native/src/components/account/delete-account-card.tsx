@@ -8,13 +8,14 @@ import { Notice } from "@/components/ui/notice";
 import { Text } from "@/components/ui/text";
 import { useIsOnline } from "@/hooks/use-connection";
 import { useDeleteAccount } from "@/hooks/use-delete-account";
-import { getErrorMessage } from "@/lib/error-messages";
+import { useErrorMessage } from "@/hooks/use-error-message";
 import { colors } from "@/lib/theme";
 
 export function DeleteAccountCard() {
   const { t } = useTranslation("account");
   const isOnline = useIsOnline();
   const deletion = useDeleteAccount();
+  const errorMessage = useErrorMessage(deletion.error);
 
   return (
     <View className="gap-2">
@@ -28,7 +29,7 @@ export function DeleteAccountCard() {
           onPress={() => deletion.mutate()}
         />
       </Card>
-      {deletion.error && <Notice variant="error" message={getErrorMessage(deletion.error)} />}
+      {errorMessage && <Notice variant="error" message={errorMessage} />}
       <Text variant="secondary" className="px-1">
         {t("delete.hint")}
       </Text>

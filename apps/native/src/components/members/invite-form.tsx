@@ -12,11 +12,11 @@ import { TextField } from "@/components/ui/text-field";
 import { useIsOnline } from "@/hooks/use-connection";
 import { useDiscardGuard } from "@/hooks/use-discard-guard";
 import { useGoBack } from "@/hooks/use-go-back";
+import { useMemberErrorMessage } from "@/hooks/use-member-error-message";
 import { useMembers } from "@/hooks/use-members";
 import { useSendInvite } from "@/hooks/use-send-invite";
 import { emailSchema } from "@/lib/account/fields";
 import { ASSIGNABLE_ROLES, type Invite } from "@/lib/members/invites";
-import { getMemberErrorMessage } from "@/lib/members/member-error-message";
 import { getMemberName } from "@/lib/members/member-name";
 import { toast } from "@/lib/toast";
 import { haptics } from "@/utils/haptics";
@@ -32,6 +32,7 @@ export function InviteForm({ onSent }: { onSent: (invite: Invite) => void }) {
   const isOnline = useIsOnline();
   const goBack = useGoBack();
   const sending = useSendInvite();
+  const errorMessage = useMemberErrorMessage(sending.error);
   const form = useForm({
     defaultValues: DEFAULT_VALUES,
     validationLogic: revalidateLogic(),
@@ -40,13 +41,13 @@ export function InviteForm({ onSent }: { onSent: (invite: Invite) => void }) {
   });
   const email = useStore(form.store, ({ values }) => values.email.trim().toLowerCase());
   const member = useMembers().find((candidate) => candidate.email === email);
-  const liftDiscardGuard = useDiscardGuard(email !== "");
+  const disableDiscardGuard = useDiscardGuard(email !== "");
 
   function finishInvite(invite: Invite) {
     haptics.success();
     if (invite.status !== "accepted") return onSent(invite);
     toast.success(t("form.roleUpdated"));
-    liftDiscardGuard();
+    disableDiscardGuard();
     goBack();
   }
 
@@ -56,9 +57,7 @@ export function InviteForm({ onSent }: { onSent: (invite: Invite) => void }) {
       footer={
         <>
           {!isOnline && <Notice icon={IconCloudOff} message={t("offline")} />}
-          {sending.error && (
-            <Notice variant="error" message={getMemberErrorMessage(sending.error)} />
-          )}
+          {isOnline && errorMessage && <Notice variant="error" message={errorMessage} />}
           <Button
             label={t(member ? "form.updateRole" : "form.submit")}
             loading={sending.isPending}

@@ -37,7 +37,7 @@ export function InviteSent({ invite: { email, url }, onInviteAnother }: InviteSe
     >
       <View className="flex-row items-center gap-3">
         <IconCircle icon={IconMailCheck} variant="tint" />
-        <Text className="flex-1">{t("form.sentMessage", { email })}</Text>
+        <Text className="min-w-0 flex-1">{t("form.sentMessage", { email })}</Text>
       </View>
       <Card className="px-3.5 py-3">
         <Text selectable variant="mono" className="text-muted">

@@ -8,6 +8,8 @@ import { Text } from "@/components/ui/text";
 import type { AssignableRole } from "@/lib/members/invites";
 import { colors } from "@/lib/theme";
 
+// A longer title in large type would push the Join button off a small phone.
+const MAX_LARGE_TITLE_LENGTH = 24;
 const STRIPE_OFFSETS = [10, 70, 130, 190, 250, 310];
 const STRIPES_PATH = STRIPE_OFFSETS.map((x) => `M${x} 0h30l16 20l-16 20h-30l16-20z`).join("");
 
@@ -24,7 +26,10 @@ export function InviteSlate({ title, role }: { title: string; role: AssignableRo
       </Svg>
       <View className="gap-2 px-5 pt-5 pb-7">
         <Text variant="label">{t("link.project")}</Text>
-        <Text variant="largeTitle" maxFontSizeMultiplier={1.3}>
+        <Text
+          variant={title.length > MAX_LARGE_TITLE_LENGTH ? "heading" : "largeTitle"}
+          maxFontSizeMultiplier={1.3}
+        >
           {title}
         </Text>
       </View>

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { RoleMenu } from "@/components/members/role-menu";
+import { RoleRow } from "@/components/members/role-row";
 import { ROLE_ICONS, RoleBadge } from "@/components/projects/role-badge";
 import { Avatar } from "@/components/ui/avatar";
 import type { MenuItem } from "@/components/ui/menu";
@@ -46,39 +47,40 @@ export function MemberRow({ member, isFirst, isLast }: MemberRowProps) {
     },
   ];
 
+  const roleControl =
+    isOwner && !isCurrentUser ? (
+      <RoleMenu
+        role={role}
+        label={t("manageMember", { name, role: t(`film:role.${role}`) })}
+        items={menuItems}
+      />
+    ) : (
+      <View className={isOwner ? "pr-5" : "pr-0.5"}>
+        <RoleBadge role={role} />
+      </View>
+    );
+
   return (
-    <View
+    <RoleRow
       testID={`member-${member.userId}`}
+      avatar={<Avatar name={name} userId={member.userId} size={38} />}
+      roleControl={roleControl}
       className={cn(
-        "border-border bg-card min-h-15.5 flex-row items-center gap-3 border-x border-b py-2 pr-2.5 pl-3",
+        "border-border bg-card border-x border-b",
         isFirst && "rounded-t-xl border-t",
         isLast && "rounded-b-xl",
         isRemoving && "opacity-50",
       )}
     >
-      <Avatar name={name} userId={member.userId} size={38} />
-      <View className="flex-1">
-        <View className="flex-row flex-wrap gap-x-1">
-          <Text numberOfLines={2} className="font-sans-medium shrink">
-            {name}
-          </Text>
-          {isCurrentUser && <Text className="text-muted">{t("you")}</Text>}
-        </View>
-        <Text variant="secondary" numberOfLines={1}>
-          {member.email}
+      <View className="flex-row flex-wrap gap-x-1">
+        <Text numberOfLines={2} className="font-sans-medium shrink">
+          {name}
         </Text>
+        {isCurrentUser && <Text className="text-muted">{t("you")}</Text>}
       </View>
-      {isOwner && !isCurrentUser ? (
-        <RoleMenu
-          role={role}
-          label={t("manageMember", { name, role: t(`film:role.${role}`) })}
-          items={menuItems}
-        />
-      ) : (
-        <View className={isOwner ? "pr-5" : "pr-0.5"}>
-          <RoleBadge role={role} />
-        </View>
-      )}
-    </View>
+      <Text variant="secondary" numberOfLines={1}>
+        {member.email}
+      </Text>
+    </RoleRow>
   );
 }

@@ -9,8 +9,8 @@ import { Text } from "@/components/ui/text";
 import { useAcceptInvite } from "@/hooks/use-accept-invite";
 import { useIsOnline } from "@/hooks/use-connection";
 import { useInviteNavigation } from "@/hooks/use-invite-navigation";
+import { useMemberErrorMessage } from "@/hooks/use-member-error-message";
 import type { InvitePreview } from "@/lib/members/invites";
-import { getMemberErrorMessage } from "@/lib/members/member-error-message";
 
 type OpenInviteProps = { token: string; preview: InvitePreview; onRefused: () => void };
 
@@ -20,6 +20,7 @@ export function OpenInvite({ token, preview, onRefused }: OpenInviteProps) {
   const isOnline = useIsOnline();
   const { openProject, openSignIn } = useInviteNavigation(token);
   const acceptance = useAcceptInvite(token, openProject);
+  const errorMessage = useMemberErrorMessage(acceptance.error);
 
   return (
     <View className="grow justify-center gap-6 pb-10">
@@ -29,9 +30,7 @@ export function OpenInvite({ token, preview, onRefused }: OpenInviteProps) {
       <InviteSlate title={preview.projectTitle} role={preview.role} />
       <View className="gap-3">
         {!isOnline && <Notice icon={IconCloudOff} message={t("received.offline")} />}
-        {acceptance.error && (
-          <Notice variant="error" message={getMemberErrorMessage(acceptance.error)} />
-        )}
+        {isOnline && errorMessage && <Notice variant="error" message={errorMessage} />}
         {preview.isAddressee ? (
           <Button
             label={t("link.join")}

@@ -49,7 +49,7 @@ export function ReceivedInviteCard({ invite }: { invite: ReceivedInvite }) {
         </Text>
         <Text variant="secondary" numberOfLines={2}>
           {isOnline
-            ? `${t("received.from", { name })} · ${t(`film:role.${role}`)}`
+            ? `${t(`film:role.${role}`)} · ${t("received.from", { name })}`
             : t("received.offline")}
         </Text>
       </View>

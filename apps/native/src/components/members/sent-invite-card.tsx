@@ -3,9 +3,9 @@ import IconMail from "@tabler/icons-react-native/IconMail";
 import IconSend from "@tabler/icons-react-native/IconSend";
 import IconX from "@tabler/icons-react-native/IconX";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
 import { RoleMenu } from "@/components/members/role-menu";
+import { RoleRow } from "@/components/members/role-row";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { IconCircle } from "@/components/ui/icon-button";
@@ -59,24 +59,25 @@ export function SentInviteCard({ invite }: { invite: Invite }) {
 
   return (
     <Card divided className={cn("border-input mt-2 border-dashed", isBusy && "opacity-50")}>
-      <View className="min-h-15.5 flex-row items-center gap-3 py-2 pr-2.5 pl-3">
-        <IconCircle icon={IconMail} color={colors.muted} />
-        <View className="flex-1">
-          <Text numberOfLines={1} ellipsizeMode="middle" className="font-sans-medium">
-            {email}
-          </Text>
-          <Text variant="secondary" className={cn(isExpired && "text-destructive")}>
-            {isExpired
-              ? t("sent.expired")
-              : t("sent.expiresIn", { count: countDaysUntil(invite.expiresAt) })}
-          </Text>
-        </View>
-        <RoleMenu
-          role={role}
-          label={t("sent.manage", { email, role: t(`film:role.${role}`) })}
-          items={menuItems}
-        />
-      </View>
+      <RoleRow
+        avatar={<IconCircle icon={IconMail} color={colors.muted} />}
+        roleControl={
+          <RoleMenu
+            role={role}
+            label={t("sent.manage", { email, role: t(`film:role.${role}`) })}
+            items={menuItems}
+          />
+        }
+      >
+        <Text numberOfLines={3} className="font-sans-medium">
+          {email}
+        </Text>
+        <Text variant="secondary" className={cn(isExpired && "text-destructive")}>
+          {isExpired
+            ? t("sent.expired")
+            : t("sent.expiresIn", { count: countDaysUntil(invite.expiresAt) })}
+        </Text>
+      </RoleRow>
       <Button variant="ghost" size="sm" className="min-h-11" {...buttonProps} />
     </Card>
   );

@@ -10,9 +10,9 @@ import { ListRow } from "@/components/ui/list-row";
 import { Text } from "@/components/ui/text";
 import { TextField } from "@/components/ui/text-field";
 import { useIsOnline } from "@/hooks/use-connection";
+import { useErrorMessage } from "@/hooks/use-error-message";
 import { useProject } from "@/hooks/use-project";
 import { api, unwrapResponse } from "@/lib/api/client";
-import { getErrorMessage } from "@/lib/error-messages";
 import { invalidateProjects } from "@/lib/sync/projects-query";
 import { toast } from "@/lib/toast";
 
@@ -50,17 +50,20 @@ function DeleteConfirmation({ onCancel }: { onCancel: () => void }) {
       void invalidateProjects();
     },
   });
+  const errorMessage = useErrorMessage(deletion.error);
 
   return (
     <Card className="border-destructive/40 gap-3 p-4">
-      <Text variant="heading">{title}</Text>
+      <Text selectable variant="heading">
+        {title}
+      </Text>
       <Text className="text-muted">{t("delete.message")}</Text>
       <TextField
         autoFocus
         label={t("delete.label")}
         autoCorrect={false}
         value={typedTitle}
-        error={deletion.error && getErrorMessage(deletion.error)}
+        error={errorMessage}
         onChangeText={setTypedTitle}
       />
       <Button

@@ -12,8 +12,8 @@ import { Text } from "@/components/ui/text";
 import { useIsOnline } from "@/hooks/use-connection";
 import { type ProjectValues, useCreateProject } from "@/hooks/use-create-project";
 import { useDiscardGuard } from "@/hooks/use-discard-guard";
+import { useErrorMessage } from "@/hooks/use-error-message";
 import { ApiError } from "@/lib/api/client";
-import { getErrorMessage } from "@/lib/error-messages";
 import { titleSchema } from "@/lib/projects/fields";
 
 const DEFAULT_VALUES: ProjectValues = { title: "", aspectRatio: "16:9" };
@@ -27,8 +27,11 @@ export function NewProjectSheet() {
   const router = useRouter();
   const isOnline = useIsOnline();
   const creation = useCreateProject();
+  const errorMessage = useErrorMessage(isLimitError(creation.error) ? null : creation.error);
   const form = useForm({ defaultValues: DEFAULT_VALUES });
-  const allowRemoval = useDiscardGuard(useStore(form.store, ({ values }) => values.title !== ""));
+  const disableDiscardGuard = useDiscardGuard(
+    useStore(form.store, ({ values }) => values.title !== ""),
+  );
 
   async function createProject() {
     await form.handleSubmit();
@@ -38,7 +41,7 @@ export function NewProjectSheet() {
       { ...values, title: values.title.trim() },
       {
         onSuccess: (projectId) => {
-          allowRemoval();
+          disableDiscardGuard();
           router.replace(`/projects/${projectId}/shot-list`);
         },
         onError: (error) => isLimitError(error) && router.push("/paywall"),
@@ -52,9 +55,7 @@ export function NewProjectSheet() {
       footer={
         <>
           {!isOnline && <Notice icon={IconCloudOff} message={t("create.offline")} />}
-          {creation.error && !isLimitError(creation.error) && (
-            <Notice variant="error" message={getErrorMessage(creation.error)} />
-          )}
+          {isOnline && errorMessage && <Notice variant="error" message={errorMessage} />}
           <Button
             label={t("create.action")}
             disabled={!isOnline}

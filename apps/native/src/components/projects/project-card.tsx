@@ -14,10 +14,10 @@ import { formatRuntime } from "@/lib/format/duration";
 export const COVER_CLASS_NAME = "aspect-[3/1] md:aspect-[2/1]";
 
 export function ProjectCard({ project }: { project: ProjectSummary }) {
-  const { t } = useTranslation("film");
+  const { t } = useTranslation(["film", "projects"]);
   const router = useRouter();
   const { completedShotCount: completed, shotCount: total } = project;
-  const progressLabel = t("progress", { completed, total });
+  const progressLabel = total === 0 ? t("projects:noShots") : t("progress", { completed, total });
 
   return (
     <PressableScale
@@ -30,12 +30,12 @@ export function ProjectCard({ project }: { project: ProjectSummary }) {
         </View>
         <View className="gap-1.5 px-3.5 pt-2.5 pb-3">
           <View className="flex-row items-center gap-3">
-            <Text variant="heading" numberOfLines={2} className="flex-1">
+            <Text variant="heading" numberOfLines={2} className="min-w-0 flex-1">
               {project.title}
             </Text>
             <RoleBadge role={project.role} />
           </View>
-          <View className="flex-row items-center gap-3">
+          <View className="flex-row flex-wrap items-center gap-x-3">
             <Text variant="mono" className="text-muted min-w-24">
               {project.aspectRatio} · {formatRuntime(project.durationSec)}
             </Text>

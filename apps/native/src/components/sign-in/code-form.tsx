@@ -7,11 +7,16 @@ import { CodeInput } from "@/components/sign-in/code-input";
 import { ResendButton } from "@/components/sign-in/resend-button";
 import { Button } from "@/components/ui/button";
 import { Notice } from "@/components/ui/notice";
+import { useErrorMessage } from "@/hooks/use-error-message";
 import { SIGN_IN_CODE_LENGTH } from "@/lib/account/fields";
 import { signInWithCode } from "@/lib/account/sign-in";
 import { ApiError } from "@/lib/api/client";
-import { getErrorMessage } from "@/lib/error-messages";
 import { haptics } from "@/utils/haptics";
+
+/** After any other error, such as a network error, the code is still valid and stays for a retry. */
+function isCodeRejected(error: unknown): boolean {
+  return error instanceof ApiError && error.status === 400;
+}
 
 export function CodeForm({ email }: { email: string }) {
   const { t } = useTranslation("account");
@@ -21,10 +26,10 @@ export function CodeForm({ email }: { email: string }) {
     onSuccess: haptics.success,
     onError: (error) => {
       haptics.warning();
-      // After a network error the code is still valid, and stays for a retry.
-      if (error instanceof ApiError && error.status === 400) setCode("");
+      if (isCodeRejected(error)) setCode("");
     },
   });
+  const errorMessage = useErrorMessage(verification.error);
 
   function changeCode(nextCode: string) {
     if (verification.isPending || nextCode === code) return;
@@ -35,10 +40,8 @@ export function CodeForm({ email }: { email: string }) {
 
   return (
     <View className="gap-3">
-      <CodeInput code={code} hasError={verification.isError} onChange={changeCode} />
-      {verification.error && (
-        <Notice variant="error" message={getErrorMessage(verification.error)} />
-      )}
+      <CodeInput code={code} hasError={isCodeRejected(verification.error)} onChange={changeCode} />
+      {errorMessage && <Notice variant="error" message={errorMessage} />}
       <Button
         label={t("code.verify")}
         className="mt-2"

@@ -7,9 +7,9 @@ import { View } from "react-native";
 
 import { Button } from "@/components/ui/button";
 import { TextField } from "@/components/ui/text-field";
+import { useErrorMessage } from "@/hooks/use-error-message";
 import { emailSchema } from "@/lib/account/fields";
 import { requestSignInCode } from "@/lib/account/sign-in";
-import { getErrorMessage } from "@/lib/error-messages";
 
 export function EmailForm() {
   const { t } = useTranslation("account");
@@ -24,7 +24,7 @@ export function EmailForm() {
       if (!request.isPending) request.mutate(emailSchema.parse(value.email));
     },
   });
-  const requestError = request.error && getErrorMessage(request.error);
+  const requestError = useErrorMessage(request.error);
 
   return (
     <View className="gap-2.5">

@@ -14,8 +14,8 @@ export function ResendButton({ email, onResent }: { email: string; onResent: () 
   // Timers pause while the user reads the e-mail in another app, so the clock is read each tick.
   const [sentAt, setSentAt] = useState(Date.now);
   const [now, setNow] = useState(sentAt);
-  const seconds = RESEND_DELAY_SEC - Math.max(Math.floor((now - sentAt) / 1000), 0);
-  const isWaiting = seconds > 0;
+  const remainingSec = RESEND_DELAY_SEC - Math.max(Math.floor((now - sentAt) / 1000), 0);
+  const isWaiting = remainingSec > 0;
 
   useEffect(() => {
     if (!isWaiting) return;
@@ -35,7 +35,7 @@ export function ResendButton({ email, onResent }: { email: string; onResent: () 
 
   return (
     <Button
-      label={isWaiting ? t("code.resendIn", { seconds }) : t("code.resend")}
+      label={isWaiting ? t("code.resendIn", { seconds: remainingSec }) : t("code.resend")}
       variant="ghost"
       disabled={isWaiting}
       loading={request.isPending}

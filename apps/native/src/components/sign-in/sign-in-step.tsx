@@ -23,7 +23,7 @@ export function SignInStep({ title, message, illustration, edges, children }: Si
     >
       {illustration}
       <View className="gap-2">
-        <Text variant="largeTitle" role="heading">
+        <Text variant="largeTitle" role="heading" maxFontSizeMultiplier={1.3}>
           {title}
         </Text>
         <Text className="text-muted">{message}</Text>

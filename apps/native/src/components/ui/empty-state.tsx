@@ -32,11 +32,20 @@ export function EmptyState({
           <Icon size={34} color={colors.primary} strokeWidth={1.5} />
         </View>
       )}
-      <View className="max-w-80 gap-2">
-        <Text variant="title" role="heading" className="text-center">
+      <View className="w-full max-w-80 gap-2">
+        <Text
+          variant="title"
+          role="heading"
+          textBreakStrategy="balanced"
+          className="web:text-balance text-center"
+        >
           {title}
         </Text>
-        {message ? <Text className="text-muted text-center">{message}</Text> : null}
+        {message ? (
+          <Text textBreakStrategy="balanced" className="text-muted web:text-balance text-center">
+            {message}
+          </Text>
+        ) : null}
       </View>
       {action}
     </View>

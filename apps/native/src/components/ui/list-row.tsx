@@ -39,7 +39,12 @@ export function ListRow({
   const rowClassName = cn("min-h-12 flex-row items-center gap-3 px-3.5 py-2.5", className);
   const content = (
     <>
-      {Icon && <Icon size={20} color={destructive ? colors.destructive : colors.muted} />}
+      {Icon && (
+        <Icon
+          size={20}
+          color={destructive && !props.disabled ? colors.destructive : colors.muted}
+        />
+      )}
       {leading}
       <View className="flex-1">
         <Text

@@ -8,12 +8,13 @@ function isMemberErrorCode(code: string): code is keyof typeof members.errors {
   return code in members.errors;
 }
 
-export function getMemberErrorMessage(error: unknown): string {
-  return error instanceof ApiError && isMemberErrorCode(error.code)
-    ? i18n.t(`errors.${error.code}`, { ns: "members" })
-    : getErrorMessage(error);
+/** Returns null unless `error` has a code that is specific to members and invites. */
+export function getMemberErrorKey(error: unknown) {
+  const code = error instanceof ApiError ? error.code : "";
+  return isMemberErrorCode(code) ? (`errors.${code}` as const) : null;
 }
 
 export function showMemberError(error: unknown): void {
-  toast.error(getMemberErrorMessage(error));
+  const key = getMemberErrorKey(error);
+  toast.error(key ? i18n.t(key, { ns: "members" }) : getErrorMessage(error));
 }

@@ -1,5 +1,6 @@
 export default {
   newProject: "New project",
+  noShots: "No shots yet",
   loading: "Loading projects",
   loadFailed: "Couldn’t load your projects",
   empty: {

@@ -1,5 +1,6 @@
 export default {
   newProject: "新建项目",
+  noShots: "暂无镜头",
   loading: "正在加载项目",
   loadFailed: "项目加载失败",
   empty: {

@@ -1,5 +1,6 @@
 export default {
   newProject: "新增專案",
+  noShots: "尚無鏡頭",
   loading: "正在載入專案",
   loadFailed: "專案載入失敗",
   empty: {
