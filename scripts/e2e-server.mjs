@@ -23,4 +23,4 @@ runPython(["manage.py", "seed_demo"], environment);
 
 const server = startServer(["--port", port, "--timeout-graceful-shutdown", "1"], environment);
 server.on("exit", () => rmSync(mediaDirectory, { recursive: true }));
-process.on("SIGTERM", () => server.kill());
+for (const signal of ["SIGINT", "SIGTERM"]) process.on(signal, () => server.kill());
