@@ -1,4 +1,5 @@
 import logging
+from threading import BoundedSemaphore
 
 from django.core.mail import EmailMessage
 
@@ -7,6 +8,10 @@ from takeboard.core.connections import release_connection
 from takeboard.core.errors import UnavailableError
 
 logger = logging.getLogger(__name__)
+
+# Half of a process's request threads, so that a hung mail server leaves the rest to other requests.
+MAX_CONCURRENT_SEND_COUNT = 32
+send_semaphore = BoundedSemaphore(MAX_CONCURRENT_SEND_COUNT)
 
 SIGN_IN_TEMPLATES = {
     Language.ENGLISH: (
@@ -34,8 +39,12 @@ def send_sign_in_email(*, email: str, code: str, language: Language) -> None:
 def send_email(message: EmailMessage) -> None:
     """Call this outside a transaction, so that a slow mail server holds no database connection."""
     release_connection()
+    if not send_semaphore.acquire(blocking=False):
+        raise UnavailableError("email_unavailable", f"{MAX_CONCURRENT_SEND_COUNT} messages await the mail server.")
     try:
         message.send()
     except OSError as error:
         logger.exception("Sending an e-mail failed")
         raise UnavailableError("email_unavailable", "The mail server did not accept the message.") from error
+    finally:
+        send_semaphore.release()

@@ -2,6 +2,7 @@
 
 import re
 from smtplib import SMTPException
+from threading import BoundedSemaphore
 
 import pytest
 from django.core.mail.backends.locmem import EmailBackend
@@ -56,6 +57,17 @@ def test_code_tried_during_a_failed_send_counts_toward_the_limit(anonymous_clien
     error_codes = [get_error_code(request_code(anonymous_client)) for _ in range(2)]
 
     assert error_codes == ["email_unavailable", "rate_limited"]
+
+
+def test_send_above_the_concurrency_limit_is_refused_at_once(anonymous_client, refuse_mail, monkeypatch):
+    monkeypatch.setattr("takeboard.accounts.emails.send_semaphore", BoundedSemaphore(1))
+    concurrent_responses = []
+    refuse_mail(during_send=lambda: concurrent_responses.append(request_code(anonymous_client)))
+
+    for _ in range(2):
+        request_code(anonymous_client)
+
+    assert [get_error_code(response) for response in concurrent_responses] == ["email_unavailable"] * 2
 
 
 def test_failed_send_is_reported_and_stores_no_invite(owner_client, project, refuse_mail):
