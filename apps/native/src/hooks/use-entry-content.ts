@@ -3,10 +3,10 @@ import { useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform } from "react-native";
 
+import type { EntryDraftAccess } from "@/hooks/use-entry-draft";
 import { useProjectId } from "@/hooks/use-project";
 import { confirm } from "@/lib/confirm";
 import { setPendingImportText } from "@/lib/imports/pending-import-text";
-import type { EntryDraft } from "@/lib/shot-entry/draft";
 import { countNonBlankLines, getInsertedText, joinLines } from "@/lib/shot-entry/pasted-text";
 import {
   createSubmittedPrefix,
@@ -14,18 +14,13 @@ import {
   type SubmittedPrefix,
 } from "@/lib/shot-entry/submitted-prefix";
 
-type DraftAccess = {
-  getLatestDraft: () => EntryDraft;
-  updateDraft: (changes: Partial<EntryDraft>) => void;
-};
-
 type EntryContent = {
   changeContent: (nativeText: string) => void;
   markSubmitted: (text: string) => void;
 };
 
 /** Handles the text changes of the entry row's content input, including a paste of several lines. */
-export function useEntryContent({ getLatestDraft, updateDraft }: DraftAccess): EntryContent {
+export function useEntryContent({ getLatestDraft, updateDraft }: EntryDraftAccess): EntryContent {
   const { t } = useTranslation("shots");
   const projectId = useProjectId();
   const submittedPrefixRef = useRef<SubmittedPrefix | null>(null);

@@ -3,6 +3,7 @@ import { useState } from "react";
 
 import { useEntryContent } from "@/hooks/use-entry-content";
 import { useEntryDraft } from "@/hooks/use-entry-draft";
+import { type EntryImages, useEntryImages } from "@/hooks/use-entry-images";
 import { useProjectActions } from "@/hooks/use-project-actions";
 import { useScene } from "@/hooks/use-scenes";
 import { useShot, useShotIds } from "@/hooks/use-shots";
@@ -14,13 +15,11 @@ import {
   isDraftTouched,
   parseDraft,
 } from "@/lib/shot-entry/draft";
-import { limitImages, type PickedImage } from "@/lib/shot-entry/pick-images";
 import { activeRowAtom } from "@/lib/shot-list/active-row";
 import { haptics } from "@/utils/haptics";
 
-export type ShotEntry = {
+export type ShotEntry = Omit<EntryImages, "moveImagesToShot"> & {
   draft: EntryDraft;
-  images: PickedImage[];
   /** Undefined while new shots are appended. */
   afterShotId: string | undefined;
   /** The shot that the new one will follow. */
@@ -29,8 +28,6 @@ export type ShotEntry = {
   error: DraftError | undefined;
   updateDraft: (changes: Partial<EntryDraft>) => void;
   changeContent: (text: string) => void;
-  attachImages: (images: PickedImage[]) => void;
-  detachImage: (image: PickedImage) => void;
   /** Returns the invalid field if there is one. */
   submit: () => DraftError | undefined;
   /** Null returns to appending. */
@@ -41,12 +38,12 @@ export type ShotEntry = {
 
 /** The state and commands of the entry row, shared by its phone and table layouts. */
 export function useShotEntry(): ShotEntry {
-  const { createShot, addImages } = useProjectActions();
+  const { createShot } = useProjectActions();
   const setActiveRow = useSetAtom(activeRowAtom);
   const lastShot = useShot(useShotIds().at(-1));
   const { draft, getLatestDraft, updateDraft } = useEntryDraft(() => createDraft(lastShot));
   const { changeContent, markSubmitted } = useEntryContent({ getLatestDraft, updateDraft });
-  const [images, setImages] = useState<PickedImage[]>([]);
+  const { images, attachImages, detachImage, moveImagesToShot } = useEntryImages();
   const [savedShotId, setSavedShotId] = useState<string>();
   const [rejectedField, setRejectedField] = useState<DraftError["field"]>();
 
@@ -68,10 +65,7 @@ export function useShotEntry(): ShotEntry {
       { afterShotId: latestDraft.afterShotId ?? undefined },
     );
     if (!shotId) return;
-    if (images.length > 0) {
-      void addImages(shotId, images);
-      setImages([]);
-    }
+    moveImagesToShot(shotId);
     markSubmitted(latestDraft.content);
     updateDraft(createDraft(latestDraft, afterShotId ? shotId : null));
     setSavedShotId(shotId);
@@ -108,9 +102,8 @@ export function useShotEntry(): ShotEntry {
     ),
     updateDraft,
     changeContent,
-    attachImages: (addedImages) =>
-      setImages([...images, ...limitImages(addedImages, images.length)]),
-    detachImage: (image) => setImages(images.filter((other) => other !== image)),
+    attachImages,
+    detachImage,
     submit,
     insertAfter,
     revealPosition: () =>

@@ -1,5 +1,5 @@
 import { useProjectAtom } from "@/hooks/use-project-data";
-import type { Shot } from "@/lib/api/types";
+import type { Shot, ShotStatus } from "@/lib/api/types";
 import type { Totals } from "@/lib/shots/totals";
 
 /** In story order. Changes only when a shot is added, moved or deleted. */
@@ -7,9 +7,18 @@ export function useShotIds(): string[] {
   return useProjectAtom((atoms) => atoms.shotIds);
 }
 
+export function useHasShots(): boolean {
+  return useProjectAtom((atoms) => atoms.hasShots);
+}
+
 /** Returns undefined for a deleted or unknown shot. */
 export function useShot(id: string | undefined): Shot | undefined {
   return useProjectAtom((atoms) => atoms.tables.shots.getRow(id ?? ""));
+}
+
+/** Returns undefined for a deleted or unknown shot. */
+export function useShotStatus(id: string): ShotStatus | undefined {
+  return useProjectAtom((atoms) => atoms.getShotStatus(id));
 }
 
 /** In story order. Changes with every edit of any shot, so a list should use `useShotIds`. */

@@ -1,7 +1,9 @@
 import { act, fireEvent, screen, within } from "@testing-library/react-native";
 import { router } from "expo-router";
 import { Dimensions, Keyboard } from "react-native";
-import { useReorderableDrag } from "react-native-reorderable-list";
+
+import { PlanSceneRow } from "@/components/plan/plan-scene-row";
+import { ShotRow } from "@/components/shot-list/shot-row";
 
 import {
   advanceTime,
@@ -13,11 +15,17 @@ import {
   TestServer,
 } from "../render-app";
 
-// Each render of a shot row calls this hook once, so its calls count the rows' renders.
-jest.mock("react-native-reorderable-list", () => {
-  const library = jest.requireActual("react-native-reorderable-list");
-  return { ...library, __esModule: true, useReorderableDrag: jest.fn(library.useReorderableDrag) };
-});
+// The real components, wrapped so that their calls count their renders.
+jest.mock("@/components/shot-list/shot-row", () => ({
+  ShotRow: jest.fn(jest.requireActual("@/components/shot-list/shot-row").ShotRow),
+}));
+jest.mock("@/components/plan/plan-scene-row", () => ({
+  PlanSceneRow: jest.fn(jest.requireActual("@/components/plan/plan-scene-row").PlanSceneRow),
+}));
+
+jest.mock("expo-image-picker", () => ({
+  launchImageLibraryAsync: jest.fn(async () => ({ assets: [{ uri: "file:///photo.jpg" }] })),
+}));
 
 const PHONE_WINDOW = { width: 390, height: 844, scale: 3, fontScale: 1 };
 
@@ -52,6 +60,11 @@ async function pressEnter() {
 async function enterShot(text) {
   await typeContent(text);
   await pressEnter();
+}
+
+async function attachImage() {
+  await pressButton("Add image");
+  await pressButton("Choose photos");
 }
 
 async function runRowAction(number, action) {
@@ -136,6 +149,40 @@ describe("entry row", () => {
     await renderApp({ server, route });
 
     expect(getEntryInput()).toHaveDisplayValue("She steps on");
+  });
+
+  test("an attached image survives a restart and is uploaded with its shot", async () => {
+    const { server, route, project } = await openShotList({ contents: [] });
+    await typeContent("Door opens");
+    await attachImage();
+    await renderApp({ server, route });
+
+    await pressEnter();
+
+    expect(project.getRows("images")).toMatchObject([{ shotId: project.getRows("shots")[0].id }]);
+  });
+
+  test("the next shot does not get the previous shot's image", async () => {
+    const { project } = await openShotList({ contents: [] });
+    await typeContent("Door opens");
+    await attachImage();
+    await pressEnter();
+
+    await enterShot("She steps in");
+
+    expect(project.getRows("images")).toMatchObject([{ shotId: project.getRows("shots")[0].id }]);
+  });
+
+  test("a removed image is not uploaded", async () => {
+    const { project } = await openShotList({ contents: [] });
+    await typeContent("Door opens");
+    await attachImage();
+    await pressButton("Add image");
+    await pressButton("Remove image");
+
+    await pressEnter();
+
+    expect(project.getRows("images")).toEqual([]);
   });
 
   test("a shot entered offline is listed at once", async () => {
@@ -310,11 +357,11 @@ describe("render counts", () => {
   test("a keystroke in the entry row renders no shot row", async () => {
     await openShotList();
     await typeContent("D");
-    jest.mocked(useReorderableDrag).mockClear();
+    jest.mocked(ShotRow).mockClear();
 
     await fireEvent.changeText(getEntryInput(), "Do");
 
-    expect(useReorderableDrag).toHaveBeenCalledTimes(0);
+    expect(ShotRow).toHaveBeenCalledTimes(0);
   });
 
   test("Enter renders only the new shot row", async () => {
@@ -322,16 +369,16 @@ describe("render counts", () => {
     await typeContent("Door opens");
     // The server's confirmation would render the new row once more.
     await setOnline(false);
-    jest.mocked(useReorderableDrag).mockClear();
+    jest.mocked(ShotRow).mockClear();
 
     await pressEnter();
 
-    expect(useReorderableDrag).toHaveBeenCalledTimes(1);
+    expect(ShotRow).toHaveBeenCalledTimes(1);
   });
 
   test("a take renders one shot row", async () => {
     const { project } = await openShotList();
-    jest.mocked(useReorderableDrag).mockClear();
+    jest.mocked(ShotRow).mockClear();
 
     await runOnServer(() =>
       project.applyOperation({
@@ -342,23 +389,22 @@ describe("render counts", () => {
       }),
     );
 
-    expect(useReorderableDrag).toHaveBeenCalledTimes(1);
+    expect(ShotRow).toHaveBeenCalledTimes(1);
   });
 
-  // Plan's scene rows call the same hook.
   test("a take renders no scene row of the hidden Plan", async () => {
     const { project } = await openShotList();
     const [{ id: rowId }] = project.getRows("shots");
     await runOnServer(() => {
       project.updateRow("shots", rowId, { sceneId: project.addRow("scenes", { number: "1" }) });
     });
-    jest.mocked(useReorderableDrag).mockClear();
+    jest.mocked(PlanSceneRow).mockClear();
 
     await runOnServer(() =>
       project.applyOperation({ kind: "takes", table: "shots", rowId, delta: 1 }),
     );
 
-    expect(useReorderableDrag).toHaveBeenCalledTimes(1);
+    expect(PlanSceneRow).toHaveBeenCalledTimes(0);
   });
 
   test("the hidden Board renders a new shot only once it is opened", async () => {

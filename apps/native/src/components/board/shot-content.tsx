@@ -1,11 +1,10 @@
-import type { ComponentProps } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Text } from "@/components/ui/text";
+import { Text, type TextProps } from "@/components/ui/text";
 import type { Shot } from "@/lib/api/types";
 import { cn } from "@/utils/cn";
 
-interface ShotContentProps extends ComponentProps<typeof Text> {
+export interface ShotContentProps extends TextProps {
   shot: Pick<Shot, "content" | "status">;
   placeholder?: string;
 }

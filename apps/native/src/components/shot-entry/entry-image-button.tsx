@@ -1,15 +1,15 @@
 import IconPhotoPlus from "@tabler/icons-react-native/IconPhotoPlus";
-import { Image } from "expo-image";
 import { useTranslation } from "react-i18next";
-import { Pressable, StyleSheet } from "react-native";
+import { Pressable } from "react-native";
 
+import { EntryImage } from "@/components/shot-entry/entry-image";
 import { Text } from "@/components/ui/text";
-import type { PickedImage } from "@/lib/shot-entry/pick-images";
+import type { StoredImage } from "@/lib/images/image-actions";
 import { colors } from "@/lib/theme";
 import { cn } from "@/utils/cn";
 
 type EntryImageButtonProps = {
-  images: readonly PickedImage[];
+  images: readonly StoredImage[];
   className: string;
   onPress: () => void;
 };
@@ -31,12 +31,7 @@ export function EntryImageButton({ images, className, onPress }: EntryImageButto
         <IconPhotoPlus size={22} color={colors.foreground} />
       ) : (
         <>
-          <Image
-            source={images[0].uri}
-            accessibilityLabel=""
-            contentFit="cover"
-            style={StyleSheet.absoluteFill}
-          />
+          <EntryImage imageId={images[0].id} />
           <Text
             variant="mono"
             className="bg-background/80 font-mono-semibold absolute right-1 bottom-1 overflow-hidden rounded-sm px-1"

@@ -39,7 +39,7 @@ export function EntryPanel({ name, entry, onSubmit, onClose }: EntryPanelProps) 
   }
 
   async function attachImagesFrom(origin: ImageOrigin): Promise<void> {
-    entry.attachImages(await pickImages(origin, entry.images.length));
+    void entry.attachImages(await pickImages(origin, entry.images.length));
     onClose();
   }
 

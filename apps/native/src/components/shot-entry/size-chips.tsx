@@ -10,6 +10,8 @@ import { colors } from "@/lib/theme";
 import { cn } from "@/utils/cn";
 import { haptics } from "@/utils/haptics";
 
+const FILL_TRANSITION = { transitionProperty: "all", transitionDuration: "120ms" };
+
 type SizeChipsProps = { value: ShotSize; onChange: (value: ShotSize) => void };
 
 export function SizeChips({ value, onChange }: SizeChipsProps) {
@@ -30,10 +32,11 @@ export function SizeChips({ value, onChange }: SizeChipsProps) {
               haptics.selection();
               onChange(size);
             }}
-            className={cn(
-              "h-13 flex-auto items-center justify-center gap-0.5 rounded-[10px] px-0.5 pt-0.5",
-              isSelected ? "bg-primary" : "bg-surface-elevated",
-            )}
+            className="h-13 flex-auto items-center justify-center gap-0.5 rounded-[10px] px-0.5 pt-0.5"
+            style={[
+              FILL_TRANSITION,
+              { backgroundColor: isSelected ? colors.primary : colors.surfaceElevated },
+            ]}
           >
             <View className="h-5 w-7 overflow-hidden rounded-sm">
               <FramingDiagram

@@ -1,22 +1,33 @@
 import IconTrash from "@tabler/icons-react-native/IconTrash";
-import { type ReactNode, use } from "react";
+import { createContext, memo, type ReactElement, use, useMemo } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
-import Animated, { css, useReducedMotion } from "react-native-reanimated";
+import { Platform, StyleSheet, View, type ViewStyle } from "react-native";
+import Animated, {
+  type AnimatedStyle,
+  css,
+  LinearTransition,
+  useReducedMotion,
+} from "react-native-reanimated";
 
-import { DELETE_DISTANCE, SwipeStyleContext } from "@/components/shot-list/swipe-scroll-view";
 import { Text } from "@/components/ui/text";
-import { useRowState } from "@/hooks/use-row-state";
 import type { RowState } from "@/lib/shot-list/active-row";
+import type { ShotListItem } from "@/lib/shot-list/list-items";
 import { colors } from "@/lib/theme";
 
-const STATE_COLORS: Record<RowState, string> = {
-  saved: colors.background,
-  anchor: colors.background,
-  selected: colors.primarySubtle,
-  focused: colors.card,
-  swiped: colors.surfaceElevated,
-  dragged: colors.surfaceElevated,
+export const DELETE_DISTANCE = 84;
+
+/** The translation of the row in the "swiped" state. */
+export const SwipeStyleContext = createContext<AnimatedStyle<ViewStyle> | undefined>(undefined);
+
+// A browser runs a CSS transition instead, which measures nothing.
+const ROW_TRANSITION = Platform.OS === "web" ? undefined : LinearTransition.duration(200);
+
+const STATE_STYLES: Partial<Record<RowState, ViewStyle>> = {
+  selected: { backgroundColor: colors.primarySubtle },
+  focused: { backgroundColor: colors.card },
+  swiped: { backgroundColor: colors.surfaceElevated },
+  // A copy of the row follows the finger.
+  dragged: { opacity: 0 },
 };
 
 const animations = css.create({
@@ -34,10 +45,10 @@ const animations = css.create({
   },
 });
 
-function DeleteBackdrop() {
+function DeleteBackdrop({ style }: { style: ViewStyle }) {
   const { t } = useTranslation("shots");
   return (
-    <View aria-hidden className="bg-destructive absolute inset-0 items-end justify-center">
+    <View aria-hidden className="bg-destructive items-end justify-center" style={style}>
       <View className="items-center gap-0.5" style={{ width: DELETE_DISTANCE }}>
         <IconTrash size={20} color={colors.onPrimary} />
         <Text variant="caption" className="font-sans-semibold text-on-primary">
@@ -48,20 +59,37 @@ function DeleteBackdrop() {
   );
 }
 
-type RowContainerProps = { shotId: string; height: number; children: ReactNode };
+type RowContainerProps = {
+  item: ShotListItem;
+  top: number;
+  height: number;
+  state: RowState | undefined;
+  renderRow: (item: ShotListItem) => ReactElement;
+};
 
-/** Draws the highlight, the insertion line and the swipe of a phone or table row. */
-export function RowContainer({ shotId, height, children }: RowContainerProps) {
-  const state = useRowState(shotId);
+/** Positions a phone or table row, and draws its highlight, insertion line and swipe. */
+export const RowContainer = memo(function RowContainer({
+  item,
+  top,
+  height,
+  state,
+  renderRow,
+}: RowContainerProps) {
   const swipeStyle = use(SwipeStyleContext);
   const isMotionReduced = useReducedMotion();
+  const content = useMemo(() => renderRow(item), [renderRow, item]);
+  const frame = { position: "absolute", top, left: 0, right: 0, height } as const;
 
   return (
-    <View testID="shot-row" style={{ height }}>
-      {state === "swiped" && <DeleteBackdrop />}
+    <>
+      {state === "swiped" && <DeleteBackdrop style={frame} />}
       <Animated.View
+        testID={item.type === "shot" ? "shot-row" : undefined}
+        layout={ROW_TRANSITION}
+        className="web:motion-safe:transition-[top]"
         style={[
-          { height, backgroundColor: state ? STATE_COLORS[state] : colors.background },
+          frame,
+          state && STATE_STYLES[state],
           state === "swiped" && swipeStyle,
           state === "saved" && !isMotionReduced && animations.rise,
         ]}
@@ -69,9 +97,9 @@ export function RowContainer({ shotId, height, children }: RowContainerProps) {
         {state === "saved" && (
           <Animated.View style={[StyleSheet.absoluteFill, animations.highlight]} />
         )}
-        {children}
+        {content}
         {state === "anchor" && <View className="bg-primary absolute inset-x-0 bottom-0 h-0.5" />}
       </Animated.View>
-    </View>
+    </>
   );
-}
+});

@@ -1,4 +1,3 @@
-import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -8,9 +7,7 @@ import { Text } from "@/components/ui/text";
 import { useScene, useSceneTotals } from "@/hooks/use-scenes";
 import { formatSceneDuration } from "@/lib/format/duration";
 
-type SceneHeaderProps = { sceneId: string | null; height: number };
-
-export const SceneHeader = memo(function SceneHeader({ sceneId, height }: SceneHeaderProps) {
+export function SceneHeader({ sceneId }: { sceneId: string | null }) {
   const { t } = useTranslation("shots");
   const scene = useScene(sceneId);
   const { shotCount, durationSec } = useSceneTotals(sceneId);
@@ -19,8 +16,7 @@ export const SceneHeader = memo(function SceneHeader({ sceneId, height }: SceneH
     <View
       accessible
       role="heading"
-      className="bg-card flex-row items-center gap-2 pr-4 pl-3"
-      style={{ height }}
+      className="bg-card flex-1 flex-row items-center gap-2 pr-4 pl-3"
     >
       {scene && <SceneBadge number={scene.number} />}
       <Text
@@ -43,4 +39,4 @@ export const SceneHeader = memo(function SceneHeader({ sceneId, height }: SceneH
       </Text>
     </View>
   );
-});
+}

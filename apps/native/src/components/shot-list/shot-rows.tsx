@@ -8,7 +8,7 @@ import { ShotListEmpty } from "@/components/shot-list/shot-list-empty";
 import { ShotListTitle } from "@/components/shot-list/shot-list-title";
 import { ShotRow } from "@/components/shot-list/shot-row";
 import { Text } from "@/components/ui/text";
-import { useListItems } from "@/hooks/use-list-items";
+import { useHasShots } from "@/hooks/use-shots";
 import type { ShotListItem } from "@/lib/shot-list/list-items";
 
 function getItemHeight(item: ShotListItem): number {
@@ -16,9 +16,9 @@ function getItemHeight(item: ShotListItem): number {
   return item.hasDialogue ? 76 : 58;
 }
 
-function renderRow(item: ShotListItem, height: number) {
-  if (item.type === "sceneHeader") return <SceneHeader sceneId={item.sceneId} height={height} />;
-  return <ShotRow shotId={item.shotId} height={height} />;
+function renderRow(item: ShotListItem) {
+  if (item.type === "sceneHeader") return <SceneHeader sceneId={item.sceneId} />;
+  return <ShotRow shotId={item.shotId} />;
 }
 
 function ListHeader() {
@@ -51,12 +51,12 @@ const LIST_HEADER = <ListHeader />;
 
 /** The phone's list: compact rows under scene headers. */
 export function ShotRows() {
-  const items = useListItems({ hasSceneHeaders: true });
+  const hasShots = useHasShots();
 
-  if (items.length === 0) return <ShotListEmpty header={<ShotListTitle />} />;
+  if (!hasShots) return <ShotListEmpty header={<ShotListTitle />} />;
   return (
     <ReorderableShots
-      items={items}
+      hasSceneHeaders
       getItemHeight={getItemHeight}
       renderRow={renderRow}
       header={LIST_HEADER}

@@ -1,56 +1,102 @@
-import { useAtomValue } from "jotai";
-import { type RefObject, useLayoutEffect, useEffectEvent, useRef } from "react";
-import type { FlatList, FlatListProps } from "react-native";
-import { useAnimatedScrollHandler, useSharedValue } from "react-native-reanimated";
+import {
+  type ComponentRef,
+  type RefObject,
+  useDeferredValue,
+  useEffectEvent,
+  useLayoutEffect,
+  useRef,
+  useState,
+} from "react";
+import {
+  type LayoutChangeEvent,
+  type ScrollView,
+  type ScrollViewProps,
+  useWindowDimensions,
+} from "react-native";
 
-import { activeRowAtom } from "@/lib/shot-list/active-row";
-import type { ShotListItem } from "@/lib/shot-list/list-items";
-import { getRevealOffset, type ItemLayout } from "@/lib/shot-list/list-layout";
+import type { ActiveRow } from "@/lib/shot-list/active-row";
+import { getRevealOffset, type ItemLayout, type Viewport } from "@/lib/shot-list/list-layout";
 
-type ScrollProps = Pick<FlatListProps<ShotListItem>, "onLayout" | "onContentSizeChange"> & {
-  onScroll: ReturnType<typeof useAnimatedScrollHandler>;
+// About one row, so that scrolling mounts rows one at a time.
+const SCROLL_STEP = 48;
+// In window heights. The headers and toolbars leave the rows about this much of a phone's window.
+const INITIAL_AREA_HEIGHT = 0.7;
+const OVERSCAN = 0.6;
+
+/** Offsets are measured from the first row, so they are negative while the header is visible. */
+type ListViewport = {
+  /** The viewport, and after the first paint a margin above and below it. */
+  mountedArea: Viewport;
+  getViewport: () => Viewport;
+  scrollBy: (distance: number) => void;
+  scrollProps: ScrollViewProps & { ref: RefObject<ComponentRef<typeof ScrollView> | null> };
+  onHeaderLayout: (event: LayoutChangeEvent) => void;
 };
 
-/** Keeps the active row in view: when it is set, and when the keyboard or a toolbar resizes the list. */
+/** Tracks the scroll position, and keeps the active row in view when it is set or the list resizes. */
 export function useListViewport(
-  listRef: RefObject<FlatList<ShotListItem> | null>,
-  items: readonly ShotListItem[],
-  layouts: readonly ItemLayout[],
-): ScrollProps {
-  const activeRow = useAtomValue(activeRowAtom);
-  const scrollOffset = useSharedValue(0);
-  const viewportHeightRef = useRef(0);
+  activeRow: ActiveRow | null,
+  activeLayout: ItemLayout | undefined,
+): ListViewport {
+  const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
+  const metricsRef = useRef({ scrollOffset: 0, headerHeight: 0, height: 0 });
+  const revealedRowRef = useRef<ActiveRow>(null);
   const isAwaitingContentRef = useRef(false);
-  const onScroll = useAnimatedScrollHandler((event) => scrollOffset.set(event.contentOffset.y));
+  const [steppedOffset, setSteppedOffset] = useState(0);
+  const windowHeight = useWindowDimensions().height;
+  const isFirstPaint = useDeferredValue(false, true);
+
+  function getViewport(): Viewport {
+    const { scrollOffset, headerHeight, height } = metricsRef.current;
+    return { offset: scrollOffset - headerHeight, height };
+  }
+
+  function scrollBy(distance: number): void {
+    scrollRef.current?.scrollTo({ y: metricsRef.current.scrollOffset + distance, animated: false });
+  }
 
   function revealActiveRow(): void {
-    if (!activeRow || activeRow.state === "swiped" || activeRow.state === "dragged") return;
-    const index = items.findLastIndex((item) => item.shotId === activeRow.shotId);
-    if (index === -1 || viewportHeightRef.current === 0) return;
-
-    const offset = getRevealOffset(layouts[index], {
-      offset: scrollOffset.get(),
-      height: viewportHeightRef.current,
-    });
-    if (offset !== null) listRef.current?.scrollToOffset({ offset, animated: false });
+    if (!activeLayout || activeRow?.state === "swiped" || activeRow?.state === "dragged") return;
+    const viewport = getViewport();
+    const offset = viewport.height > 0 ? getRevealOffset(activeLayout, viewport) : null;
+    if (offset !== null) scrollBy(offset - viewport.offset);
   }
 
   const handleActiveRowChange = useEffectEvent(() => {
+    // Effects also run when a hidden tab is shown again, which must keep its scroll position.
+    if (activeRow === revealedRowRef.current) return;
+    revealedRowRef.current = activeRow;
     isAwaitingContentRef.current = activeRow?.state === "saved";
     revealActiveRow();
   });
   useLayoutEffect(() => handleActiveRowChange(), [activeRow]);
 
+  const overscan = OVERSCAN * windowHeight;
   return {
-    onScroll,
-    onLayout: ({ nativeEvent }) => {
-      viewportHeightRef.current = nativeEvent.layout.height;
-      revealActiveRow();
+    mountedArea: isFirstPaint
+      ? { offset: 0, height: INITIAL_AREA_HEIGHT * windowHeight }
+      : { offset: steppedOffset - overscan, height: windowHeight + 2 * overscan },
+    getViewport,
+    scrollBy,
+    onHeaderLayout: ({ nativeEvent }) => {
+      metricsRef.current.headerHeight = nativeEvent.layout.height;
     },
-    // A scroll is clamped to the content size, which may not include the saved row yet.
-    onContentSizeChange: () => {
-      if (isAwaitingContentRef.current) revealActiveRow();
-      isAwaitingContentRef.current = false;
+    scrollProps: {
+      ref: scrollRef,
+      scrollEventThrottle: 16,
+      onScroll: ({ nativeEvent }) => {
+        metricsRef.current.scrollOffset = nativeEvent.contentOffset.y;
+        setSteppedOffset(Math.round(getViewport().offset / SCROLL_STEP) * SCROLL_STEP);
+      },
+      onLayout: ({ nativeEvent }) => {
+        metricsRef.current.height = nativeEvent.layout.height;
+        revealActiveRow();
+      },
+      // A scroll is clamped to the content size, which may not include the saved row yet.
+      onContentSizeChange: () => {
+        if (isAwaitingContentRef.current) revealActiveRow();
+        isAwaitingContentRef.current = false;
+      },
     },
   };
 }

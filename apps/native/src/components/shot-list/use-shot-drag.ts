@@ -1,70 +1,125 @@
-import { useSetAtom, useStore } from "jotai";
-import { useEffect, useMemo, useRef } from "react";
-import type { ReorderableListProps } from "react-native-reorderable-list";
+import { useStore } from "jotai";
+import { type RefObject, useEffect, useEffectEvent, useRef, useState } from "react";
+import type { ViewStyle } from "react-native";
+import { type PanGesture, usePanGesture } from "react-native-gesture-handler";
+import { type AnimatedStyle, useAnimatedStyle, useSharedValue } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 
+import type { RowWindowHandle, ShotRowFrame } from "@/components/shot-list/row-window";
+import { usePermissions } from "@/hooks/use-project";
 import { useProjectActions } from "@/hooks/use-project-actions";
-import { useReorderGesture } from "@/hooks/use-reorder-gesture";
 import { useTouchDragGuard } from "@/hooks/use-touch-drag-guard";
-import { activeRowAtom } from "@/lib/shot-list/active-row";
-import type { ShotListItem } from "@/lib/shot-list/list-items";
+import { activeRowAtom, dropIndexAtom } from "@/lib/shot-list/active-row";
+import { getAutoScrollStep } from "@/lib/shot-list/auto-scroll";
+import { findShotIndex } from "@/lib/shot-list/list-items";
 import { getDragTarget } from "@/lib/shot-list/move-target";
 import { haptics } from "@/utils/haptics";
 
-const DRAGGED_CELL_STYLE = { opacity: 1, transform: [{ scale: 1.02 }] };
+export const DRAG_DELAY_MS = 300;
+const STEP_INTERVAL_MS = 16;
 
-type DragProps = Pick<
-  ReorderableListProps<ShotListItem>,
-  "panGesture" | "cellAnimations" | "onDragStart" | "onDragEnd" | "onIndexChange" | "onReorder"
->;
+type ShotDrag = {
+  dragGesture: PanGesture;
+  /** The row as it was when lifted. `dragStyle` moves it with the finger. */
+  draggedRow: ShotRowFrame | null;
+  dragStyle: AnimatedStyle<ViewStyle>;
+};
 
-/** Returns the list's drag props. A row that is released where it was lifted becomes selected. */
-export function useShotDrag(items: readonly ShotListItem[]): DragProps {
+/** Dragging a row moves its shot. A row that is released where it was lifted becomes selected. */
+export function useShotDrag(
+  listRef: RefObject<RowWindowHandle | null>,
+  handleWidth: number | undefined,
+): ShotDrag {
+  const { canEdit } = usePermissions();
   const { moveShot } = useProjectActions();
-  const setActiveRow = useSetAtom(activeRowAtom);
-  const panGesture = useReorderGesture();
   const store = useStore();
-  useTouchDragGuard(() => store.get(activeRowAtom)?.state === "dragged");
+  const [draggedRow, setDraggedRow] = useState<ShotRowFrame | null>(null);
+  // The gesture can end before the render that its start scheduled.
+  const draggedRowRef = useRef<ShotRowFrame>(undefined);
+  const startY = useSharedValue(0);
+  const currentY = useSharedValue(0);
+  const dragStyle = useAnimatedStyle(() => ({
+    transform: [{ translateY: currentY.get() - startY.get() }, { scale: 1.02 }],
+  }));
+  useTouchDragGuard(() => draggedRowRef.current !== undefined);
 
-  // A new onDragStart renders every row again, so the drag handlers read the items through a ref.
-  const itemsRef = useRef(items);
+  function findDropIndex(list: RowWindowHandle, { top, height }: ShotRowFrame): number {
+    return list.findNearestIndex(top + height / 2 + currentY.get() - startY.get());
+  }
+
+  function startDrag(): void {
+    const list = listRef.current;
+    const row = list?.findShotRow(startY.get());
+    if (!list || !row) return;
+    draggedRowRef.current = row;
+    setDraggedRow(row);
+    store.set(activeRowAtom, { shotId: row.item.shotId, state: "dragged" });
+    store.set(dropIndexAtom, findDropIndex(list, row));
+    haptics.selection();
+  }
+
+  function finishDrag(isCanceled: boolean): void {
+    const list = listRef.current;
+    const row = draggedRowRef.current;
+    if (!row) return;
+    draggedRowRef.current = undefined;
+    setDraggedRow(null);
+    store.set(activeRowAtom, null);
+    store.set(dropIndexAtom, null);
+
+    // Another member may have moved or deleted the shot during the drag.
+    const { shotId } = row.item;
+    const from = list ? findShotIndex(list.items, shotId) : -1;
+    if (isCanceled || !list || from === -1) return;
+    const to = findDropIndex(list, row);
+    if (to === from) store.set(activeRowAtom, { shotId, state: "selected" });
+    else moveShot(shotId, getDragTarget(list.items, from, to));
+  }
+
+  const advanceDrag = useEffectEvent(() => {
+    const list = listRef.current;
+    const row = draggedRowRef.current;
+    if (!list || !row) return;
+    const distance = getAutoScrollStep(startY.get(), currentY.get(), list.getViewportHeight());
+    if (distance !== 0) list.scrollBy(distance);
+
+    const dropIndex = findDropIndex(list, row);
+    if (dropIndex !== store.get(dropIndexAtom)) haptics.selection();
+    store.set(dropIndexAtom, dropIndex);
+  });
+
   useEffect(() => {
-    itemsRef.current = items;
-  }, [items]);
+    if (!draggedRow) return;
+    const timer = setInterval(() => advanceDrag(), STEP_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, [draggedRow]);
 
-  const gestureHandlers = useMemo<Omit<DragProps, "onReorder">>(() => {
-    const playSelectionHaptic = haptics.selection;
-    const markRow = (index: number, state: "dragged" | "selected") => {
-      setActiveRow({ shotId: itemsRef.current[index].shotId, state });
-      playSelectionHaptic();
-    };
-
-    return {
-      onDragStart: ({ index }) => {
-        "worklet";
-        scheduleOnRN(markRow, index, "dragged");
-      },
-      onIndexChange: () => {
-        "worklet";
-        scheduleOnRN(playSelectionHaptic);
-      },
-      onDragEnd: ({ from, to }) => {
-        "worklet";
-        if (from === to) scheduleOnRN(markRow, from, "selected");
-      },
-    };
-  }, [setActiveRow]);
-
-  return {
-    ...gestureHandlers,
-    panGesture,
-    cellAnimations: DRAGGED_CELL_STYLE,
-    onReorder: ({ from, to }) => {
-      const { shotId } = itemsRef.current[from] ?? {};
-      // If another member's edit shifted the rows during the drag, `from` is no longer the lifted shot.
-      if (shotId && shotId === store.get(activeRowAtom)?.shotId)
-        moveShot(shotId, getDragTarget(itemsRef.current, from, to));
-      setActiveRow(null);
+  const hasHandle = handleWidth !== undefined;
+  const dragGesture = usePanGesture({
+    testID: "shot-drag",
+    enabled: canEdit,
+    activateAfterLongPress: hasHandle ? 0 : DRAG_DELAY_MS,
+    hitSlop: hasHandle ? { left: 0, width: handleWidth } : undefined,
+    // Below the distance at which the list starts to scroll.
+    minDistance: hasHandle ? 2 : undefined,
+    onBegin: (event) => {
+      "worklet";
+      startY.set(event.y);
+      currentY.set(event.y);
     },
-  };
+    onActivate: () => {
+      "worklet";
+      scheduleOnRN(startDrag);
+    },
+    onUpdate: (event) => {
+      "worklet";
+      currentY.set(event.y);
+    },
+    onDeactivate: (event) => {
+      "worklet";
+      scheduleOnRN(finishDrag, event.canceled);
+    },
+  });
+
+  return { dragGesture, draggedRow, dragStyle };
 }

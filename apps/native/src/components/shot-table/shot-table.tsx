@@ -6,34 +6,42 @@ import { ShotListEmpty } from "@/components/shot-list/shot-list-empty";
 import { TableHeading } from "@/components/shot-table/table-heading";
 import { TableRow } from "@/components/shot-table/table-row";
 import { ScreenTitle } from "@/components/ui/screen-title";
-import { useListItems } from "@/hooks/use-list-items";
+import { useHasShots } from "@/hooks/use-shots";
 import type { ShotListItem } from "@/lib/shot-list/list-items";
+
+// Equal to COLUMN_CLASSES.handle.
+const DRAG_HANDLE_WIDTH = 20;
 
 function getItemHeight(): number {
   return 48;
 }
 
-function renderRow(item: ShotListItem, height: number) {
-  return <TableRow shotId={item.shotId} height={height} isSceneStart={item.isSceneStart} />;
+function renderRow(item: ShotListItem) {
+  return <TableRow shotId={item.shotId} isSceneStart={item.isSceneStart} />;
 }
 
 /** The Shot List from tablet width up: nine columns, edited in place. */
 export function ShotTable() {
   const { t } = useTranslation("shots");
-  const items = useListItems({ hasSceneHeaders: false });
+  const hasShots = useHasShots();
 
   return (
     <>
       <ScreenTitle
         title={t("title")}
         className="px-6"
-        accessory={items.length > 0 && <ProjectTimeline className="w-56 xl:w-96" />}
+        accessory={hasShots && <ProjectTimeline className="w-56 xl:w-96" />}
       />
       <TableHeading />
-      {items.length === 0 ? (
-        <ShotListEmpty />
+      {hasShots ? (
+        <ReorderableShots
+          hasSceneHeaders={false}
+          dragHandleWidth={DRAG_HANDLE_WIDTH}
+          getItemHeight={getItemHeight}
+          renderRow={renderRow}
+        />
       ) : (
-        <ReorderableShots items={items} getItemHeight={getItemHeight} renderRow={renderRow} />
+        <ShotListEmpty />
       )}
     </>
   );

@@ -1,12 +1,10 @@
 import IconGripVertical from "@tabler/icons-react-native/IconGripVertical";
 import { atom, useAtomValue } from "jotai";
-import { Fragment, memo, useMemo, useRef } from "react";
+import { Fragment, useMemo, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, View, type ViewInstance } from "react-native";
-import { useReorderableDrag } from "react-native-reorderable-list";
 
 import { ShotFrame } from "@/components/frame/shot-frame";
-import { RowContainer } from "@/components/shot-list/row-container";
 import { RowMenuButton } from "@/components/shot-list/row-menu-button";
 import { COLUMN_CLASSES } from "@/components/shot-table/column-classes";
 import { TableCell } from "@/components/shot-table/table-cell";
@@ -33,13 +31,10 @@ function useActiveCell(shotId: string): ActiveCell | null {
 }
 
 function DragHandle() {
-  const startDrag = useReorderableDrag();
   return (
     <View
       aria-hidden
       testID="drag-handle"
-      onPointerDown={startDrag}
-      onTouchStart={startDrag}
       className={cn(
         "web:cursor-grab web:touch-none items-end justify-center",
         COLUMN_CLASSES.handle,
@@ -50,9 +45,9 @@ function DragHandle() {
   );
 }
 
-type TableRowProps = { shotId: string; height: number; isSceneStart: boolean };
+type TableRowProps = { shotId: string; isSceneStart: boolean };
 
-export const TableRow = memo(function TableRow({ shotId, height, isSceneStart }: TableRowProps) {
+export function TableRow({ shotId, isSceneStart }: TableRowProps) {
   const { t } = useTranslation("shots");
   const projectId = useProjectId();
   const { canEdit, canTrack } = usePermissions();
@@ -68,55 +63,53 @@ export const TableRow = memo(function TableRow({ shotId, height, isSceneStart }:
   if (!shot) return null;
 
   return (
-    <RowContainer shotId={shotId} height={height}>
-      <View
-        ref={rowRef}
-        className={cn(
-          "flex-1 flex-row border-t select-none",
-          isSceneStart ? "border-selected" : "border-surface-elevated",
-          isDragOver && "bg-primary-tint",
-        )}
-      >
-        {canEdit ? <DragHandle /> : <View className={COLUMN_CLASSES.handle} />}
-        {TABLE_COLUMNS.map((column) => (
-          <Fragment key={column}>
-            {column === "content" && (
-              <Pressable
-                role="button"
-                aria-label={t("action.open", { number })}
-                tabIndex={-1}
-                onPress={() => openShot(projectId, shotId)}
-                className={cn("justify-center px-1 active:opacity-70", COLUMN_CLASSES.frame)}
-              >
-                <ShotFrame
-                  shotId={shotId}
-                  size="thumbnail"
-                  isCropped
-                  className="h-7 rounded-md xl:h-9"
-                />
-              </Pressable>
-            )}
-            <TableCell
-              shot={shot}
-              number={number}
-              column={column}
-              isSceneStart={isSceneStart}
-              isEditable={column === "status" ? canTrack : canEdit && column !== "number"}
-              activeCell={activeCell?.column === column ? activeCell : null}
-            />
-          </Fragment>
-        ))}
-        {canEdit ? (
-          <RowMenuButton
-            shotId={shotId}
+    <View
+      ref={rowRef}
+      className={cn(
+        "flex-1 flex-row border-t select-none",
+        isSceneStart ? "border-selected" : "border-surface-elevated",
+        isDragOver && "bg-primary-tint",
+      )}
+    >
+      {canEdit ? <DragHandle /> : <View className={COLUMN_CLASSES.handle} />}
+      {TABLE_COLUMNS.map((column) => (
+        <Fragment key={column}>
+          {column === "content" && (
+            <Pressable
+              role="button"
+              aria-label={t("action.open", { number })}
+              tabIndex={-1}
+              onPress={() => openShot(projectId, shotId)}
+              className={cn("justify-center px-1 active:opacity-70", COLUMN_CLASSES.frame)}
+            >
+              <ShotFrame
+                shotId={shotId}
+                size="thumbnail"
+                isCropped
+                className="h-7 rounded-md xl:h-9"
+              />
+            </Pressable>
+          )}
+          <TableCell
+            shot={shot}
             number={number}
-            hitSlop={{ left: 12 }}
-            className={cn("pl-1", COLUMN_CLASSES.menu)}
+            column={column}
+            isSceneStart={isSceneStart}
+            isEditable={column === "status" ? canTrack : canEdit && column !== "number"}
+            activeCell={activeCell?.column === column ? activeCell : null}
           />
-        ) : (
-          <View className={COLUMN_CLASSES.menu} />
-        )}
-      </View>
-    </RowContainer>
+        </Fragment>
+      ))}
+      {canEdit ? (
+        <RowMenuButton
+          shotId={shotId}
+          number={number}
+          hitSlop={{ left: 12 }}
+          className={cn("pl-1", COLUMN_CLASSES.menu)}
+        />
+      ) : (
+        <View className={COLUMN_CLASSES.menu} />
+      )}
+    </View>
   );
-});
+}

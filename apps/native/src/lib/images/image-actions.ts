@@ -12,8 +12,15 @@ import type { ProjectSync } from "@/lib/sync/project-sync";
 import { enqueueOperation } from "@/lib/sync/row-actions";
 import { toast } from "@/lib/toast";
 
+export type StoredImage = { id: string; width: number; height: number };
+
 function showError(key: "imageLimitReached" | "invalidImage" | "localWriteFailed"): void {
   toast.error(i18n.t(key, { ns: "errors" }));
+}
+
+function deleteImageFiles({ userId }: AccountData, projectId: string, imageId: string): void {
+  for (const size of IMAGE_SIZES)
+    void deleteFile(getImagePath(userId, { projectId, imageId, size }));
 }
 
 export function removeImage(account: AccountData, projectId: string, imageId: string): void {
@@ -23,8 +30,7 @@ export function removeImage(account: AccountData, projectId: string, imageId: st
   if (!hasFailed && !enqueueOperation(account.engine.getProject(projectId), operation)) return;
 
   account.uploads.remove(imageId);
-  for (const size of IMAGE_SIZES)
-    void deleteFile(getImagePath(account.userId, { projectId, imageId, size }));
+  deleteImageFiles(account, projectId, imageId);
 }
 
 export function createImageActions(
@@ -32,9 +38,13 @@ export function createImageActions(
   { projectId }: ProjectSync,
   atoms: ProjectAtoms,
 ) {
-  async function addImage(shotId: string, uri: string): Promise<void> {
+  /** Resizes the image at `uri` and stores it on this device. Returns null after showing an error. */
+  async function storeImage(uri: string): Promise<StoredImage | null> {
     const image = await resizeImage(uri).catch(() => null);
-    if (!image) return showError("invalidImage");
+    if (!image) {
+      showError("invalidImage");
+      return null;
+    }
 
     try {
       const id = randomUUID();
@@ -42,20 +52,36 @@ export function createImageActions(
         getImagePath(account.userId, { projectId, imageId: id, size: "full" }),
         image.uri,
       );
-      account.uploads.add({ id, projectId, shotId, width: image.width, height: image.height });
+      return { id, width: image.width, height: image.height };
     } catch {
       showError("localWriteFailed");
+      return null;
+    }
+  }
+
+  /** Queues the upload. Returns false after showing an error. */
+  function uploadImage(shotId: string, image: StoredImage): boolean {
+    try {
+      account.uploads.add({ ...image, projectId, shotId });
+      return true;
+    } catch {
+      showError("localWriteFailed");
+      return false;
     }
   }
 
   return {
+    storeImage,
+    uploadImage,
+    deleteStoredImage: (imageId: string) => deleteImageFiles(account, projectId, imageId),
     /** Resolves when the images are stored on this device. It never rejects: failures are shown to the user. */
     async addImages(shotId: string, assets: readonly { uri: string }[]): Promise<void> {
       // One at a time, because each decoded photo takes tens of megabytes.
       for (const { uri } of assets) {
         if (getDefaultStore().get(atoms.getShotImages(shotId)).length >= MAX_IMAGES_PER_SHOT)
           return showError("imageLimitReached");
-        await addImage(shotId, uri);
+        const image = await storeImage(uri);
+        if (image) uploadImage(shotId, image);
       }
     },
     removeImage: (imageId: string) => removeImage(account, projectId, imageId),

@@ -12,10 +12,15 @@ export type RowState =
   | "swiped"
   | "dragged";
 
+export type ActiveRow = { shotId: string; state: RowState };
+
 /** The one highlighted row of the Shot List. Each new value also scrolls the row into view. */
-export const activeRowAtom = atom<{ shotId: string; state: RowState } | null>(null);
+export const activeRowAtom = atom<ActiveRow | null>(null);
 
 export const selectedShotIdAtom = atom((get) => {
   const activeRow = get(activeRowAtom);
   return activeRow?.state === "selected" ? activeRow.shotId : undefined;
 });
+
+/** The index of the item that the "dragged" row is over. */
+export const dropIndexAtom = atom<number | null>(null);

@@ -17,6 +17,11 @@ export function getItemKey(item: ShotListItem): string {
   return item.type === "shot" ? item.shotId : `${item.type}:${item.shotId}`;
 }
 
+/** Returns the index of the row of shot `shotId`, or -1. */
+export function findShotIndex(items: readonly ShotListItem[], shotId: string | undefined): number {
+  return shotId ? items.findLastIndex((item) => item.shotId === shotId) : -1;
+}
+
 /** A project in which no shot has a scene gets no headers. */
 export function buildListItems(
   shots: readonly ListedShot[],

@@ -22,7 +22,9 @@ export function createShotAtoms(
 
   return {
     shotIds,
+    hasShots: atom((get) => get(shotIds).length > 0),
     getSceneShots,
+    getShotStatus: memoize((id: string) => atom((get) => get(shots.getRow(id))?.status)),
     totals: selectAtom(shots.list, calculateTotals, isDeepEqual),
     getSceneTotals: memoize((sceneId: string | null) =>
       selectAtom(getSceneShots(sceneId), calculateTotals, isDeepEqual),

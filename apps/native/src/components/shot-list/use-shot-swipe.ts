@@ -1,13 +1,7 @@
 import { useAtomValue, useSetAtom } from "jotai";
-import { createContext, useRef } from "react";
-import {
-  ScrollView,
-  type ScrollViewProps,
-  useWindowDimensions,
-  View,
-  type ViewStyle,
-} from "react-native";
-import { GestureDetector, usePanGesture } from "react-native-gesture-handler";
+import { type RefObject, useRef } from "react";
+import { useWindowDimensions, type ViewStyle } from "react-native";
+import { type PanGesture, usePanGesture } from "react-native-gesture-handler";
 import {
   type AnimatedStyle,
   useAnimatedStyle,
@@ -16,32 +10,20 @@ import {
 } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 
+import { DELETE_DISTANCE } from "@/components/shot-list/row-container";
+import type { RowWindowHandle } from "@/components/shot-list/row-window";
 import { useDeleteShot } from "@/hooks/use-delete-shot";
+import { usePermissions } from "@/hooks/use-project";
 import { activeRowAtom } from "@/lib/shot-list/active-row";
 import { hasActiveCellAtom } from "@/lib/shot-table/active-cell";
 
-export const DELETE_DISTANCE = 84;
 const SETTLE_TIMING = { duration: 160 };
 
-/** The translation of the row in the "swiped" state. */
-export const SwipeStyleContext = createContext<AnimatedStyle<ViewStyle> | undefined>(undefined);
+type ShotSwipe = { swipeGesture: PanGesture; swipeStyle: AnimatedStyle<ViewStyle> };
 
-type SwipeScrollViewProps = ScrollViewProps & {
-  isEnabled: boolean;
-  /** `y` is measured from the top of the content. */
-  getShotIdAt: (y: number) => string | undefined;
-};
-
-/**
- * The list's scroll view, in which swiping a row deletes it. One gesture on the content serves every
- * row, because a gesture for each row makes scrolling and entry slow.
- */
-export function SwipeScrollView({
-  isEnabled,
-  getShotIdAt,
-  children,
-  ...props
-}: SwipeScrollViewProps) {
+/** Swiping a row to the left deletes its shot. */
+export function useShotSwipe(listRef: RefObject<RowWindowHandle | null>): ShotSwipe {
+  const { canEdit } = usePermissions();
   const { width } = useWindowDimensions();
   const setActiveRow = useSetAtom(activeRowAtom);
   const deleteShot = useDeleteShot();
@@ -51,7 +33,7 @@ export function SwipeScrollView({
   const swipeStyle = useAnimatedStyle(() => ({ transform: [{ translateX: translateX.get() }] }));
 
   function startSwipe(y: number): void {
-    const shotId = getShotIdAt(y);
+    const shotId = listRef.current?.findShotRow(y)?.item.shotId;
     shotIdRef.current = shotId;
     if (shotId) setActiveRow({ shotId, state: "swiped" });
   }
@@ -63,11 +45,11 @@ export function SwipeScrollView({
     setActiveRow(null);
   }
 
-  const gesture = usePanGesture({
+  const swipeGesture = usePanGesture({
+    testID: "shot-swipe",
     // Dragging across the text of a table cell selects it.
-    enabled: isEnabled && !hasActiveCell,
+    enabled: canEdit && !hasActiveCell,
     activeOffsetX: -12,
-
     failOffsetY: [-10, 10],
     onActivate: (event) => {
       "worklet";
@@ -89,17 +71,5 @@ export function SwipeScrollView({
     },
   });
 
-  return (
-    <SwipeStyleContext value={swipeStyle}>
-      {/* Each gesture sets an inline `touch-action: none`, which would stop touch scrolling. It also
-          toggles `user-select` in each render, which would recalculate every row's style. */}
-      <ScrollView {...props} className="web:touch-pan-y! web:select-none!">
-        <GestureDetector gesture={gesture}>
-          <View collapsable={false} className="web:touch-pan-y!">
-            {children}
-          </View>
-        </GestureDetector>
-      </ScrollView>
-    </SwipeStyleContext>
-  );
+  return { swipeGesture, swipeStyle };
 }
