@@ -2,7 +2,6 @@ import { Timeline } from "@/components/board/timeline";
 import { ShotFrame } from "@/components/frame/shot-frame";
 import { useOpenPlayback } from "@/hooks/use-open-playback";
 import { useShotOutlines } from "@/hooks/use-shot-outlines";
-import { useValueWhileFocused } from "@/hooks/use-value-while-focused";
 import { buildClips } from "@/lib/board/timeline";
 
 export function renderShotThumbnail(shotId: string) {
@@ -19,7 +18,7 @@ export function renderShotThumbnail(shotId: string) {
 
 /** The open project's timeline. Pressing a segment plays the storyboard from there. */
 export function ProjectTimeline({ className }: { className?: string }) {
-  const clips = buildClips(useValueWhileFocused(useShotOutlines()));
+  const clips = buildClips(useShotOutlines());
   const openPlayback = useOpenPlayback();
 
   return (

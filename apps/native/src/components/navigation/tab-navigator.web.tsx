@@ -15,6 +15,7 @@ export function TabNavigator({ tabs }: { tabs: Tab[] }) {
     <SafeAreaInsetsContext value={{ ...insets, bottom: 0 }}>
       <View className="tab-screens flex-1">
         <Tabs
+          activityEnabled
           // Only "history" gives each tab a browser history entry. The anchor just picks the first tab.
           backBehavior="history"
           screenOptions={{ headerShown: false }}

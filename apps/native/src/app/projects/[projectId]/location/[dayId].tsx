@@ -6,7 +6,7 @@ import { LocationEditor } from "@/components/call-sheets/location/location-edito
 export default function LocationScreen() {
   const { dayId } = useLocalSearchParams<{ dayId: string }>();
   return (
-    <EditableSheetGuard dayId={dayId} isPushed>
+    <EditableSheetGuard dayId={dayId}>
       {(props) => <LocationEditor {...props} />}
     </EditableSheetGuard>
   );
