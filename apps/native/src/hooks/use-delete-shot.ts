@@ -11,9 +11,8 @@ export function useDeleteShot(): (shotId: string) => void {
 
   return (shotId) => {
     const shot = getSnapshot().shots.find(({ id }) => id === shotId);
-    if (!shot) return;
+    if (!shot || !deleteShot(shotId)) return;
 
-    deleteShot(shotId);
     haptics.warning();
     showUndoSnackbar({
       message: shot.content
