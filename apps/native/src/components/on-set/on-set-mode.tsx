@@ -1,4 +1,3 @@
-import { useKeepAwake } from "expo-keep-awake";
 import { useEffect, useState } from "react";
 import { View } from "react-native";
 
@@ -12,6 +11,7 @@ import { useGoBack } from "@/hooks/use-go-back";
 import { useKeyboardShortcuts } from "@/hooks/use-keyboard-shortcuts";
 import { useLayoutSize } from "@/hooks/use-layout-size";
 import { useOnSetRun } from "@/hooks/use-on-set-run";
+import { useScreenAwake } from "@/hooks/use-screen-awake";
 import { suppressHorizontalFling } from "@/lib/on-set/suppress-fling";
 import { dismissSnackbar } from "@/lib/snackbar";
 
@@ -24,7 +24,7 @@ export function OnSetMode() {
 
   // An Undo snackbar from the previous screen would cover the take buttons.
   useEffect(() => dismissSnackbar(), []);
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  useScreenAwake();
   useKeyboardShortcuts(isJumpSheetOpen ? {} : { g: openJumpSheet, Escape: goBack });
 
   return (

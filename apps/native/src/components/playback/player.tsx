@@ -1,4 +1,3 @@
-import { useKeepAwake } from "expo-keep-awake";
 import { StatusBar } from "expo-status-bar";
 import type { ReactNode } from "react";
 import { View } from "react-native";
@@ -9,6 +8,7 @@ import { SeekBar } from "@/components/playback/seek-bar";
 import { TransportControls } from "@/components/playback/transport-controls";
 import { useKeyboardShortcuts } from "@/hooks/use-keyboard-shortcuts";
 import { usePlayback } from "@/hooks/use-playback";
+import { useScreenAwake } from "@/hooks/use-screen-awake";
 import type { AspectRatio } from "@/lib/api/types";
 import { type Clip, findClipIndex, getRuntimeMs } from "@/lib/board/timeline";
 import type { PlaybackShot } from "@/lib/playback/playback-shot";
@@ -42,7 +42,7 @@ export function Player({
     playback.seek(clip?.startMs ?? runtimeMs);
   }
 
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  useScreenAwake();
   useKeyboardShortcuts({
     " ": playback.togglePlayback,
     k: playback.togglePlayback,
