@@ -10,26 +10,29 @@ export interface TakeActions {
   toggleShot?: () => void;
 }
 
+/** An action keeps its identity when the count changes, so a take renders no button. */
 export function useTakeActions(shot: Shot | undefined): TakeActions {
   const { addTakes, updateShot } = useProjectActions();
   if (!shot) return {};
+  const { id, status, takes } = shot;
 
-  const createTakeAction = (delta: number, playHaptic: () => void) => {
-    if (getTakesAfterDelta(shot, delta) === shot.takes) return undefined;
-    return () => {
-      addTakes(shot.id, delta);
-      playHaptic();
-    };
+  const addTake = () => {
+    addTakes(id, 1);
+    haptics.medium();
+  };
+  const removeTake = () => {
+    addTakes(id, -1);
+    haptics.light();
+  };
+  const toggleShot = () => {
+    updateShot(id, { status: status === "shot" ? "ready" : "shot" });
+    if (status === "shot") haptics.light();
+    else haptics.success();
   };
 
   return {
-    addTake: createTakeAction(1, haptics.medium),
-    removeTake: createTakeAction(-1, haptics.light),
-    toggleShot: () => {
-      const isCompleted = shot.status === "shot";
-      updateShot(shot.id, { status: isCompleted ? "ready" : "shot" });
-      if (isCompleted) haptics.light();
-      else haptics.success();
-    },
+    addTake: getTakesAfterDelta(shot, 1) === takes ? undefined : addTake,
+    removeTake: getTakesAfterDelta(shot, -1) === takes ? undefined : removeTake,
+    toggleShot,
   };
 }

@@ -1,16 +1,20 @@
-import { useEffect } from "react";
-import Animated, {
-  ReduceMotion,
-  useAnimatedStyle,
-  useReducedMotion,
-  useSharedValue,
-  withTiming,
-} from "react-native-reanimated";
+import { useState } from "react";
+import Animated, { css, useReducedMotion } from "react-native-reanimated";
 
 import { Text } from "@/components/ui/text";
 
-// Under Reduce Motion the same timing drives a fade, so it must not be skipped.
-const ROLL_TIMING = { duration: 140, reduceMotion: ReduceMotion.Never };
+function createRoll(translateY: `${number}%`) {
+  return {
+    animationName: css.keyframes({ from: { opacity: 0.5, transform: [{ translateY }] } }),
+    animationDuration: 140,
+  };
+}
+
+const animations = css.create({
+  up: createRoll("25%"),
+  down: createRoll("-25%"),
+  fade: createRoll("0%"),
+});
 
 interface RollingNumberProps {
   value: number;
@@ -19,23 +23,16 @@ interface RollingNumberProps {
 
 /** Shows `value` at once, and rolls it in from below when it rises and from above when it falls. */
 export function RollingNumber({ value, fontSize }: RollingNumberProps) {
-  const rollDistance = useReducedMotion() ? 0 : fontSize / 4;
-  const settledValue = useSharedValue(value);
-
-  useEffect(() => {
-    settledValue.set(withTiming(value, ROLL_TIMING));
-  }, [settledValue, value]);
-
-  const rollStyle = useAnimatedStyle(() => {
-    const offset = Math.max(-1, Math.min(value - settledValue.get(), 1));
-    return {
-      opacity: 1 - Math.abs(offset) / 2,
-      transform: [{ translateY: offset * rollDistance }],
-    };
-  });
+  const isMotionReduced = useReducedMotion();
+  const [change, setChange] = useState<{ value: number; direction?: "up" | "down" }>({ value });
+  if (change.value !== value) setChange({ value, direction: value > change.value ? "up" : "down" });
 
   return (
-    <Animated.View style={rollStyle}>
+    // A new key restarts the animation.
+    <Animated.View
+      key={value}
+      style={change.direction && animations[isMotionReduced ? "fade" : change.direction]}
+    >
       <Text
         allowFontScaling={false}
         className="font-mono-semibold"

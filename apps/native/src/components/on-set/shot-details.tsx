@@ -26,6 +26,7 @@ export function ShotDetails({ shotId, isNarrow }: ShotDetailsProps) {
 
   if (!shot) return null;
 
+  const { content, dialogue, notes, status } = shot;
   const sceneParts = scene
     ? [t("sceneTitle", { number: scene.number }), scene.name, t(`timeOfDay.${scene.timeOfDay}`)]
     : [];
@@ -34,7 +35,7 @@ export function ShotDetails({ shotId, isNarrow }: ShotDetailsProps) {
       {sceneParts.filter(Boolean).join(" · ")}
     </Text>
   );
-  const hasLongText = shot.content.length + shot.dialogue.length > MAX_LEADING_TEXT_LENGTH;
+  const hasLongText = content.length + dialogue.length > MAX_LEADING_TEXT_LENGTH;
   const cameraFields = (
     <CameraFields
       shotSize={shot.shotSize}
@@ -53,19 +54,19 @@ export function ShotDetails({ shotId, isNarrow }: ShotDetailsProps) {
         </Text>
         {!isNarrow && sceneLine}
         <View className="ml-auto">
-          <StatusLabel status={shot.status} />
+          <StatusLabel status={status} />
         </View>
       </View>
       {isNarrow && scene && sceneLine}
       {hasLongText && cameraFields}
       <ShotContent
-        shot={shot}
+        shot={{ content, status }}
         role="heading"
-        variant={isNarrow || shot.content.length > MAX_TITLE_LENGTH ? "heading" : "title"}
+        variant={isNarrow || content.length > MAX_TITLE_LENGTH ? "heading" : "title"}
       />
-      <ShotDialogue dialogue={shot.dialogue} variant={isNarrow ? "body" : "input"} />
+      <ShotDialogue dialogue={dialogue} variant={isNarrow ? "body" : "input"} />
       {!hasLongText && cameraFields}
-      {shot.notes !== "" && <Text className="pb-2 text-muted">{shot.notes}</Text>}
+      {notes !== "" && <Text className="pb-2 text-muted">{notes}</Text>}
     </View>
   );
 }

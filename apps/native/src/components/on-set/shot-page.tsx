@@ -2,15 +2,13 @@ import IconTrash from "@tabler/icons-react-native/IconTrash";
 import { useTranslation } from "react-i18next";
 import { Platform, ScrollView, View } from "react-native";
 
-import { MarkShotButton } from "@/components/on-set/mark-shot-button";
 import { NextShotHint } from "@/components/on-set/next-shot-hint";
 import { ShortcutLegend } from "@/components/on-set/shortcut-legend";
 import { ShotDetails } from "@/components/on-set/shot-details";
-import { TakeCounter } from "@/components/on-set/take-counter";
+import { TakeControls } from "@/components/on-set/take-controls";
 import { Viewfinder } from "@/components/on-set/viewfinder";
 import { EmptyState } from "@/components/ui/empty-state";
-import { useShot } from "@/hooks/use-shots";
-import { useTakeActions } from "@/hooks/use-take-actions";
+import { useShotStatus } from "@/hooks/use-shots";
 import { type PageLayout, SIDE_PANEL_WIDTH } from "@/lib/on-set/page-layout";
 import { cn } from "@/utils/cn";
 
@@ -26,28 +24,19 @@ interface ShotPageProps {
 
 export function ShotPage({ shotId, nextShotId, layout, isDragged, onShowShot }: ShotPageProps) {
   const { t } = useTranslation("onSet");
-  const shot = useShot(shotId);
-  const { addTake, removeTake, toggleShot } = useTakeActions(shot);
-  const isCompleted = shot?.status === "shot";
+  const status = useShotStatus(shotId);
+  const isCompleted = status === "shot";
   const { kind, isCompact } = layout;
-
-  // A browser fires a click when a mouse drag ends over the button that it started on.
-  function ignoreAfterDrag(action?: () => void) {
-    if (!action) return undefined;
-    return () => {
-      if (!isDragged()) action();
-    };
-  }
 
   const hint = (
     <NextShotHint
       nextShotId={nextShotId}
-      isCurrentDone={!shot || isCompleted || shot.status === "dropped"}
+      isCurrentDone={!status || isCompleted || status === "dropped"}
       onPress={onShowShot}
     />
   );
 
-  if (!shot) {
+  if (!status) {
     return (
       <View className="w-full max-w-130 flex-1 self-center px-4 pb-4">
         <EmptyState icon={IconTrash} title={t("deleted.title")} message={t("deleted.message")} />
@@ -61,17 +50,7 @@ export function ShotPage({ shotId, nextShotId, layout, isDragged, onShowShot }: 
   const controls = (
     <View className={cn("px-4 pb-2", isCompact ? "gap-2" : "gap-2.5 pt-2")}>
       {hint}
-      <TakeCounter
-        takes={shot.takes}
-        isCompact={isCompact}
-        onAdd={ignoreAfterDrag(addTake)}
-        onRemove={ignoreAfterDrag(removeTake)}
-      />
-      <MarkShotButton
-        isCompleted={isCompleted}
-        isCompact={isCompact}
-        onPress={ignoreAfterDrag(toggleShot)}
-      />
+      <TakeControls shotId={shotId} isCompact={isCompact} isDragged={isDragged} />
     </View>
   );
 

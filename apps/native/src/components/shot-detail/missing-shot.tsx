@@ -1,25 +1,33 @@
+import IconMovieOff from "@tabler/icons-react-native/IconMovieOff";
+import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
-import { ActivityIndicator } from "react-native";
 
-import { MissingShotState } from "@/components/comments/missing-shot-state";
+import { Button } from "@/components/ui/button";
+import { EmptyState } from "@/components/ui/empty-state";
 import { HeaderActions } from "@/components/ui/header-actions";
-import { ScrollScreen } from "@/components/ui/scroll-screen";
-import { useHasRefreshed } from "@/hooks/use-has-refreshed";
-import { colors } from "@/lib/theme";
+import { Screen } from "@/components/ui/screen";
+import { useProjectId } from "@/hooks/use-project";
 
 export function MissingShot() {
-  const { t } = useTranslation("common");
-  const hasRefreshed = useHasRefreshed();
+  const { t } = useTranslation("shots");
+  const projectId = useProjectId();
 
   return (
-    <ScrollScreen className="justify-center">
+    <Screen>
       {/* Removes the menu of a shot that was deleted while it was open. */}
       <HeaderActions />
-      {hasRefreshed ? (
-        <MissingShotState />
-      ) : (
-        <ActivityIndicator aria-label={t("loading")} color={colors.muted} />
-      )}
-    </ScrollScreen>
+      <EmptyState
+        icon={IconMovieOff}
+        title={t("detail.missingTitle")}
+        message={t("detail.missingMessage")}
+        action={
+          <Button
+            variant="secondary"
+            label={t("detail.backToList")}
+            onPress={() => router.dismissTo(`/projects/${projectId}/shot-list`)}
+          />
+        }
+      />
+    </Screen>
   );
 }
