@@ -14,8 +14,8 @@ from wsgiref.types import WSGIApplication, WSGIEnvironment
 
 from config.body_limit import AsgiApplication
 
-# Well above the database pool's size, so that an overload reaches that pool's timeout and answers 503.
-MAX_THREAD_COUNT = 64
+# Threads start on demand. Requests that wait for the database pool or an outside service each hold one.
+MAX_THREAD_COUNT = 256
 MAX_IN_MEMORY_BODY_BYTES = 1024 * 1024
 UNPREFIXED_HEADER_KEYS = ("CONTENT_LENGTH", "CONTENT_TYPE")
 
