@@ -3,6 +3,7 @@ from typing import Self
 
 from django.core.validators import MaxValueValidator, MinValueValidator
 from django.db import models
+from django.db.models.functions import Collate
 
 from takeboard.accounts.models import User
 from takeboard.core.constraints import check_choices, check_range
@@ -20,6 +21,13 @@ SHOT_NUMBER_PATTERN = r"^(?![0-9]{7})"
 MIN_FOCAL_LENGTH_MM, MAX_FOCAL_LENGTH_MM = 8, 800
 MIN_DURATION_SEC, MAX_DURATION_SEC = Decimal("0.5"), Decimal("600")
 TRACKING_COLUMNS = "{status,takes,updated_at,updated_by_id,field_edited_at}"
+# A query must repeat these expressions exactly to use their indexes.
+NUMBER_INTEGER = models.Func(
+    "number",
+    template="coalesce(substring(%(expressions)s FROM '^[0-9]+')::bigint, 0)",
+    output_field=models.BigIntegerField(),
+)
+NUMBER_IN_CODE_POINT_ORDER = Collate("number", "C")
 
 
 class TimeOfDay(models.TextChoices):
@@ -99,7 +107,12 @@ class Shot(OrderedRow, EditableModel):
     )
 
     class Meta(OrderedRow.Meta):
-        indexes = [*OrderedRow.Meta.indexes, models.Index(fields=["project", "sort_index"], name="shot_order")]
+        indexes = [
+            *OrderedRow.Meta.indexes,
+            models.Index(fields=["project", "sort_index"], name="shot_order"),
+            models.Index("project", NUMBER_INTEGER, name="shot_number_integer"),
+            models.Index("project", NUMBER_IN_CODE_POINT_ORDER, name="shot_number"),
+        ]
         constraints = [
             check_choices("shot_size", ShotSize),
             check_choices("movement", Movement),

@@ -3,7 +3,9 @@ from django.db import DataError, IntegrityError
 
 from takeboard.core.tests.rule_cases import parametrize_rule_cases
 from takeboard.projects.writes import write_project
-from takeboard.shots.numbering import format_position_number, get_inserted_number
+from takeboard.shots.models import Shot
+from takeboard.shots.numbering import format_position_number
+from takeboard.shots.numbers import number_added_shot
 from takeboard.shots.services import add_takes, update_shot
 from takeboard.shots.tests.factories import ShotFactory
 
@@ -40,8 +42,19 @@ def test_position_number(case):
 
 
 @parametrize_rule_cases("numbering.json", "insert")
-def test_inserted_number(case):
-    assert get_inserted_number(before=case["before"], after=case["after"], deleted=case["deleted"]) == case["expected"]
+def test_inserted_number(project, write, case):
+    for index, number in enumerate(case["before"], start=-len(case["before"])):
+        ShotFactory(project=project, number=number, sort_index=index)
+    for index, number in enumerate(case["after"], start=1):
+        ShotFactory(project=project, number=number, sort_index=index)
+    for number in case["deleted"]:
+        ShotFactory(project=project, number=number, sort_index=0.5, deleted_at=write.updated_at)
+    shot = Shot(project=project, sort_index=0)
+    write.are_numbers_locked = True
+
+    number_added_shot(write, shot)
+
+    assert shot.number == case["expected"]
 
 
 @pytest.mark.parametrize(
