@@ -22,9 +22,12 @@ def get_row[Row: ProjectRow](write: ProjectWrite, model: type[Row], row_id: UUID
     return row
 
 
-def resolve_reference(write: ProjectWrite, model: type[ProjectRow], row_id: UUID | None) -> UUID | None:
-    """Return `row_id` if the project has that row, else None. Foreign keys alone accept any project's row."""
-    return row_id if row_id and find_row(write, model, row_id) else None
+def resolve_reference(
+    write: ProjectWrite, values: Mapping[str, Any], field_name: str, model: type[ProjectRow]
+) -> Mapping[str, Any]:
+    """Return `values`, with None for `field_name` if the project lacks that row. Foreign keys accept any project's."""
+    row_id = values.get(field_name)
+    return {**values, field_name: None} if row_id and not find_row(write, model, row_id) else values
 
 
 def check_row_limit(*, name: str, row_count: int, limit: int) -> None:

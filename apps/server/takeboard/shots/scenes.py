@@ -26,6 +26,4 @@ def update_scene(write: ProjectWrite, scene: Scene, values: Mapping[str, Any], e
 
 
 def _resolve_shoot_day(write: ProjectWrite, values: Mapping[str, Any]) -> Mapping[str, Any]:
-    if "shoot_day_id" not in values:
-        return values
-    return {**values, "shoot_day_id": resolve_reference(write, ShootDay, values["shoot_day_id"])}
+    return resolve_reference(write, values, "shoot_day_id", ShootDay)

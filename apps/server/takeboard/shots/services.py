@@ -51,7 +51,7 @@ def move_shot(write: ProjectWrite, shot: Shot, values: Mapping[str, Any]) -> Non
     move_row(write, shot, values["after_shot_id"])
     if "scene_id" in values and values["scene_id"] != shot.scene_id:
         # No field timestamp is set, or a later offline edit of the scene would lose to this move's arrival time.
-        shot.scene_id = resolve_reference(write, Scene, values["scene_id"])
+        shot.scene_id = _resolve_scene(write, values)["scene_id"]
         _save_shot(write, shot, ["scene_id"])
 
 
@@ -65,9 +65,7 @@ def restore_shot(write: ProjectWrite, shot: Shot) -> None:
 
 
 def _resolve_scene(write: ProjectWrite, values: Mapping[str, Any]) -> Mapping[str, Any]:
-    if "scene_id" not in values:
-        return values
-    return {**values, "scene_id": resolve_reference(write, Scene, values["scene_id"])}
+    return resolve_reference(write, values, "scene_id", Scene)
 
 
 def _save_shot(write: ProjectWrite, shot: Shot, field_names: list[str]) -> None:
