@@ -1,3 +1,4 @@
+import gc
 import os
 from importlib import import_module
 from typing import Any
@@ -23,3 +24,5 @@ def create_application() -> Any:
 
 
 application = create_application()
+# Otherwise each full collection traverses the imported modules, and pauses every request of the process meanwhile.
+gc.freeze()
