@@ -17,7 +17,9 @@ export async function readPrintedPdf(page: Page): Promise<string[]> {
     route.fulfill({ contentType: "text/html", body: html }),
   );
   await printPage.goto(printUrl);
-  await printPage.evaluate(() => document.fonts.ready);
+  await printPage.evaluate(() =>
+    Promise.all(Array.from(document.fonts, (font) => font.load())).then(() => {}),
+  );
   await printPage.pdf({ path: pdfPath, preferCSSPageSize: true });
   await printPage.close();
 

@@ -7,7 +7,7 @@ export type SharedFile = {
 };
 
 export type SharedPdf = {
-  /** From `renderPrintDocument`. Images must be data URIs, since iOS omits `file://` images. */
+  /** From `renderPrintDocument`. Image URIs come from `getPrintImageUri`, or are data URIs. */
   html: string;
   /** From `createSafeFileName`. */
   fileName: string;

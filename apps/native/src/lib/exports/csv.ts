@@ -1,6 +1,7 @@
 import { unparse } from "papaparse";
 
 import type { ExportShot } from "@/lib/exports/export-data";
+import { createValueLabels } from "@/lib/exports/value-labels";
 import { i18n } from "@/lib/i18n";
 
 // Excel reads a file without it in the system's legacy encoding.
@@ -19,19 +20,20 @@ function escapeText(text: string): string {
 
 export function renderShotCsv(shots: readonly ExportShot[], language: string): string {
   const t = i18n.getFixedT(language, ["film", "exports"]);
+  const labels = createValueLabels(language);
   const columns: [header: string, getCell: (shot: ExportShot) => string | number | null][] = [
     [t("field.number"), (shot) => escapeText(shot.number)],
     [t("field.scene"), ({ scene }) => (scene ? escapeText(scene.number) : NO_SCENE_MARKER)],
     [t("exports:column.sceneName"), ({ scene }) => scene && escapeText(scene.name)],
     [t("exports:column.location"), ({ scene }) => scene && escapeText(scene.locationNote)],
-    [t("exports:column.timeOfDay"), ({ scene }) => scene && t(`timeOfDay.${scene.timeOfDay}`)],
+    [t("exports:column.timeOfDay"), ({ scene }) => scene && labels.timeOfDay[scene.timeOfDay]],
     [t("field.content"), (shot) => escapeText(shot.content)],
-    [t("field.shotSize"), (shot) => t(`size.${shot.shotSize}`)],
-    [t("field.movement"), (shot) => t(`movement.${shot.movement}`).toLowerCase()],
+    [t("field.shotSize"), (shot) => labels.size[shot.shotSize]],
+    [t("field.movement"), (shot) => labels.movement[shot.movement].toLowerCase()],
     [t("exports:column.focalLength"), (shot) => shot.focalLengthMm],
     [t("field.dialogue"), (shot) => escapeText(shot.dialogue)],
     [t("exports:column.duration"), (shot) => shot.durationSec.toFixed(1)],
-    [t("field.status"), (shot) => t(`status.${shot.status}`).toLowerCase()],
+    [t("field.status"), (shot) => labels.status[shot.status].toLowerCase()],
     [t("field.takes"), (shot) => shot.takes],
     [t("field.notes"), (shot) => escapeText(shot.notes)],
   ];

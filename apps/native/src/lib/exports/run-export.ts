@@ -1,4 +1,5 @@
 import { createSafeFileName } from "@/lib/documents/file-name";
+import { getPrintImageUri } from "@/lib/documents/print-image-uri";
 import { shareFile } from "@/lib/documents/share-file";
 import { sharePdf } from "@/lib/documents/share-pdf";
 import type { SharedFile } from "@/lib/documents/shared-files";
@@ -7,6 +8,7 @@ import type { ExportData, ExportShot } from "@/lib/exports/export-data";
 import { splitIntoParts } from "@/lib/exports/long-image-layout";
 import { renderShotListDocument } from "@/lib/exports/shot-list-document";
 import { loadThumbnails, type Thumbnails } from "@/lib/exports/thumbnails";
+import { getImageDataUri } from "@/lib/images/image-cache";
 
 export type ExportJob = {
   data: ExportData;
@@ -33,8 +35,12 @@ export async function exportCsv({ data, fileStem, language }: ExportJob): Promis
 }
 
 export async function exportPdf(job: ExportJob): Promise<void> {
-  const { data, fileStem, language, signal } = job;
-  const thumbnails = await loadThumbnails(data.project.id, data.shots, job);
+  const { data, fileStem, language, signal, onProgress } = job;
+  const thumbnails = await loadThumbnails(data.project.id, data.shots, {
+    getImageUri: getPrintImageUri,
+    signal,
+    onProgress,
+  });
   if (signal.aborted) return;
   const html = renderShotListDocument(data, { thumbnails, language, exportedAt: new Date() });
   await sharePdf({ html, fileName: createSafeFileName(fileStem, "pdf") });
@@ -48,7 +54,10 @@ export async function createLongImages(
   const parts = splitIntoParts(data.shots, data.project.aspectRatio);
   const files: LongImageFile[] = [];
   for (const [index, shots] of parts.entries()) {
-    const thumbnails = await loadThumbnails(data.project.id, shots, { signal });
+    const thumbnails = await loadThumbnails(data.project.id, shots, {
+      getImageUri: getImageDataUri,
+      signal,
+    });
     if (signal.aborted) break;
     const partNumber = index + 1;
     files.push({

@@ -11,6 +11,7 @@ import {
 } from "@/lib/exports/export-data";
 import { formatExportSummary } from "@/lib/exports/labels";
 import type { Thumbnails } from "@/lib/exports/thumbnails";
+import { createValueLabels, type ValueLabels } from "@/lib/exports/value-labels";
 import { formatDate } from "@/lib/format/date";
 import { formatDuration, formatRuntime, formatSceneDuration } from "@/lib/format/duration";
 import { formatFocalLength } from "@/lib/format/focal-length";
@@ -46,9 +47,9 @@ const STYLES = `
   .dropped .content { color: var(--muted); text-decoration: line-through; }
 `;
 
-type RowOptions = { aspectRatio: AspectRatio; thumbnails: Thumbnails; language: string };
+type RowOptions = { aspectRatio: AspectRatio; thumbnails: Thumbnails; labels: ValueLabels };
 
-function renderHeaderRow({ aspectRatio, language }: RowOptions): Html {
+function renderHeaderRow(aspectRatio: AspectRatio, language: string): Html {
   const t = i18n.getFixedT(language, ["exports", "film"]);
   const frameWidth = parseAspectRatio(aspectRatio) > 1 ? 14 : 9;
   return html`<tr>
@@ -82,36 +83,37 @@ function renderText(className: string, text: string): Html {
   return html`<p class="multiline ${className}">${text}</p>`;
 }
 
-function renderShotRow(shot: ExportShot, { aspectRatio, thumbnails, language }: RowOptions): Html {
-  const t = i18n.getFixedT(language, "film");
+function renderShotRow(shot: ExportShot, { aspectRatio, thumbnails, labels }: RowOptions): Html {
   const imageUri = thumbnails.get(shot.id) ?? null;
   const details = [
-    renderText("dialogue muted", shot.dialogue && `“${shot.dialogue}”`),
-    renderText("notes muted", shot.notes),
+    shot.dialogue && renderText("dialogue muted", `“${shot.dialogue}”`),
+    shot.notes && renderText("notes muted", shot.notes),
   ];
   const hasLongDetails = shot.dialogue.length + shot.notes.length > MAX_INLINE_DETAILS_LENGTH;
-  const detailsRow = html`<tr>
-    <td></td>
-    <td colspan="8">${details}</td>
-  </tr>`;
+  const detailsRow =
+    hasLongDetails &&
+    html`<tr>
+      <td></td>
+      <td colspan="8">${details}</td>
+    </tr>`;
 
   return html`<tr class="${shot.status} ${hasLongDetails && "continued"}">
       <td class="mono"><strong>${shot.number}</strong></td>
       <td>${renderPrintFrame({ imageUri, shotSize: shot.shotSize, aspectRatio })}</td>
       <td>
-        ${renderText(shot.content ? "content" : "content muted", shot.content || t("untitledShot"))}
+        ${renderText(shot.content ? "content" : "content muted", shot.content || labels.untitledShot)}
         ${!hasLongDetails && details}
       </td>
-      <td class="value">${t(`size.${shot.shotSize}`)}</td>
-      <td class="value">${t(`movement.${shot.movement}`)}</td>
+      <td class="value">${labels.size[shot.shotSize]}</td>
+      <td class="value">${labels.movement[shot.movement]}</td>
       <td class="value right">${formatFocalLength(shot.focalLengthMm) || "–"}</td>
       <td class="value right">${formatDuration(shot.durationSec)}</td>
       <td class="value right">${shot.takes || "–"}</td>
       <td class="status status-${shot.status}" style="color: var(--${shot.status})">
-        ${renderPrintIcon(STATUS_ICON_PATHS[shot.status])} ${t(`status.${shot.status}`)}
+        ${renderPrintIcon(STATUS_ICON_PATHS[shot.status])} ${labels.status[shot.status]}
       </td>
     </tr>
-    ${hasLongDetails && detailsRow}`;
+    ${detailsRow}`;
 }
 
 type DocumentOptions = { thumbnails: Thumbnails; language: string; exportedAt: Date };
@@ -121,7 +123,8 @@ export function renderShotListDocument(
   { thumbnails, language, exportedAt }: DocumentOptions,
 ): string {
   const t = i18n.getFixedT(language, ["exports", "film", "common"]);
-  const options = { aspectRatio: data.project.aspectRatio, thumbnails, language };
+  const { aspectRatio } = data.project;
+  const options = { aspectRatio, thumbnails, labels: createValueLabels(language) };
   const hasScenes = data.shots.some((shot) => shot.scene);
   const rows = groupSceneRuns(data.shots).map((run) => [
     hasScenes && renderSceneRow(run, language),
@@ -139,7 +142,7 @@ export function renderShotListDocument(
     styles: STYLES,
     body: html`<table>
       <thead>
-        ${renderHeaderRow(options)}
+        ${renderHeaderRow(aspectRatio, language)}
       </thead>
       <tbody>
         ${rows}
