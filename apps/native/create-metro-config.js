@@ -19,6 +19,10 @@ exports.createMetroConfig = (projectRoot) => {
   const resolveWithSentry = config.resolver.resolveRequest;
   config.resolver.resolveRequest = (context, moduleName, platform) =>
     resolveWithSentry(addConditions(context, moduleName), moduleName, platform);
+  // A module is evaluated at its first use, so a page skips the unused parts of each library.
+  config.transformer.getTransformOptions = async (entryPaths, { platform }) => ({
+    transform: { experimentalImportSupport: true, inlineRequires: platform === "web" },
+  });
   return withUniwindConfig(config, {
     // Uniwind resolves both paths against the working directory.
     cssEntryFile: path.relative(process.cwd(), path.join(__dirname, "src/global.css")),

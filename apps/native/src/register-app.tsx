@@ -9,13 +9,14 @@ import { startCrashReports } from "@/lib/crash-reports";
 import { loadFonts } from "@/lib/fonts";
 import { registerServiceWorker } from "@/lib/service-worker";
 import { type Services, ServicesContext } from "@/lib/services";
-import { routes } from "@/routes";
+import { preloadRoutes, routes } from "@/routes";
 
 export function registerApp(services: Services): void {
   startCrashReports(process.env.EXPO_PUBLIC_SENTRY_DSN);
   setApiUrl(services.apiUrl);
   void loadFonts();
   registerServiceWorker();
+  preloadRoutes();
   registerRootComponent(function App(): ReactElement {
     return (
       <ServicesContext value={services}>
