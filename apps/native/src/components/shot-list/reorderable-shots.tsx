@@ -28,8 +28,9 @@ export function ReorderableShots({ dragHandleWidth, ...props }: ReorderableShots
   const gesture = useCompetingGestures(dragGesture, swipeGesture);
 
   return (
-    <GestureDetector gesture={gesture} touchAction="pan-y">
-      <View collapsable={false} className="flex-1 overflow-hidden">
+    // In a browser, other values would make every row's style recalculate after the first render.
+    <GestureDetector gesture={gesture} touchAction="auto" userSelect="auto">
+      <View collapsable={false} className="web:select-none flex-1 overflow-hidden">
         <SwipeStyleContext value={swipeStyle}>
           <RowWindow ref={listRef} {...props} />
         </SwipeStyleContext>

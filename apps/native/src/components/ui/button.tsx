@@ -48,6 +48,8 @@ export function Button({
       className={cn(
         "flex-row items-center justify-center",
         isSmall ? "min-h-9 gap-1.5 rounded-full px-3.5" : "min-h-13 gap-2 rounded-xl px-5 py-2",
+        // react-native-web ignores `hitSlop`.
+        isSmall && "web:before:absolute web:before:-inset-1",
         variantClassName,
         variant === "ghost" && isSmall && "px-1",
         variant !== "ghost" && disabled && "bg-surface-elevated",
