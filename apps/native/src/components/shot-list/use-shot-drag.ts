@@ -94,6 +94,10 @@ export function useShotDrag(
     return () => clearInterval(timer);
   }, [draggedRow]);
 
+  // A gesture does not end when its tab is hidden or unmounted.
+  const cancelDrag = useEffectEvent(() => finishDrag(true));
+  useEffect(() => () => cancelDrag(), []);
+
   const hasHandle = handleWidth !== undefined;
   const dragGesture = usePanGesture({
     testID: "shot-drag",
