@@ -1,4 +1,4 @@
-import { createShots, uploadImage } from "./support/api";
+import { callApi, createShots, uploadImage } from "./support/api";
 import { DESKTOP_OPTIONS } from "./support/environment";
 import { expect, test } from "./support/fixtures";
 
@@ -24,6 +24,23 @@ test("acceptance 3: a card shows the thumbnail, status color and duration", asyn
     .poll(() => card.locator("img").evaluate((image: HTMLImageElement) => image.naturalWidth))
     .toBeGreaterThan(0);
   await expect(page.getByTestId("board-runtime")).toHaveText("0:06.5");
+});
+
+test("a hidden Board shows another device's edit when it is opened again", async ({
+  owner,
+  projectId,
+  openDevice,
+}) => {
+  const [shotId] = await createShots(owner, projectId, [{ content: "Door opens" }]);
+  const page = await openDevice(owner, `/projects/${projectId}/board`);
+  await expect(page.getByTestId("board-grid")).toContainText("Door opens");
+  await page.getByRole("tab", { name: "Shot List" }).tap();
+  await callApi(owner, "PATCH", `/projects/${projectId}/shots/${shotId}`, { content: "She turns" });
+  await expect(page.getByTestId("shot-row")).toContainText("She turns");
+
+  await page.getByRole("tab", { name: "Board" }).tap();
+
+  await expect(page.getByTestId("board-grid")).toContainText("She turns");
 });
 
 test("a covered Board mounts no further cards and keeps its scroll position", async ({
