@@ -3,31 +3,16 @@ import { View } from "react-native";
 import type { IconComponent } from "@/components/ui/icon";
 import { MAX_CONTROL_FONT_SCALE, Text } from "@/components/ui/text";
 import { colors } from "@/lib/theme";
-import { cn } from "@/utils/cn";
 
-type BadgeProps = {
-  label: string;
-  icon?: IconComponent;
-  variant?: "neutral" | "tint";
-  className?: string;
-};
-
-export function Badge({ label, icon: Icon, variant = "neutral", className }: BadgeProps) {
-  const isTinted = variant === "tint";
+export function Badge({ label, icon: Icon }: { label: string; icon: IconComponent }) {
   return (
-    <View
-      className={cn(
-        "min-h-6 flex-row items-center gap-1 rounded-lg px-2",
-        isTinted ? "bg-primary-tint" : "bg-surface-elevated",
-        className,
-      )}
-    >
-      {Icon && <Icon size={14} color={isTinted ? colors.primary : colors.muted} />}
+    <View className="bg-surface-elevated min-h-6 flex-row items-center gap-1 rounded-lg px-2">
+      <Icon size={14} color={colors.muted} />
       <Text
         variant="caption"
         numberOfLines={1}
         maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
-        className={cn("font-sans-semibold", isTinted ? "text-primary" : "text-foreground")}
+        className="font-sans-semibold text-foreground"
       >
         {label}
       </Text>

@@ -9,10 +9,10 @@ export const READING_WIDTH = 720;
 // Leaves room for a field's error and the button below it.
 const KEYBOARD_CLEARANCE = 96;
 
-type ScrollScreenProps = Pick<
-  ScrollViewProps,
-  "children" | "className" | "refreshControl" | "testID"
-> & { edges?: readonly VerticalEdge[]; maxWidth?: number };
+type ScrollScreenProps = Pick<ScrollViewProps, "children" | "className" | "testID"> & {
+  edges?: readonly VerticalEdge[];
+  maxWidth?: number;
+};
 
 /** A scrolling column with the page gutter. It keeps the focused field above the keyboard. */
 export function ScrollScreen({
