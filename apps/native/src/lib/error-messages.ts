@@ -9,6 +9,7 @@ const KEYS_BY_CODE: Record<string, ErrorKey> = {
   invalid_code: "invalidCode",
   code_expired: "codeExpired",
   too_many_attempts: "tooManyAttempts",
+  email_unavailable: "emailUnavailable",
   project_not_found: "projectNotFound",
   shot_limit_reached: "shotLimitReached",
   scene_limit_reached: "sceneLimitReached",

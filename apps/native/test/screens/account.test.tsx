@@ -129,6 +129,18 @@ describe("e-mail sign-in", () => {
     expect(getPostedBodies(server, "/auth/request-code")).toHaveLength(2);
   });
 
+  test("a mail server failure is explained beside the address", async () => {
+    const { server } = await openSignIn();
+    const failDelivery = () => {
+      throw new HttpError(503, "email_unavailable");
+    };
+    server.addRoute("POST", "/auth/request-code", failDelivery, PUBLIC);
+
+    await requestCode();
+
+    expect(screen.getByText(/We couldn’t send the e-mail/)).toBeOnTheScreen();
+  });
+
   test("the first sign-in asks for a name before Projects", async () => {
     const { server, getPathname } = await openSignIn({ displayName: "" });
     await requestCode();

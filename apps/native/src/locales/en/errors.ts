@@ -7,6 +7,7 @@ export default {
   invalidCode: "That code is incorrect. Check it and try again.",
   codeExpired: "That code has expired. Request a new one.",
   tooManyAttempts: "Too many incorrect codes. Request a new one.",
+  emailUnavailable: "We couldn’t send the e-mail. Try again in a moment.",
   notPermitted: "This change is not permitted.",
   notFound: "This item no longer exists.",
   projectNotFound: "You no longer have access to this project.",

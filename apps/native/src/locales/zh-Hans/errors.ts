@@ -7,6 +7,7 @@ export default {
   invalidCode: "验证码不正确，请检查后重试。",
   codeExpired: "验证码已过期，请重新获取。",
   tooManyAttempts: "错误次数过多，请重新获取验证码。",
+  emailUnavailable: "邮件发送失败，请稍后重试。",
   notPermitted: "你没有权限进行此更改。",
   notFound: "该内容已不存在。",
   projectNotFound: "你已无法访问此项目。",

@@ -7,6 +7,7 @@ export default {
   invalidCode: "驗證碼不正確，請檢查後再試。",
   codeExpired: "驗證碼已過期，請重新取得。",
   tooManyAttempts: "錯誤次數過多，請重新取得驗證碼。",
+  emailUnavailable: "郵件傳送失敗，請稍後再試。",
   notPermitted: "你沒有權限進行此變更。",
   notFound: "此內容已不存在。",
   projectNotFound: "你已無法存取此專案。",
