@@ -10,6 +10,7 @@ import { ProgressBar } from "@/components/ui/progress-bar";
 import { Text } from "@/components/ui/text";
 import type { ProjectSummary } from "@/lib/api/types";
 import { formatRuntime } from "@/lib/format/duration";
+import { getAccountData } from "@/lib/sync/account-data";
 
 export const COVER_CLASS_NAME = "aspect-[3/1] md:aspect-[2/1]";
 
@@ -22,6 +23,7 @@ export function ProjectCard({ project }: { project: ProjectSummary }) {
   return (
     <PressableScale
       aria-label={`${project.title}, ${t(`role.${project.role}`)}, ${progressLabel}`}
+      onPressIn={() => void getAccountData()?.engine.getProject(project.id).preload()}
       onPress={() => router.navigate(`/projects/${project.id}/shot-list`)}
     >
       <Card className="web:hover:border-input">

@@ -1,5 +1,7 @@
 import { setImmediate } from "node:timers/promises";
 
+import { SyncEngine } from "@/lib/sync/sync-engine";
+
 import { HttpError } from "../../../test/server/http-error";
 import {
   addTake,
@@ -129,6 +131,16 @@ describe("local writes", () => {
 });
 
 describe("requests", () => {
+  test("a preload shows the cached rows and sends nothing", async () => {
+    const { simulation, project, client } = await createScenario();
+    const sync = new SyncEngine(client.dependencies, () => {}).getProject(project.id);
+
+    await sync.preload();
+    await simulation.flush();
+
+    expect([sync.status, simulation.network.packets]).toEqual(["ready", []]);
+  });
+
   test("a take whose response is lost counts once", async () => {
     const { simulation, project, client } = await createScenario();
     client.project.enqueue(addTake("a"));

@@ -18,6 +18,7 @@ export class ProjectSync {
   private readonly replica: ProjectReplica;
   private readonly receiver: ChangeReceiver;
   private readonly loop: RetryLoop;
+  private initialLoad?: Promise<void>;
   private isRemoved = false;
 
   constructor(
@@ -37,7 +38,7 @@ export class ProjectSync {
     this.loop = new RetryLoop({
       runStep: async () => {
         // Outside the lock, which another tab can hold for a whole request timeout.
-        if (!this.replica.hasReadCache) await this.loadStoredState();
+        await this.preload();
         if (this.hasWork) await this.runExclusive(() => this.runStep());
         return this.hasWork;
       },
@@ -56,6 +57,11 @@ export class ProjectSync {
     if (this.isRemoved) return "removed";
     if (!this.replica.hasReadCache) return "opening";
     return this.loop.error ? "failed" : "loading";
+  }
+
+  /** Shows the cached rows and the queue, and sends no request. */
+  async preload(): Promise<void> {
+    if (!this.replica.hasReadCache) await (this.initialLoad ??= this.loadStoredState());
   }
 
   /** Stores `operation`, then shows it. Throws and changes nothing if storage fails. */

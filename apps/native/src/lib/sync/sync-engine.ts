@@ -17,7 +17,7 @@ export class SyncEngine {
     this.rejections = new StoredQueue(dependencies.storage, "rejections", rejectionSchema);
   }
 
-  /** The project loads on its first `refresh`, event or mutation. */
+  /** The project loads on its first `preload`, `refresh`, event or mutation. */
   getProject(projectId: string): ProjectSync {
     let project = this.projects.get(projectId);
     if (!project) {
