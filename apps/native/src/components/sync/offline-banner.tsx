@@ -2,13 +2,14 @@ import IconAlertCircle from "@tabler/icons-react-native/IconAlertCircle";
 import IconCloudOff from "@tabler/icons-react-native/IconCloudOff";
 import IconCloudUpload from "@tabler/icons-react-native/IconCloudUpload";
 import { router } from "expo-router";
+import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { PressableScale } from "@/components/ui/pressable-scale";
 import { Text } from "@/components/ui/text";
 import { useSession } from "@/hooks/use-session";
-import { useSyncStatus } from "@/hooks/use-sync-status";
+import { syncStatusAtom } from "@/lib/sync/sync-status";
 import { colors } from "@/lib/theme";
 import { cn } from "@/utils/cn";
 
@@ -17,7 +18,7 @@ const ICONS = { offline: IconCloudOff, failed: IconAlertCircle, syncing: IconClo
 /** Shows that the app is offline, slow to sync or has rejected edits, and opens Unsynced changes. */
 export function OfflineBanner({ className }: { className?: string }) {
   const { t } = useTranslation("sync");
-  const status = useSyncStatus();
+  const status = useAtomValue(syncStatusAtom);
   const isSignedIn = useSession() !== null;
   if (!status) return null;
 
