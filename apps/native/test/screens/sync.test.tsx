@@ -1,9 +1,13 @@
 import { act, screen } from "@testing-library/react-native";
 import { setStringAsync } from "expo-clipboard";
+import { router } from "expo-router";
+import { getDefaultStore } from "jotai";
 
 import { getSession } from "@/lib/session";
+import { getAccountStorage } from "@/lib/storage";
 import { getAccountData } from "@/lib/sync/account-data";
 import { createProjectData } from "@/lib/sync/project-context";
+import { syncStatusAtom } from "@/lib/sync/sync-status";
 
 import {
   advanceTime,
@@ -59,6 +63,18 @@ describe("offline banner", () => {
     expect(project.getRows("shots")[0].content).toBe("Door slams");
   });
 
+  test("does not change for an edit that syncs promptly", async () => {
+    const { editShot } = await openProject();
+    const onStatusChange = jest.fn();
+    const unsubscribe = getDefaultStore().sub(syncStatusAtom, onStatusChange);
+
+    await editShot("Door slams");
+    await advanceTime(3000);
+    unsubscribe();
+
+    expect(onStatusChange).not.toHaveBeenCalled();
+  });
+
   test("shows progress while a write is slow", async () => {
     const { server, editShot } = await openProject();
     server.addRoute("PATCH", "/projects/:projectId/shots/:id", () => new Promise(() => {}));
@@ -87,6 +103,18 @@ describe("project loading", () => {
     expect(screen.getByText("Couldn’t open this project")).toBeOnTheScreen();
 
     await setOnline(true);
+
+    expect(screen.getByDisplayValue("Night Ferry")).toBeOnTheScreen();
+  });
+
+  test("a project opens although the account's storage is full", async () => {
+    const { server } = await renderApp();
+    const set = jest.spyOn(getAccountStorage(server.user.id), "set").mockImplementation(() => {
+      throw new Error("The disk is full.");
+    });
+
+    await runOnServer(() => router.navigate(`/projects/${server.addProject().id}/settings`));
+    set.mockRestore();
 
     expect(screen.getByDisplayValue("Night Ferry")).toBeOnTheScreen();
   });
@@ -139,6 +167,16 @@ describe("Unsynced changes", () => {
     await pressButton("Copy text");
 
     expect(setStringAsync).toHaveBeenCalledWith("Door slams");
+  });
+
+  test("long text is collapsed until the user expands it", async () => {
+    const content = "Door slams. ".repeat(30).trim();
+    await openRejectedEdits(content);
+    expect(screen.getByText(content)).toHaveProp("numberOfLines", 3);
+
+    await pressButton("Show all");
+
+    expect(screen.getByText(content)).not.toHaveProp("numberOfLines", 3);
   });
 
   test("a rejected edit stays until it is dismissed", async () => {

@@ -4,6 +4,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { ChangeText } from "@/components/sync/change-text";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { Text } from "@/components/ui/text";
@@ -41,19 +42,13 @@ export function ChangeCard({
         <View className="flex-1 gap-0.5">
           <Text className="font-sans-semibold">{title}</Text>
           {location ? (
-            <Text variant="secondary" numberOfLines={1}>
+            <Text variant="secondary" numberOfLines={2}>
               {location}
             </Text>
           ) : null}
         </View>
       </View>
-      {text ? (
-        <View className="bg-background rounded-[10px] px-3 py-2.5">
-          <Text selectable numberOfLines={actions ? undefined : 3}>
-            {text}
-          </Text>
-        </View>
-      ) : null}
+      {text ? <ChangeText key={text} text={text} /> : null}
       {errorMessage ? (
         <Text variant="secondary" className="text-destructive">
           {errorMessage}

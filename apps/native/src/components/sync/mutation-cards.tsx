@@ -6,7 +6,8 @@ import { ChangeCard } from "@/components/sync/change-card";
 import { Button } from "@/components/ui/button";
 import { useChangeLocation } from "@/hooks/use-change-location";
 import { useIsOnline } from "@/hooks/use-connection";
-import { getApiErrorMessage, getErrorMessage } from "@/lib/error-messages";
+import { useErrorMessage } from "@/hooks/use-error-message";
+import { ApiError } from "@/lib/api/api-error";
 import { getAccountData } from "@/lib/sync/account-data";
 import { getChangeText } from "@/lib/sync/change-text";
 import { getChangeTitle } from "@/lib/sync/change-title";
@@ -25,6 +26,7 @@ export function PendingCard({ mutation, error }: { mutation: Mutation; error: un
   const location = useChangeLocation(mutation.projectId, getLocationShotId(mutation));
   // Offline, a failed attempt is expected and says nothing about this change.
   const isFailing = useIsOnline() && error !== null;
+  const errorMessage = useErrorMessage(isFailing ? error : null);
 
   async function discard(): Promise<void> {
     if (await confirmDiscard())
@@ -37,7 +39,7 @@ export function PendingCard({ mutation, error }: { mutation: Mutation; error: un
       title={getChangeTitle(mutation, t)}
       location={location}
       text={getChangeText([mutation])}
-      errorMessage={isFailing ? getErrorMessage(error) : undefined}
+      errorMessage={errorMessage}
       actions={
         isFailing && (
           <Button size="sm" variant="secondary" label={t("unsynced.discard")} onPress={discard} />
@@ -51,6 +53,7 @@ export function RejectionCard({ rejection }: { rejection: Rejection }) {
   const { t } = useTranslation("sync");
   const [mutation] = rejection.mutations;
   const location = useChangeLocation(rejection.projectId, getLocationShotId(mutation));
+  const errorMessage = useErrorMessage(new ApiError(rejection));
   const dismiss = () => getAccountData()?.engine.dismissRejection(rejection.id);
 
   return (
@@ -59,7 +62,7 @@ export function RejectionCard({ rejection }: { rejection: Rejection }) {
       title={getChangeTitle(mutation, t)}
       location={location}
       text={getChangeText(rejection.mutations)}
-      errorMessage={getApiErrorMessage(rejection)}
+      errorMessage={errorMessage}
       actions={
         <Button size="sm" variant="secondary" label={t("unsynced.dismiss")} onPress={dismiss} />
       }

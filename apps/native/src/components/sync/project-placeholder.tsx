@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { BackButton } from "@/components/navigation/back-button";
+import { SidebarFrame } from "@/components/navigation/sidebar-frame";
 import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { ErrorState } from "@/components/ui/error-state";
@@ -25,23 +26,25 @@ export function ProjectPlaceholder({ status }: { status: Exclude<ProjectStatus, 
   const { refresh } = useProjectActions();
 
   return (
-    <Screen edges={["top", "bottom"]}>
-      <View className="flex-row px-4 py-2">
-        <BackButton />
-      </View>
-      {status === "loading" && <ProjectSkeleton />}
-      {status === "failed" && (
-        <ErrorState title={t("project.loadFailed")} error={error} onRetry={refresh} />
-      )}
-      {status === "removed" && (
-        <EmptyState
-          icon={IconLock}
-          title={t("project.removedTitle")}
-          message={t("project.removedMessage")}
-          action={<Button label={t("project.showProjects")} onPress={openProjectList} />}
-        />
-      )}
-    </Screen>
+    <SidebarFrame scope="app">
+      <Screen edges={["top", "bottom"]}>
+        <View className="flex-row px-3 py-1">
+          <BackButton />
+        </View>
+        {status === "loading" && <ProjectSkeleton />}
+        {status === "failed" && (
+          <ErrorState title={t("project.loadFailed")} error={error} onRetry={refresh} />
+        )}
+        {status === "removed" && (
+          <EmptyState
+            icon={IconLock}
+            title={t("project.removedTitle")}
+            message={t("project.removedMessage")}
+            action={<Button label={t("project.showProjects")} onPress={openProjectList} />}
+          />
+        )}
+      </Screen>
+    </SidebarFrame>
   );
 }
 

@@ -30,6 +30,8 @@ export function UnsyncedList() {
       keyExtractor={(item) => item.id}
       getItemType={(item) => item.kind}
       renderItem={({ item }) => <UnsyncedRow item={item} />}
+      // A rejection is inserted at the top, where it must come into view.
+      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 24 }}
     />
   );

@@ -5,8 +5,9 @@ import { View } from "react-native";
 import { ChangeCard } from "@/components/sync/change-card";
 import { Button } from "@/components/ui/button";
 import { useChangeLocation } from "@/hooks/use-change-location";
+import { useErrorMessage } from "@/hooks/use-error-message";
 import { useImageSource } from "@/hooks/use-images";
-import { getApiErrorMessage } from "@/lib/error-messages";
+import { ApiError } from "@/lib/api/api-error";
 import { removeImage } from "@/lib/images/image-actions";
 import type { Upload } from "@/lib/images/upload-queue";
 import { getAccountData } from "@/lib/sync/account-data";
@@ -16,6 +17,7 @@ export function UploadCard({ upload: { id, projectId, shotId, failure } }: { upl
   const { t } = useTranslation("sync");
   const location = useChangeLocation(projectId, shotId);
   const source = useImageSource({ projectId, imageId: id, size: "full" });
+  const errorMessage = useErrorMessage(failure && new ApiError(failure));
 
   async function remove(): Promise<void> {
     const account = getAccountData();
@@ -31,7 +33,7 @@ export function UploadCard({ upload: { id, projectId, shotId, failure } }: { upl
       }
       title={t("change.create", { item: t("item.images") })}
       location={location}
-      errorMessage={failure ? getApiErrorMessage(failure) : undefined}
+      errorMessage={errorMessage}
       actions={
         failure && (
           <>

@@ -23,6 +23,7 @@ export default {
     pendingSection: "Waiting to sync",
     stillOffline: "Still offline. Your changes are safe.",
     syncNow: "Sync now",
+    showAll: "Show all",
     copy: "Copy text",
     copied: "Copied",
     dismiss: "Dismiss",

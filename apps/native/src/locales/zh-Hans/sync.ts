@@ -23,6 +23,7 @@ export default {
     pendingSection: "等待同步",
     stillOffline: "仍处于离线状态，更改已保存在本机。",
     syncNow: "立即同步",
+    showAll: "显示全部",
     copy: "复制文字",
     copied: "已复制",
     dismiss: "忽略",

@@ -23,6 +23,7 @@ export default {
     pendingSection: "等待同步",
     stillOffline: "仍處於離線狀態，變更已儲存在本機。",
     syncNow: "立即同步",
+    showAll: "顯示全部",
     copy: "複製文字",
     copied: "已複製",
     dismiss: "忽略",
