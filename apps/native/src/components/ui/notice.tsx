@@ -32,7 +32,7 @@ export function Notice({ message, variant = "info", icon, action, className }: N
         variant="secondary"
         role={isError ? "alert" : undefined}
         aria-live="polite"
-        className={cn("flex-1", isError ? "text-destructive" : "text-foreground")}
+        className={cn("min-w-0 flex-1", isError ? "text-destructive" : "text-foreground")}
       >
         {message}
       </Text>

@@ -48,14 +48,13 @@ export function SegmentedControl<Value extends string>({
             aria-label={option.label}
             aria-checked={isSelected}
             disabled={disabled || option.disabled}
-            hitSlop={{ top: 2, bottom: 2 }}
             onPress={() => {
               if (isSelected) return;
               haptics.selection();
               onChange(option.value);
             }}
             className={cn(
-              "min-h-10 flex-auto flex-row items-center justify-center gap-1.5 rounded-[10px] px-1",
+              "min-h-11 flex-auto flex-row items-center justify-center gap-1.5 rounded-[10px] px-1",
               isSelected ? "bg-selected" : "active:bg-surface-elevated",
               option.disabled && "opacity-50",
             )}
