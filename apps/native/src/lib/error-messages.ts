@@ -12,6 +12,7 @@ const KEYS_BY_CODE: Record<string, ErrorKey> = {
   email_unavailable: "emailUnavailable",
   project_not_found: "projectNotFound",
   shot_limit_reached: "shotLimitReached",
+  shot_number_taken: "shotNumberTaken",
   scene_limit_reached: "sceneLimitReached",
   image_limit_reached: "imageLimitReached",
   image_too_large: "imageTooLarge",

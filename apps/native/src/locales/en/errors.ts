@@ -14,6 +14,7 @@ export default {
   tooLarge: "This is too large to send.",
   tooManyRequests: "Too many attempts. Try again later.",
   shotLimitReached: "A project holds up to 5,000 shots.",
+  shotNumberTaken: "Another shot already has this number.",
   sceneLimitReached: "A project holds up to 500 scenes.",
   imageLimitReached: "A shot holds up to 6 images.",
   imageTooLarge: "Images can be up to 15 MB and 50 megapixels.",

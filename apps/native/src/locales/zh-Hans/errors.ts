@@ -14,6 +14,7 @@ export default {
   tooLarge: "内容过大，无法发送。",
   tooManyRequests: "操作过于频繁，请稍后重试。",
   shotLimitReached: "每个项目最多 5,000 个镜头。",
+  shotNumberTaken: "已有其他镜头使用此镜号。",
   sceneLimitReached: "每个项目最多 500 个场次。",
   imageLimitReached: "每个镜头最多 6 张参考图。",
   imageTooLarge: "图片不能超过 15 MB 或 5000 万像素。",

@@ -14,6 +14,7 @@ export default {
   tooLarge: "內容過大，無法傳送。",
   tooManyRequests: "操作過於頻繁，請稍後再試。",
   shotLimitReached: "每個專案最多 5,000 個鏡頭。",
+  shotNumberTaken: "已有其他鏡頭使用此鏡號。",
   sceneLimitReached: "每個專案最多 500 個場次。",
   imageLimitReached: "每個鏡頭最多 6 張參考圖。",
   imageTooLarge: "圖片不能超過 15 MB 或 5000 萬像素。",
