@@ -20,3 +20,12 @@ export const deviceStorage = getStorage("device");
 export function getAccountStorage(userId = getSession()?.user.id ?? "signed-out"): MMKV {
   return getStorage(`account.${userId}`);
 }
+
+/** Stores a value that the app can work without, so a failed write on a full device is ignored. */
+export function storeOptionalValue(storage: MMKV, key: string, value: string): void {
+  try {
+    storage.set(key, value);
+  } catch {
+    // The previous value stays.
+  }
+}

@@ -5,6 +5,7 @@ import { AppState, Linking, Platform } from "react-native";
 
 import { unavailablePush } from "@/lib/push/unavailable-push";
 import { signOut, startSession } from "@/lib/session";
+import { getAccountStorage } from "@/lib/storage";
 import sync from "@/locales/en/sync";
 
 import {
@@ -145,6 +146,19 @@ describe("Inbox", () => {
 
     expect(notifications).toMatchObject([{ isRead: true }]);
     expect(getBadgeCount()).toBe(0);
+  });
+
+  test("opens and sends a read when the device's storage is full", async () => {
+    const { server, mention, notifications } = createInboxServer();
+    mention();
+    jest.spyOn(getAccountStorage(server.user.id), "set").mockImplementation(() => {
+      throw new Error("No space left on device");
+    });
+    await renderApp({ server, route: "/inbox" });
+
+    await pressButton("Mark all read");
+
+    expect(notifications).toMatchObject([{ isRead: true }]);
   });
 
   test("does not resend a read that the server has answered", async () => {

@@ -6,7 +6,7 @@ import { i18n } from "@/lib/i18n";
 import { type Language, type LanguagePreference, resolveLanguage } from "@/lib/i18n/language";
 import { queryClient } from "@/lib/query-client";
 import { getSession, updateSessionUser } from "@/lib/session";
-import { getAccountStorage } from "@/lib/storage";
+import { getAccountStorage, storeOptionalValue } from "@/lib/storage";
 
 export const PROFILE_QUERY_KEY = ["profile"];
 const PENDING_LOCALE_KEY = "pendingLocale";
@@ -35,7 +35,7 @@ export async function syncProfile({ signal }: { signal: AbortSignal }): Promise<
 
 /** Takes effect at once on this device, and reaches the account when there is a connection. */
 export function setLanguagePreference(locale: LanguagePreference): void {
-  getAccountStorage().set(PENDING_LOCALE_KEY, locale);
+  storeOptionalValue(getAccountStorage(), PENDING_LOCALE_KEY, locale);
   updateSessionUser({ locale });
   // The request's Accept-Language header tells the server what "system" resolves to.
   void i18n.changeLanguage(resolveLanguage(locale, getLocales()));
@@ -45,7 +45,7 @@ export function setLanguagePreference(locale: LanguagePreference): void {
 /** Keeps e-mails and pushes in the device's language after it changes. Sign-in reports the first. */
 export function reportDeviceLanguage(language: Language): void {
   const previousLanguage = getAccountStorage().getString(DEVICE_LANGUAGE_KEY) ?? language;
-  getAccountStorage().set(DEVICE_LANGUAGE_KEY, language);
+  storeOptionalValue(getAccountStorage(), DEVICE_LANGUAGE_KEY, language);
   if (language !== previousLanguage && getSession()?.user.locale === "system") {
     setLanguagePreference("system");
   }

@@ -1,11 +1,11 @@
 // The invite that sent the user to sign-in. It is stored, because the system may end the app
 // while the user reads the sign-in code in their mail app.
-import { deviceStorage } from "@/lib/storage";
+import { deviceStorage, storeOptionalValue } from "@/lib/storage";
 
 const STORAGE_KEY = "deferred-invite-token";
 
 export function deferInvite(token: string): void {
-  deviceStorage.set(STORAGE_KEY, token);
+  storeOptionalValue(deviceStorage, STORAGE_KEY, token);
 }
 
 export function takeDeferredInvite(): string | undefined {

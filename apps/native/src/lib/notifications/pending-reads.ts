@@ -1,7 +1,7 @@
 import { z } from "zod";
 
 import type { ReadSelection } from "@/lib/notifications/inbox";
-import { getAccountStorage } from "@/lib/storage";
+import { getAccountStorage, storeOptionalValue } from "@/lib/storage";
 import { isDeepEqual } from "@/utils/is-equal";
 import { parseJson } from "@/utils/parse-json";
 
@@ -22,9 +22,13 @@ function getOtherPendingReads(selection: ReadSelection): ReadSelection[] {
 
 export function addPendingRead(selection: ReadSelection): void {
   const selections = [...getOtherPendingReads(selection), selection];
-  getAccountStorage().set(STORAGE_KEY, JSON.stringify(selections));
+  storeOptionalValue(getAccountStorage(), STORAGE_KEY, JSON.stringify(selections));
 }
 
 export function removePendingRead(selection: ReadSelection): void {
-  getAccountStorage().set(STORAGE_KEY, JSON.stringify(getOtherPendingReads(selection)));
+  storeOptionalValue(
+    getAccountStorage(),
+    STORAGE_KEY,
+    JSON.stringify(getOtherPendingReads(selection)),
+  );
 }
