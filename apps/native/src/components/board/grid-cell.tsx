@@ -13,13 +13,14 @@ interface GridCellProps {
 export function GridCell({ index, columnCount, children }: GridCellProps) {
   const column = index % columnCount;
   const step = (2 * GRID_GUTTER - GRID_GAP) / columnCount;
+  const getPadding = (columnsFromEdge: number) => Math.max(GRID_GUTTER - columnsFromEdge * step, 0);
 
   return (
     <View
       className="grow"
       style={{
-        paddingLeft: GRID_GUTTER - column * step,
-        paddingRight: GRID_GUTTER - (columnCount - 1 - column) * step,
+        paddingLeft: getPadding(column),
+        paddingRight: getPadding(columnCount - 1 - column),
         paddingBottom: GRID_GAP,
       }}
     >
