@@ -199,7 +199,7 @@ describe("weather", () => {
     await open();
 
     expect(screen.getByText("Sea mist")).toBeOnTheScreen();
-    expect(screen.getByText("−2 – 18°C")).toBeOnTheScreen();
+    expect(screen.getByText("−2 to 18°C")).toBeOnTheScreen();
   });
 
   test("weather typed for another date is hidden until it is reviewed", async () => {

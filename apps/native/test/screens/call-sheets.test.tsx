@@ -2,6 +2,7 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import { File } from "expo-file-system";
 import { printToFileAsync } from "expo-print";
 import { shareAsync } from "expo-sharing";
+import { Linking, Platform } from "react-native";
 
 import { createSheetProject, pickDateTime, PIER } from "../call-sheet-fixture";
 import {
@@ -10,6 +11,7 @@ import {
   pressAlertButton,
   pressButton,
   renderApp,
+  runOnServer,
   selectMenuItem,
   setOnline,
   TestServer,
@@ -96,6 +98,38 @@ describe("editor", () => {
     await advanceTime();
 
     expect(project.getRows("scenes")[0].shootDayId).toBe(dayId);
+  });
+
+  test.each(["editor", "viewer"])("the %s role opens directions in the map app", async (role) => {
+    const openURL = jest.spyOn(Linking, "openURL").mockResolvedValue(true);
+    await createSheetProject({ role, sheet: PIER }).open();
+
+    await pressButton("Directions");
+
+    expect(openURL).toHaveBeenLastCalledWith(
+      Platform.select({
+        ios: "https://maps.apple.com/?daddr=50.8,-1.1",
+        android: "geo:50.8,-1.1?q=50.8,-1.1",
+      }),
+    );
+  });
+
+  test("a viewer is not asked to set the location", async () => {
+    await createSheetProject({ role: "viewer" }).open();
+
+    expect(screen.getByText("No weather for this sheet")).toBeOnTheScreen();
+    expect(screen.queryByText(/Set a date and a location/)).toBeNull();
+  });
+
+  test("the location editor loses its Save button when the sheet is deleted", async () => {
+    const { project, dayId, open } = createSheetProject();
+    await open();
+    await pressButton("Set location");
+
+    await runOnServer(() => project.deleteRow("callSheets", dayId));
+
+    expect(screen.getByText("This day has no call sheet")).toBeOnTheScreen();
+    expect(screen.queryByRole("button", { name: "Save" })).toBeNull();
   });
 
   test.each(["status", "viewer"])("the %s role reads the sheet without controls", async (role) => {

@@ -146,6 +146,14 @@ test("the scenes of a deleted day become unscheduled", async () => {
   expect(screen.getByText("3 scenes")).toBeOnTheScreen();
 });
 
+test("a viewer's scene sheet does not truncate the location", async () => {
+  await openPlan({ role: "viewer" });
+
+  await pressButton(/The Pier/);
+
+  expect(screen.getAllByText("Pier 4").at(-1)).not.toHaveProp("numberOfLines");
+});
+
 test.each(["status", "viewer"])("the %s role gets no editing control", async (role) => {
   await openPlan({ role });
 

@@ -1,12 +1,9 @@
-import IconClipboardText from "@tabler/icons-react-native/IconClipboardText";
 import { Stack } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { SheetProps } from "@/components/call-sheets/sheet-props";
-import { EmptyState } from "@/components/ui/empty-state";
-import { HeaderActions } from "@/components/ui/header-actions";
-import { ScrollScreen } from "@/components/ui/scroll-screen";
+import { UnavailableScreen } from "@/components/plan/unavailable-sheet";
 import { useCallSheet } from "@/hooks/use-schedule";
 import { useShootDay } from "@/hooks/use-shoot-day";
 
@@ -24,10 +21,7 @@ export function CallSheetGuard({ dayId, children }: CallSheetGuardProps) {
       {day && sheet ? (
         children({ day, sheet })
       ) : (
-        <ScrollScreen>
-          <HeaderActions />
-          <EmptyState icon={IconClipboardText} title={t(day ? "missing" : "plan:day.missing")} />
-        </ScrollScreen>
+        <UnavailableScreen reason={t(day ? "missing" : "plan:day.missing")} />
       )}
     </>
   );

@@ -21,7 +21,7 @@ export function PickerValue({ icon: Icon, text }: { icon: IconComponent; text: s
   return (
     <View className="min-h-13 flex-row items-center gap-2.5 rounded-xl border border-input bg-card px-3.5 py-3">
       <Icon size={20} color={colors.muted} strokeWidth={1.75} />
-      <Text variant="input" numberOfLines={1} className="shrink grow">
+      <Text variant="input" numberOfLines={2} className="shrink grow">
         {text}
       </Text>
       <IconSelector size={18} color={colors.muted} />

@@ -7,12 +7,17 @@ import { Text } from "@/components/ui/text";
 
 const CLASS_NAME = "min-h-14 justify-center rounded-xl border border-dashed border-input";
 
-type EmptySlotProps = { icon: IconComponent; label: string; onPress: () => void };
+type EmptySlotProps = {
+  icon: IconComponent;
+  label: string;
+  "aria-label"?: string;
+  onPress: () => void;
+};
 
 /** A dashed outline where a card will be, which adds its content. */
-export function EmptySlot({ icon, label, onPress }: EmptySlotProps) {
+export function EmptySlot({ icon, label, ...props }: EmptySlotProps) {
   return (
-    <PressableScale aria-label={label} className={CLASS_NAME} onPress={onPress}>
+    <PressableScale aria-label={label} className={CLASS_NAME} {...props}>
       <ActionRow icon={icon} label={label} />
     </PressableScale>
   );

@@ -28,7 +28,7 @@ export function SceneSheet({ sceneId, dayId }: { sceneId: string; dayId?: string
   return (
     <SheetScreen title={scene ? t("film:sceneTitle", { number: scene.number }) : t("film:noScene")}>
       <Card>
-        <SceneSummary scene={scene} />
+        <SceneSummary scene={scene} isExpanded />
       </Card>
       <SceneShots shots={shots} />
     </SheetScreen>

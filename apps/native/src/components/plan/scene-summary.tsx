@@ -7,6 +7,7 @@ import { ShotFrame } from "@/components/frame/shot-frame";
 import { TimeOfDayLabel } from "@/components/frame/time-of-day-label";
 import { SceneProgress } from "@/components/plan/scene-totals";
 import { Text } from "@/components/ui/text";
+import { usePermissions } from "@/hooks/use-project";
 import { useSceneCoverShotId, useSceneTotals } from "@/hooks/use-scenes";
 import type { Scene } from "@/lib/api/types";
 import { formatSceneName } from "@/lib/format/scene";
@@ -15,13 +16,16 @@ import { colors } from "@/lib/theme";
 type SceneSummaryProps = {
   /** Null for the shots that have no scene. */
   scene: Scene | null;
+  /** Shows the name and the location in full instead of truncating them. */
+  isExpanded?: boolean;
 };
 
-export function SceneSummary({ scene }: SceneSummaryProps) {
+export function SceneSummary({ scene, isExpanded = false }: SceneSummaryProps) {
   const { t, i18n } = useTranslation(["plan", "film"]);
+  const { canEdit } = usePermissions();
   const coverShotId = useSceneCoverShotId(scene?.id ?? null);
   const totals = useSceneTotals(scene?.id ?? null);
-  const subtitle = scene ? scene.locationNote : t("noSceneHint");
+  const subtitle = scene?.locationNote ?? (canEdit ? t("noSceneHint") : "");
 
   return (
     <View className="flex-row items-center gap-3 p-3">
@@ -32,21 +36,25 @@ export function SceneSummary({ scene }: SceneSummaryProps) {
           <IconMovie size={26} color={colors.input} strokeWidth={1.5} />
         )}
         {scene && (
-          <View className="absolute top-1 left-1">
+          <View className="absolute top-1 left-1 max-w-24">
             <SceneBadge number={scene.number} />
           </View>
         )}
       </View>
       <View className="min-h-18 flex-1 justify-between gap-1">
         <View>
-          <View className="flex-row items-center gap-2">
-            <Text variant="input" numberOfLines={2} className="flex-1 font-sans-semibold">
+          <View className="flex-row flex-wrap items-center gap-x-2">
+            <Text
+              variant="input"
+              numberOfLines={isExpanded ? undefined : 2}
+              className="max-w-full grow font-sans-semibold"
+            >
               {formatSceneName(scene, i18n.language)}
             </Text>
             {scene && <TimeOfDayLabel timeOfDay={scene.timeOfDay} />}
           </View>
           {subtitle !== "" && (
-            <Text variant="secondary" numberOfLines={1}>
+            <Text variant="secondary" numberOfLines={isExpanded ? undefined : 1}>
               {subtitle}
             </Text>
           )}

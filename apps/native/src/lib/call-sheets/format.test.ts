@@ -5,12 +5,12 @@ const t = i18n.getFixedT("en", "callSheets");
 
 test.each([
   [11.6, 18.2, "12–18°C"],
-  [-3, 2, "−3 – 2°C"],
+  [-3, 2, "−3 to 2°C"],
   [-0.2, 4, "0–4°C"],
   [null, 18, "18°C"],
   [null, null, ""],
 ])("temperatures %s and %s read %j", (tempMinC, tempMaxC, expected) => {
-  expect(formatTemperatures({ tempMinC, tempMaxC })).toBe(expected);
+  expect(formatTemperatures({ tempMinC, tempMaxC }, t)).toBe(expected);
 });
 
 test("a weather code is translated", () => {

@@ -18,11 +18,15 @@ export function formatWeatherSummary(summary: string, t: TFunction<"callSheets">
   return isWeatherCode(summary) ? t(`weather.code.${summary}`) : summary;
 }
 
-/** Formats as "12–18°C" or "−3 – 2°C". Returns "" when neither temperature is set. */
-export function formatTemperatures({ tempMinC, tempMaxC }: Weather): string {
+/** Formats as "12–18°C" or "−3 to 2°C". Returns "" when neither temperature is set. */
+export function formatTemperatures(
+  { tempMinC, tempMaxC }: Weather,
+  t: TFunction<"callSheets">,
+): string {
   const values = [tempMinC, tempMaxC].filter((value) => value !== null).map(Math.round);
   if (values.length === 0) return "";
-  const separator = values.some((value) => value < 0) ? " – " : "–";
+  // A dash beside a minus sign is ambiguous.
+  const separator = values.some((value) => value < 0) ? t("weather.rangeSeparator") : "–";
   return `${values.join(separator).replaceAll("-", "−")}°C`;
 }
 

@@ -20,7 +20,7 @@ export default {
     message:
       "A call sheet tells the crew where and when, with the weather, the light and the scenes.",
     readOnlyTitle: "No call sheets yet",
-    readOnlyMessage: "They appear here once an editor creates one.",
+    readOnlyMessage: "They appear once an editor creates one.",
   },
   crew: {
     title: "Crew",
@@ -91,6 +91,7 @@ export default {
     summaryPlaceholder: "Dry, wind from the west",
     tempMin: "Min °C",
     tempMax: "Max °C",
+    rangeSeparator: " to ",
     tempInvalid: "Enter −90 to 60.",
     tempOrder: "Lower than the minimum.",
     manualHint: "What you enter here is never replaced by the forecast.",

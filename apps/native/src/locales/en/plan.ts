@@ -55,6 +55,6 @@ export default {
   dayScenes: {
     title: "Scenes for {{day}}",
     emptyTitle: "No scenes yet",
-    emptyMessage: "Add a scene, then choose the day to shoot it.",
+    emptyMessage: "Add a scene to shoot on this day.",
   },
 };

@@ -14,12 +14,12 @@ export default {
   call: "集合",
   moveEarlier: "前移",
   moveLater: "后移",
-  editorsOnly: "只有所有者和编辑者可以修改",
+  editorsOnly: "修改需要编辑权限",
   empty: {
     title: "规划你的拍摄",
     message: "镜头会自动按场次归类。为每场安排拍摄日，就有了拍摄计划。",
     readOnlyTitle: "还没有拍摄计划",
-    readOnlyMessage: "编辑者添加场次和拍摄日后，会显示在这里。",
+    readOnlyMessage: "编辑者添加的场次和拍摄日会显示在此。",
   },
   day: {
     title: "第 {{number}} 天",
@@ -54,6 +54,6 @@ export default {
   dayScenes: {
     title: "{{day}}的场次",
     emptyTitle: "还没有场次",
-    emptyMessage: "先添加场次，再选择在哪一天拍摄。",
+    emptyMessage: "添加一个在这一天拍摄的场次。",
   },
 };

@@ -14,12 +14,12 @@ export default {
   call: "集合",
   moveEarlier: "往前移",
   moveLater: "往後移",
-  editorsOnly: "只有擁有者和編輯者可以變更",
+  editorsOnly: "變更需要編輯權限",
   empty: {
     title: "規劃你的拍攝",
     message: "鏡頭會自動依場次分組。為每場排定拍攝日，就有了拍攝計畫。",
     readOnlyTitle: "還沒有拍攝計畫",
-    readOnlyMessage: "編輯者新增場次和拍攝日後，會顯示在這裡。",
+    readOnlyMessage: "編輯者新增的場次和拍攝日會顯示在此。",
   },
   day: {
     title: "第 {{number}} 天",
@@ -54,6 +54,6 @@ export default {
   dayScenes: {
     title: "{{day}}的場次",
     emptyTitle: "還沒有場次",
-    emptyMessage: "先新增場次，再選擇在哪一天拍攝。",
+    emptyMessage: "新增一個在這一天拍攝的場次。",
   },
 };

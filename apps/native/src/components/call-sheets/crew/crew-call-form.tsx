@@ -1,7 +1,7 @@
 import IconClock from "@tabler/icons-react-native/IconClock";
 import IconTrash from "@tabler/icons-react-native/IconTrash";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { LabelledField, PickerValue } from "@/components/pickers/picker-field";
 import { WallClockPicker } from "@/components/pickers/wall-clock-picker";
@@ -20,6 +20,8 @@ import { colors } from "@/lib/theme";
 export function CrewCallForm({ sheet, crewCall }: { sheet: CallSheet; crewCall?: CrewCall }) {
   const { t } = useTranslation(["callSheets", "common"]);
   const { createRow, updateRow, deleteRow } = useProjectActions();
+  // Large text leaves no room for a phone number beside the call time.
+  const isStacked = useWindowDimensions().fontScale > 1.2;
   const { name = "", role = "", phone = "", callTime = sheet.generalCall } = crewCall ?? {};
   const savedValues = { name, role, phone, callTime };
   const { values, setValues, isInvalid, save, close } = useRowForm({
@@ -77,11 +79,11 @@ export function CrewCallForm({ sheet, crewCall }: { sheet: CallSheet; crewCall?:
         maxCodePoints={CREW_TEXT_LIMITS.role}
         onChangeText={(text) => setValues({ role: text })}
       />
-      <View className="flex-row gap-3">
+      <View className={isStacked ? "gap-5" : "flex-row gap-3"}>
         <TextField
           label={t("crew.phone")}
           inputMode="tel"
-          className="flex-1"
+          className={isStacked ? undefined : "flex-1"}
           value={values.phone}
           maxCodePoints={CREW_TEXT_LIMITS.phone}
           onChangeText={(text) => setValues({ phone: text })}

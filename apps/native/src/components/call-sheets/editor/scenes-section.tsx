@@ -33,8 +33,8 @@ function SceneRow({ scene }: { scene: Scene }) {
           {formatSceneName(scene, i18n.language)}
         </Text>
         <TimeOfDayLabel timeOfDay={scene.timeOfDay} />
+        <SceneSize totals={totals} className="ml-auto" />
       </View>
-      <SceneSize totals={totals} />
     </Pressable>
   );
 }

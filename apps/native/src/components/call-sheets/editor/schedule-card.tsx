@@ -16,24 +16,25 @@ import { formatWallClockDate } from "@/lib/format/date";
 import { getMinuteOffset } from "@/lib/plan/wall-clock";
 import { colors } from "@/lib/theme";
 
+// Larger text would wrap the date inside a word.
+const MAX_CELL_FONT_SCALE = 1.15;
+
 function ScheduleCell({ children, ...props }: WallClockPickerProps) {
   const { canEdit } = usePermissions();
   const content = (
     <View className="flex-row items-center py-2.5 pr-2.5 pl-3.5">
       <View className="flex-1 gap-0.5">
-        <Text variant="label">{props.label}</Text>
+        <Text variant="label" maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}>
+          {props.label}
+        </Text>
         {children}
       </View>
       {canEdit && <IconSelector size={18} color={colors.muted} />}
     </View>
   );
 
-  if (!canEdit) return <View className="flex-1">{content}</View>;
-  return (
-    <WallClockPicker {...props} className="flex-1">
-      {content}
-    </WallClockPicker>
-  );
+  if (!canEdit) return <View className={props.className}>{content}</View>;
+  return <WallClockPicker {...props}>{content}</WallClockPicker>;
 }
 
 /** The date and the general call. Changing the call offers to move the crew's calls with it. */
@@ -56,22 +57,32 @@ export function ScheduleCard({ day, sheet }: SheetProps) {
       <Card className="flex-row">
         <ScheduleCell
           mode="date"
+          className="flex-6"
           label={t("plan:day.date")}
           value={day.date}
           onChange={(date) => updateRow("shootDays", day.id, { date })}
         >
-          <Text variant="heading" className="font-sans-semibold">
+          <Text
+            variant="heading"
+            maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}
+            className="font-sans-semibold"
+          >
             {day.date ? formatWallClockDate(day.date, i18n.language) : t("plan:day.noDate")}
           </Text>
         </ScheduleCell>
         <View className="w-px bg-border" />
         <ScheduleCell
           mode="time"
+          className="flex-5"
           label={t("generalCall")}
           value={sheet.generalCall}
           onChange={changeGeneralCall}
         >
-          <Text variant="heading" className="font-mono-semibold text-primary">
+          <Text
+            variant="heading"
+            maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}
+            className="font-mono-semibold text-primary"
+          >
             {sheet.generalCall}
           </Text>
         </ScheduleCell>

@@ -38,7 +38,7 @@ function SheetSummary({ day, sheet }: SheetProps) {
   const crewCount = useCrewCalls(sheet.id).length;
   const sceneCount = useScenes().filter((scene) => scene.shootDayId === day.id).length;
   const weather = getCurrentWeather(sheet, day.date);
-  const temperatures = weather && formatTemperatures(weather);
+  const temperatures = weather && formatTemperatures(weather, t);
 
   return (
     <PressableScale testID="call-sheet-card" onPress={() => openDayRoute("call-sheet", day.id)}>
@@ -52,7 +52,7 @@ function SheetSummary({ day, sheet }: SheetProps) {
           </View>
           <View className="flex-1 flex-row items-center gap-2 p-3.5">
             <IconMapPin size={20} color={colors.muted} />
-            <Text variant="input" numberOfLines={3} className="flex-1 font-sans-medium">
+            <Text variant="input" numberOfLines={3} className="min-w-0 flex-1 font-sans-medium">
               {formatPlace(sheet, t)}
             </Text>
           </View>
@@ -81,7 +81,12 @@ export function CallSheetCard({ day }: { day: LabelledDay }) {
       {sheet ? (
         <SheetSummary day={day} sheet={sheet} />
       ) : (
-        <EmptySlot icon={IconPlus} label={t("create")} onPress={() => createCallSheet(day.id)} />
+        <EmptySlot
+          icon={IconPlus}
+          label={t("create")}
+          aria-label={t("createForDay", { day: day.title })}
+          onPress={() => createCallSheet(day.id)}
+        />
       )}
     </>
   );

@@ -36,8 +36,14 @@ export function CurrentPositionButton({ onFound }: { onFound: (coordinate: Coord
         loading={isPending}
         onPress={() => mutate()}
       />
-      {data === null && <Notice message={t("location.permissionDenied")} action={settingsButton} />}
-      {isError && <Notice message={t("location.positionFailed")} />}
+      {data === null && (
+        <Notice
+          className="border border-input"
+          message={t("location.permissionDenied")}
+          action={settingsButton}
+        />
+      )}
+      {isError && <Notice className="border border-input" message={t("location.positionFailed")} />}
     </View>
   );
 }

@@ -6,6 +6,7 @@ import { useTranslation } from "react-i18next";
 import { Linking, Pressable, View } from "react-native";
 
 import { TextAction } from "@/components/call-sheets/text-action";
+import { IconButton } from "@/components/ui/icon-button";
 import { Text } from "@/components/ui/text";
 import { usePlanRoutes } from "@/hooks/use-plan-routes";
 import { usePermissions } from "@/hooks/use-project";
@@ -50,28 +51,43 @@ export function LocationSummary({ sheet }: { sheet: CallSheet }) {
           </View>
         </Pressable>
       )}
-      <View className="min-h-12 flex-row items-center gap-2 px-3.5">
-        <IconMapPin size={20} color={colors.muted} strokeWidth={1.75} />
-        <Text
-          selectable
-          className={cn("flex-1 py-2 font-sans-medium", !hasLocation && "text-muted")}
-        >
-          {formatPlace(sheet, t)}
-        </Text>
-        {canEdit && (
-          <TextAction
-            icon={IconSearch}
-            label={t(hasLocation ? "location.change" : "location.choose")}
-            onPress={openEditor}
-          />
-        )}
-        {!canEdit && pin && (
-          <TextAction
-            icon={IconNavigation}
-            label={t("location.directions")}
-            onPress={() => openDirections(pin)}
-          />
-        )}
+      {/* A long address takes the full width, and the actions move below it. */}
+      <View className="flex-row flex-wrap items-center justify-end gap-x-2 px-3.5">
+        <View className="min-h-12 max-w-full grow flex-row items-center gap-2">
+          <IconMapPin size={20} color={colors.muted} strokeWidth={1.75} />
+          <Text
+            selectable
+            className={cn("min-w-0 shrink py-2 font-sans-medium", !hasLocation && "text-muted")}
+          >
+            {formatPlace(sheet, t)}
+          </Text>
+        </View>
+        <View className="flex-row items-center gap-2">
+          {canEdit && (
+            <TextAction
+              icon={IconSearch}
+              label={t(hasLocation ? "location.change" : "location.choose")}
+              onPress={openEditor}
+            />
+          )}
+          {/* An editor's row has no room for a second labelled action. */}
+          {canEdit && pin && (
+            <IconButton
+              icon={IconNavigation}
+              variant="tint"
+              label={t("location.directions")}
+              className="-mr-2"
+              onPress={() => openDirections(pin)}
+            />
+          )}
+          {!canEdit && pin && (
+            <TextAction
+              icon={IconNavigation}
+              label={t("location.directions")}
+              onPress={() => openDirections(pin)}
+            />
+          )}
+        </View>
       </View>
     </View>
   );

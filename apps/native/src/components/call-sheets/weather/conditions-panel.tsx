@@ -46,8 +46,9 @@ export function ConditionsPanel({ sheet, conditions }: ConditionsPanelProps) {
 
   return (
     <View testID="conditions" className="px-3.5 pt-3">
-      <View className="min-h-12 flex-row items-center gap-2">
-        <View className="flex-1">
+      {/* Weather that is too wide to share the row moves the sun times below it. */}
+      <View className="min-h-12 flex-row flex-wrap content-center items-center justify-center gap-2">
+        <View className={weather ? "max-w-full grow" : "flex-1"}>
           <WeatherReadout weather={weather} status={status} />
         </View>
         {sunTimes && <SunReadout sunTimes={sunTimes} generalCall={sheet.generalCall} />}

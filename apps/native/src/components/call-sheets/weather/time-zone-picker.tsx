@@ -19,7 +19,7 @@ import { timeZonesQuery } from "@/lib/call-sheets/queries";
 import { colors } from "@/lib/theme";
 
 export function TimeZonePicker({ sheet }: SheetProps) {
-  const { t } = useTranslation("callSheets");
+  const { t } = useTranslation(["callSheets", "common"]);
   const { updateRow } = useProjectActions();
   const goBack = useGoBack();
   const isOnline = useIsOnline();
@@ -38,7 +38,7 @@ export function TimeZonePicker({ sheet }: SheetProps) {
     if (data) return <Notice className="mx-4" message={t("timeZone.noResults")} />;
     if (!isOnline) return <Notice className="mx-4" message={t("timeZone.offline")} />;
     if (error) return <ErrorState error={error} onRetry={refetch} />;
-    return <ActivityIndicator color={colors.muted} />;
+    return <ActivityIndicator aria-label={t("common:loading")} color={colors.muted} />;
   }
 
   return (

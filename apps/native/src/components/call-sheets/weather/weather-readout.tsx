@@ -6,6 +6,7 @@ import { View } from "react-native";
 import { getWeatherIcon } from "@/components/call-sheets/weather/weather-icon";
 import { Skeleton } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
+import { usePermissions } from "@/hooks/use-project";
 import { formatTemperatures, formatWeatherSummary } from "@/lib/call-sheets/format";
 import type { Conditions } from "@/lib/call-sheets/weather-status";
 import { formatDate, toWallClockDate, toWallClockTime } from "@/lib/format/date";
@@ -19,6 +20,7 @@ function formatFetchTime(timestamp: string, language: string): string {
 
 export function WeatherReadout({ weather, status }: Pick<Conditions, "weather" | "status">) {
   const { t, i18n } = useTranslation("callSheets");
+  const { canEdit } = usePermissions();
 
   if (status === "loading") {
     return (
@@ -31,13 +33,16 @@ export function WeatherReadout({ weather, status }: Pick<Conditions, "weather" |
   }
 
   if (!weather) {
-    // ConditionsPanel explains these two in a row of their own.
+    // ConditionsPanel explains "failed" and "outdated" in a row of their own.
     const hasOwnRow = status === null || status === "failed" || status === "outdated";
+    const isEditorPrompt = status === "incomplete" || status === "notConfigured";
     return (
       <View className="flex-row items-center gap-2.5">
         <IconCloudOff size={22} color={colors.muted} strokeWidth={1.75} />
         <Text variant="secondary" className="flex-1">
-          {t(hasOwnRow ? "weather.none" : `weather.status.${status}`)}
+          {t(
+            hasOwnRow || (isEditorPrompt && !canEdit) ? "weather.none" : `weather.status.${status}`,
+          )}
         </Text>
       </View>
     );
@@ -49,7 +54,7 @@ export function WeatherReadout({ weather, status }: Pick<Conditions, "weather" |
       <View className="mb-1 flex-row flex-wrap items-center gap-x-1.5">
         {createElement(getWeatherIcon(weather), { size: 24, color: colors.foreground })}
         <Text variant="heading" className="font-mono-semibold">
-          {formatTemperatures(weather)}
+          {formatTemperatures(weather, t)}
         </Text>
       </View>
       <Text variant="secondary" className="text-foreground">

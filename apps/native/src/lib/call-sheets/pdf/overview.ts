@@ -40,7 +40,7 @@ function renderWeather({ weather, status }: Conditions, t: Translate): Html[] {
   const icon = weather.weatherSummary === "clear" ? "sun" : "weather";
   return [
     renderFact(t("weather.title"), icon, formatWeatherSummary(weather.weatherSummary, t)),
-    renderFact(t("pdf.temperature"), "temperature", formatTemperatures(weather), "mono"),
+    renderFact(t("pdf.temperature"), "temperature", formatTemperatures(weather, t), "mono"),
   ];
 }
 

@@ -6,7 +6,7 @@ import { LocationEditor } from "@/components/call-sheets/location/location-edito
 export default function LocationScreen() {
   const { dayId } = useLocalSearchParams<{ dayId: string }>();
   return (
-    <EditableSheetGuard dayId={dayId}>
+    <EditableSheetGuard dayId={dayId} isPushed>
       {(props) => <LocationEditor {...props} />}
     </EditableSheetGuard>
   );
