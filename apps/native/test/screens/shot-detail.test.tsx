@@ -106,6 +106,15 @@ describe("fields", () => {
 
     expect(screen.getByText("This shot was deleted")).toBeOnTheScreen();
   });
+
+  test("offline, a shot that is not in the cache is not reported as deleted", async () => {
+    const { server, project } = await openShot();
+    await renderApp({ server, route: `/projects/${project.id}/shots/uncached-shot` });
+
+    await setOnline(false);
+
+    expect(screen.getByText("This shot isn’t on this device")).toBeOnTheScreen();
+  });
 });
 
 describe("roles", () => {
@@ -191,6 +200,30 @@ describe("gallery", () => {
     await pressButton("Try again");
 
     expect(refuseUpload).toHaveBeenCalledTimes(2);
+  });
+
+  test("a refused upload states its reason", async () => {
+    const { server } = await openShot();
+    server.addRoute("POST", "/projects/:projectId/shots/:shotId/images", () => {
+      throw new HttpError(400, "image_limit_reached");
+    });
+
+    await selectMenuItem("Add image", "Choose photos");
+
+    expect(screen.getByText("Upload failed. A shot holds up to 6 images.")).toBeOnTheScreen();
+  });
+
+  test("offline, the full-screen view explains an image that is not cached", async () => {
+    const { server, project, shotId } = await openShot();
+    server.addRoute("GET", "/projects/:projectId/images/:id/:size", () => {
+      throw new HttpError(404, "image_not_found");
+    });
+    await runOnServer(() => project.addRow("images", { shotId }));
+    await setOnline(false);
+
+    await pressButton("View full screen");
+
+    expect(screen.getByText("This image loads when you’re back online")).toBeOnTheScreen();
   });
 
   test("an image moves later", async () => {

@@ -1,33 +1,25 @@
-import IconMovieOff from "@tabler/icons-react-native/IconMovieOff";
-import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
+import { ActivityIndicator } from "react-native";
 
-import { Button } from "@/components/ui/button";
-import { EmptyState } from "@/components/ui/empty-state";
+import { MissingShotState } from "@/components/comments/missing-shot-state";
 import { HeaderActions } from "@/components/ui/header-actions";
-import { Screen } from "@/components/ui/screen";
-import { useProjectId } from "@/hooks/use-project";
+import { ScrollScreen } from "@/components/ui/scroll-screen";
+import { useHasRefreshed } from "@/hooks/use-has-refreshed";
+import { colors } from "@/lib/theme";
 
 export function MissingShot() {
-  const { t } = useTranslation("shots");
-  const projectId = useProjectId();
+  const { t } = useTranslation("common");
+  const hasRefreshed = useHasRefreshed();
 
   return (
-    <Screen>
+    <ScrollScreen className="justify-center">
       {/* Removes the menu of a shot that was deleted while it was open. */}
       <HeaderActions />
-      <EmptyState
-        icon={IconMovieOff}
-        title={t("detail.missingTitle")}
-        message={t("detail.missingMessage")}
-        action={
-          <Button
-            variant="secondary"
-            label={t("detail.backToList")}
-            onPress={() => router.dismissTo(`/projects/${projectId}/shot-list`)}
-          />
-        }
-      />
-    </Screen>
+      {hasRefreshed ? (
+        <MissingShotState />
+      ) : (
+        <ActivityIndicator aria-label={t("loading")} color={colors.muted} />
+      )}
+    </ScrollScreen>
   );
 }

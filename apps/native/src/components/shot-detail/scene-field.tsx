@@ -21,7 +21,7 @@ export function SceneField({ shot }: { shot: Shot }) {
 
   const content = (
     <View className="min-h-12 flex-row items-center gap-2 px-3">
-      <Text className="mr-auto">{t("field.sceneId")}</Text>
+      <Text className="mr-auto shrink-0">{t("field.sceneId")}</Text>
       {scene && <SceneBadge number={scene.number} />}
       <Text numberOfLines={1} className="text-muted shrink">
         {scene ? scene.name : t("noScene", { ns: "film" })}

@@ -64,18 +64,14 @@ export function GalleryStrip({ shotId, selectedIndex, onSelect }: GalleryStripPr
       })}
       {canEdit && images.length < MAX_IMAGES_PER_SHOT && (
         <AddImageMenu shotId={shotId}>
-          <View className="bg-surface-elevated h-11 min-w-13 flex-row items-center justify-center gap-2 rounded-lg px-3.5">
+          <View className="bg-surface-elevated h-11 flex-row items-center justify-center gap-2 rounded-lg px-3">
             <IconPhotoPlus size={20} color={colors.foreground} />
             {images.length === 0 && <Text className="font-sans-medium">{t("image.add")}</Text>}
           </View>
         </AddImageMenu>
       )}
       {canEdit && (
-        <Text
-          variant="mono"
-          maxFontSizeMultiplier={1.15}
-          className="text-muted ml-auto shrink-0 pl-1"
-        >
+        <Text variant="mono" maxFontSizeMultiplier={1.15} className="text-muted ml-auto shrink-0">
           {images.length}/{MAX_IMAGES_PER_SHOT}
         </Text>
       )}

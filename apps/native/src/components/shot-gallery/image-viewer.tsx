@@ -1,38 +1,15 @@
 import IconChevronLeft from "@tabler/icons-react-native/IconChevronLeft";
 import IconChevronRight from "@tabler/icons-react-native/IconChevronRight";
 import IconX from "@tabler/icons-react-native/IconX";
-import { Image } from "expo-image";
 import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { FlatList, Modal, ScrollView, useWindowDimensions, View } from "react-native";
+import { FlatList, Modal, useWindowDimensions, View } from "react-native";
 import { SafeAreaProvider, SafeAreaView } from "react-native-safe-area-context";
 
+import { ImagePage } from "@/components/shot-gallery/image-page";
 import { IconButton } from "@/components/ui/icon-button";
 import { Text } from "@/components/ui/text";
-import { useImageSource } from "@/hooks/use-images";
 import { useKeyboardShortcuts } from "@/hooks/use-keyboard-shortcuts";
-import { useProjectId } from "@/hooks/use-project";
-
-function ImagePage({ imageId, label }: { imageId: string; label: string }) {
-  const { width, height } = useWindowDimensions();
-  const source = useImageSource({ projectId: useProjectId(), imageId, size: "full" });
-
-  return (
-    <ScrollView
-      maximumZoomScale={4}
-      centerContent
-      showsVerticalScrollIndicator={false}
-      style={{ width }}
-    >
-      <Image
-        source={source}
-        accessibilityLabel={label}
-        contentFit="contain"
-        style={{ width, height }}
-      />
-    </ScrollView>
-  );
-}
 
 type ImageViewerProps = { imageIds: string[]; initialIndex: number; onClose: () => void };
 
@@ -57,6 +34,7 @@ export function ImageViewer({ imageIds, initialIndex, onClose }: ImageViewerProp
 
   return (
     <Modal
+      aria-label={t("image.view")}
       animationType="fade"
       supportedOrientations={["portrait", "landscape"]}
       statusBarTranslucent
@@ -65,13 +43,15 @@ export function ImageViewer({ imageIds, initialIndex, onClose }: ImageViewerProp
     >
       <SafeAreaProvider style={{ backgroundColor: "black" }}>
         <FlatList
+          // A rotation keeps the scroll offset, which then points between two pages.
+          key={width}
           ref={listRef}
           horizontal
           pagingEnabled
           showsHorizontalScrollIndicator={false}
           data={imageIds}
           keyExtractor={(imageId) => imageId}
-          initialScrollIndex={initialIndex}
+          initialScrollIndex={index}
           getItemLayout={(_imageIds, pageIndex) => ({
             index: pageIndex,
             length: width,

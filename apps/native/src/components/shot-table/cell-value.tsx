@@ -3,10 +3,9 @@ import { View } from "react-native";
 
 import { ShotDialogue } from "@/components/board/shot-dialogue";
 import { CommentCount } from "@/components/comments/comment-count";
-import { SceneBadge } from "@/components/frame/scene-badge";
 import { StatusIcon } from "@/components/frame/status-icon";
 import { ShotContentText } from "@/components/shot-list/shot-content-text";
-import { CELL_PADDING_CLASS } from "@/components/shot-table/column-classes";
+import { CELL_PADDING_CLASS, MAX_COLUMN_FONT_SCALE } from "@/components/shot-table/column-classes";
 import { Text } from "@/components/ui/text";
 import { useScene } from "@/hooks/use-scenes";
 import type { Shot } from "@/lib/api/types";
@@ -23,17 +22,25 @@ function SceneValue({ shot, isSceneStart }: CellProps) {
 
   return (
     <>
-      {isSceneStart ? (
-        <SceneBadge number={scene.number} />
-      ) : (
+      {/* Unlike SceneBadge it wraps, because a tablet's column fits six characters. */}
+      <View
+        className={cn(
+          "max-w-full min-w-5.5 rounded-md px-0.5 py-0.75 lg:px-1",
+          isSceneStart && "bg-foreground",
+        )}
+      >
         <Text
           variant="mono"
-          numberOfLines={1}
-          className="text-muted max-w-full min-w-5.5 shrink-0 text-center"
+          numberOfLines={2}
+          maxFontSizeMultiplier={1}
+          className={cn(
+            "text-center",
+            isSceneStart ? "font-mono-semibold text-background" : "text-muted",
+          )}
         >
           {scene.number}
         </Text>
-      )}
+      </View>
       <View className="hidden shrink lg:flex">
         <Text
           variant="secondary"
@@ -54,13 +61,18 @@ function StatusValue({ shot }: CellProps) {
       <StatusIcon status={shot.status} size={16} />
       <Text
         variant="caption"
+        maxFontSizeMultiplier={MAX_COLUMN_FONT_SCALE}
         className="font-sans-semibold hidden xl:flex"
         style={{ color: colors.status[shot.status] }}
       >
         {t(`status.${shot.status}`)}
       </Text>
       {shot.takes > 0 && (
-        <Text variant="mono" className="text-muted ml-auto">
+        <Text
+          variant="mono"
+          maxFontSizeMultiplier={MAX_COLUMN_FONT_SCALE}
+          className="text-muted ml-auto"
+        >
           ×{shot.takes}
         </Text>
       )}
@@ -73,13 +85,13 @@ function ColumnValue(props: CellProps) {
   const { shot, number, column } = props;
   const isDropped = shot.status === "dropped";
 
-  function renderMono(text: string, className: string) {
+  function renderMono(text: string, className: string, numberOfLines = 1) {
     return (
       <Text
         variant="mono"
-        numberOfLines={1}
-        maxFontSizeMultiplier={1.1}
-        className={cn("flex-1", className, isDropped && "text-muted")}
+        numberOfLines={numberOfLines}
+        maxFontSizeMultiplier={MAX_COLUMN_FONT_SCALE}
+        className={cn("min-w-0 flex-1", className, isDropped && "text-muted")}
       >
         {text}
       </Text>
@@ -88,7 +100,7 @@ function ColumnValue(props: CellProps) {
 
   switch (column) {
     case "number":
-      return renderMono(number, "text-muted");
+      return renderMono(number, "text-muted", 2);
     case "sceneId":
       return <SceneValue {...props} />;
     case "content":

@@ -1,13 +1,16 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { NewSceneInput } from "@/components/shot-entry/new-scene-input";
 import { getSceneId, useFieldOptions } from "@/components/shot-fields/use-field-options";
 import { COLUMN_CLASSES } from "@/components/shot-table/column-classes";
 import { EntrySelect } from "@/components/shot-table/entry-select";
+import { useScene } from "@/hooks/use-scenes";
 
 const NEW_SCENE = "new";
+// The `lg` breakpoint, below which the column shows scene numbers without their names.
+const MIN_WIDTH_FOR_NAME = 1024;
 
 type EntrySceneSelectProps = {
   sceneId: string | null;
@@ -26,6 +29,8 @@ export function EntrySceneSelect({
   const [isCreating, setIsCreating] = useState(false);
   const options = useFieldOptions().sceneId;
   const selectedOption = options.find(({ value }) => value === sceneId) ?? options[0];
+  const scene = useScene(sceneId);
+  const hasRoomForName = useWindowDimensions().width >= MIN_WIDTH_FOR_NAME;
 
   if (isCreating) {
     return (
@@ -46,7 +51,7 @@ export function EntrySceneSelect({
     <View className={COLUMN_CLASSES.sceneId}>
       <EntrySelect
         label={t("field.sceneId")}
-        text={selectedOption.label}
+        text={hasRoomForName ? selectedOption.label : (scene?.number ?? "–")}
         value={selectedOption.value}
         options={[...options, { value: NEW_SCENE, label: `+ ${t("entry.newScene")}` }]}
         onChange={(value) =>

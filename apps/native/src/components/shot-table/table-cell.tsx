@@ -54,9 +54,18 @@ function ActiveCellControl({
 
 /** Pressing an editable cell edits it in place. Pressing any other opens the shot. */
 export function TableCell({ activeCell, isEditable, ...cellProps }: TableCellProps) {
+  const { t } = useTranslation(["shots", "film"]);
   const projectId = useProjectId();
   const setActiveCell = useSetAtom(activeCellAtom);
-  const { shot, column } = cellProps;
+  const { shot, number, column } = cellProps;
+
+  /** Names a cell that may show no text. Any other is named by its text. */
+  function getAccessibilityLabel(): string | undefined {
+    if (column === "status")
+      return `${t(`film:status.${shot.status}`)}, ${t("field.takes")} ${shot.takes}`;
+    const isBlank = column !== "number" && !shot[column];
+    return isBlank ? t("table.blankCell", { field: t(`field.${column}`), number }) : undefined;
+  }
 
   if (activeCell) {
     return (
@@ -70,6 +79,7 @@ export function TableCell({ activeCell, isEditable, ...cellProps }: TableCellPro
     <Pressable
       testID={`cell-${column}`}
       role="button"
+      aria-label={getAccessibilityLabel()}
       // The arrow keys move between cells, so that Tab from outside does not visit each one.
       tabIndex={column === "number" ? 0 : -1}
       className={cn(

@@ -13,7 +13,7 @@ import {
 import { EntryImageButton } from "@/components/shot-entry/entry-image-button";
 import { EntryInput } from "@/components/shot-entry/entry-input";
 import { useFieldOptions } from "@/components/shot-fields/use-field-options";
-import { COLUMN_CLASSES } from "@/components/shot-table/column-classes";
+import { COLUMN_CLASSES, MAX_COLUMN_FONT_SCALE } from "@/components/shot-table/column-classes";
 import { EntrySceneSelect } from "@/components/shot-table/entry-scene-select";
 import { EntrySelect } from "@/components/shot-table/entry-select";
 import { Button } from "@/components/ui/button";
@@ -75,6 +75,7 @@ export function TableEntryRow({ entry, contentInputRef }: TableEntryRowProps) {
       onChangeText: (text: string) => updateDraft({ [field]: text }),
       onFocus: () => hasActiveCell && setActiveCell(null),
       isInvalid: entry.error?.field === field,
+      maxFontSizeMultiplier: MAX_COLUMN_FONT_SCALE,
       onSubmit: submit,
     };
   }
@@ -89,7 +90,8 @@ export function TableEntryRow({ entry, contentInputRef }: TableEntryRowProps) {
     >
       <Text
         variant="mono"
-        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_COLUMN_FONT_SCALE}
+        numberOfLines={2}
         className={cn("font-mono-semibold text-primary pl-1.5 xl:pl-2.5", COLUMN_CLASSES.number)}
       >
         {number}

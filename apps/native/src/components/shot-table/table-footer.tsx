@@ -1,6 +1,6 @@
 import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { Platform, View } from "react-native";
 
 import { AttachedImages } from "@/components/shot-entry/attached-images";
 import { EntryStatus } from "@/components/shot-entry/entry-status";
@@ -11,14 +11,14 @@ import { cellErrorAtom, hasActiveCellAtom } from "@/lib/shot-table/active-cell";
 
 function KeyHint({ keys, label }: { keys: string; label: string }) {
   return (
-    <View className="mr-3 flex-row items-center gap-1.5">
+    <View className="mr-3 shrink flex-row items-center gap-1.5">
       <Text
         variant="mono"
-        className="bg-surface-elevated text-muted overflow-hidden rounded-sm px-1.5"
+        className="bg-surface-elevated text-muted shrink-0 overflow-hidden rounded-sm px-1.5"
       >
         {keys}
       </Text>
-      <Text variant="secondary" numberOfLines={1}>
+      <Text variant="secondary" numberOfLines={1} className="shrink">
         {label}
       </Text>
     </View>
@@ -36,6 +36,10 @@ function TableHints() {
         {cellError}
       </Text>
     );
+  }
+  // Only a browser reports Tab, Escape and the arrow keys.
+  if (Platform.OS !== "web") {
+    return !isCellActive && <KeyHint keys="Enter" label={t("table.enterHint")} />;
   }
   if (isCellActive) {
     return (

@@ -19,7 +19,7 @@ export function TableHeading() {
             <Text
               variant="label"
               numberOfLines={1}
-              maxFontSizeMultiplier={1.1}
+              maxFontSizeMultiplier={1}
               className={cn(
                 "text-[10px] leading-[14px] tracking-normal xl:text-[11px] xl:tracking-[0.8px]",
                 isNumericColumn(column) ? "pr-1.5 text-right xl:pr-2.5" : "pl-1.5 xl:pl-2.5",

@@ -4,7 +4,11 @@ import type { TextInputInstance } from "react-native";
 
 import { AUTO_HEIGHT_CLASS, ShotTextInput } from "@/components/shot-fields/shot-text-input";
 import { ActiveCellFrame } from "@/components/shot-table/active-cell-frame";
-import { CELL_PADDING_CLASS, isNumericColumn } from "@/components/shot-table/column-classes";
+import {
+  CELL_PADDING_CLASS,
+  MAX_COLUMN_FONT_SCALE,
+  isNumericColumn,
+} from "@/components/shot-table/column-classes";
 import { useFieldEditor } from "@/hooks/use-field-editor";
 import { useFocusOnMount } from "@/hooks/use-focus-on-mount";
 import type { Shot } from "@/lib/api/types";
@@ -57,6 +61,7 @@ export function TextCellEditor({ shot, cell, field, label }: TextCellEditorProps
         ref={inputRef}
         aria-label={label}
         multiline={!isNumeric}
+        maxFontSizeMultiplier={MAX_COLUMN_FONT_SCALE}
         inputMode={isNumeric ? "decimal" : "text"}
         submitBehavior="blurAndSubmit"
         value={editor.text}

@@ -80,6 +80,7 @@ export default {
   },
   table: {
     cell: "{{field}}, shot {{number}}",
+    blankCell: "{{field}} of shot {{number}}, empty",
     enterHint: "saves and starts the next shot",
     tabHint: "next field",
     editHint: "edits, then saves",
@@ -104,6 +105,8 @@ export default {
     removeMessage: "It is removed for everyone in the project.",
     pending: "Waiting to upload",
     failed: "Upload failed",
+    failedWithReason: "Upload failed. {{reason}}",
+    offline: "This image loads when you’re back online",
     retry: "Try again",
     limit: "A shot holds up to {{limit}} images",
     unreadable: "That file can’t be read as an image",
@@ -119,9 +122,6 @@ export default {
     removeTake: "Remove a take",
     previous: "Previous shot",
     next: "Next shot",
-    missingTitle: "This shot was deleted",
-    missingMessage: "It is no longer in the shot list.",
-    backToList: "Go to Shot List",
   },
   numbers: {
     title: "Shot numbers",

@@ -80,6 +80,7 @@ export default {
   },
   table: {
     cell: "{{field}}，镜头 {{number}}",
+    blankCell: "镜头 {{number}} 的{{field}}，未填写",
     enterHint: "保存并开始下一个镜头",
     tabHint: "下一栏",
     editHint: "编辑或保存",
@@ -104,6 +105,8 @@ export default {
     removeMessage: "项目中的所有成员都将看不到它。",
     pending: "等待上传",
     failed: "上传失败",
+    failedWithReason: "上传失败。{{reason}}",
+    offline: "联网后会加载这张图片",
     retry: "重试",
     limit: "每个镜头最多 {{limit}} 张图片",
     unreadable: "无法将该文件读取为图片",
@@ -119,9 +122,6 @@ export default {
     removeTake: "减一条",
     previous: "上一个镜头",
     next: "下一个镜头",
-    missingTitle: "这个镜头已被删除",
-    missingMessage: "它已不在分镜表中。",
-    backToList: "前往分镜表",
   },
   numbers: {
     title: "镜号",

@@ -80,6 +80,7 @@ export default {
   },
   table: {
     cell: "{{field}}，鏡頭 {{number}}",
+    blankCell: "鏡頭 {{number}} 的{{field}}，未填寫",
     enterHint: "儲存並開始下一個鏡頭",
     tabHint: "下一欄",
     editHint: "編輯或儲存",
@@ -104,6 +105,8 @@ export default {
     removeMessage: "專案中的所有成員都將看不到它。",
     pending: "等待上傳",
     failed: "上傳失敗",
+    failedWithReason: "上傳失敗。{{reason}}",
+    offline: "連線後會載入這張圖片",
     retry: "再試一次",
     limit: "每個鏡頭最多 {{limit}} 張圖片",
     unreadable: "無法將這個檔案讀取為圖片",
@@ -119,9 +122,6 @@ export default {
     removeTake: "減少一次",
     previous: "上一個鏡頭",
     next: "下一個鏡頭",
-    missingTitle: "這個鏡頭已被刪除",
-    missingMessage: "它已不在分鏡表中。",
-    backToList: "前往分鏡表",
   },
   numbers: {
     title: "鏡號",
