@@ -223,7 +223,7 @@ describe("mention picker", () => {
 
     await typeComment("@");
 
-    expect(screen.getByText("No one else is in this project yet.")).toBeOnTheScreen();
+    expect(screen.getByText(/No one else is in this project yet/)).toBeOnTheScreen();
   });
 });
 

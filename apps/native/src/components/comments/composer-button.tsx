@@ -17,7 +17,7 @@ export function ComposerButton({ icon: Icon, label, variant, ...props }: Compose
   return (
     <PressableScale
       aria-label={label}
-      className={cn("size-11 items-center justify-center rounded-xl", className)}
+      className={cn("size-11.5 items-center justify-center rounded-xl", className)}
       {...props}
     >
       <Icon size={22} color={props.disabled ? colors.input : color} />

@@ -18,7 +18,7 @@ export function ComposerInput({ segments, keyActions: _keyActions, ...props }: C
       selectionColor={colors.primary}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       textAlignVertical="center"
-      className="text-foreground min-h-10.5 px-3 py-2.5 font-sans text-[17px]"
+      className="text-foreground min-h-11 px-3 py-2.5 font-sans text-[17px]"
       style={{ maxHeight: MAX_INPUT_HEIGHT }}
       {...props}
     >

@@ -8,10 +8,9 @@ import { SegmentSpans } from "@/components/comments/segment-spans";
 import { Text } from "@/components/ui/text";
 import { joinSegments } from "@/lib/comments/comment-body";
 import { colors } from "@/lib/theme";
+import { isImeKeyEvent } from "@/utils/is-ime-key-event";
 
-const SHARED_CLASS_NAME = "px-3 py-2.5 font-sans text-[17px] leading-[22px]";
-// Safari reports the Enter that ends an IME composition with this code and `isComposing` false.
-const IME_KEY_CODE = 229;
+const SHARED_CLASS_NAME = "px-3 py-2.75 font-sans text-[17px] leading-[22px]";
 
 /**
  * A textarea can neither style parts of its value nor grow, so it is laid with transparent text over
@@ -19,9 +18,9 @@ const IME_KEY_CODE = 229;
  */
 export function ComposerInput({ segments, keyActions, ...props }: ComposerInputProps) {
   const handleKeyPress = (event: TextInputKeyPressEvent) => {
-    const { key, shiftKey, isComposing, keyCode } = event.nativeEvent as unknown as KeyboardEvent;
-    const action = keyActions[key];
-    if (!action || shiftKey || isComposing || keyCode === IME_KEY_CODE) return;
+    const keyEvent = event.nativeEvent as unknown as KeyboardEvent;
+    const action = keyActions[keyEvent.key];
+    if (!action || keyEvent.shiftKey || isImeKeyEvent(keyEvent)) return;
     event.preventDefault();
     action();
   };

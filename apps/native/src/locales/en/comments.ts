@@ -17,7 +17,7 @@ export default {
     mention: "Mention a member",
     send: "Send comment",
   },
-  picker: { noMembers: "No one else is in this project yet." },
+  picker: { noMembers: "No one else is in this project yet. Invite your crew from Members." },
   state: { sending: "Sending…", queued: "Sends when you’re online" },
   actions: {
     open: "Actions for the comment by {{name}}",

@@ -8,8 +8,8 @@ export default {
   preview: { empty: "给剧组留个言", latest: "{{name}}：{{body}}" },
   empty: {
     title: "还没有评论",
-    shot: "为这个镜头留言。输入 @ 可以提醒剧组成员。",
-    project: "在这里讨论整个项目。输入 @ 可以提醒剧组成员。",
+    shot: "为这个镜头留言，输入 @ 可提醒成员。",
+    project: "讨论整个项目，输入 @ 可提醒成员。",
   },
   composer: {
     label: "评论",
@@ -17,7 +17,7 @@ export default {
     mention: "提及成员",
     send: "发送评论",
   },
-  picker: { noMembers: "这个项目还没有其他成员。" },
+  picker: { noMembers: "这个项目还没有其他成员，可在“成员”页邀请。" },
   state: { sending: "发送中…", queued: "联网后发送" },
   actions: {
     open: "{{name}} 的评论的操作",

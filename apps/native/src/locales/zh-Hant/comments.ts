@@ -8,8 +8,8 @@ export default {
   preview: { empty: "留言給劇組", latest: "{{name}}：{{body}}" },
   empty: {
     title: "還沒有留言",
-    shot: "為這個鏡頭留言。輸入 @ 可以通知劇組成員。",
-    project: "在這裡討論整個專案。輸入 @ 可以通知劇組成員。",
+    shot: "為這個鏡頭留言，輸入 @ 可通知成員。",
+    project: "討論整個專案，輸入 @ 可通知成員。",
   },
   composer: {
     label: "留言",
@@ -17,7 +17,7 @@ export default {
     mention: "提及成員",
     send: "送出留言",
   },
-  picker: { noMembers: "這個專案還沒有其他成員。" },
+  picker: { noMembers: "專案還沒有其他成員，可在「成員」頁邀請。" },
   state: { sending: "傳送中…", queued: "連線後送出" },
   actions: {
     open: "{{name}} 的留言的操作",
