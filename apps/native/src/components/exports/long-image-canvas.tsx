@@ -44,7 +44,7 @@ export function LongImageCanvas({ part, resolve, reject }: PendingCapture) {
         onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
       >
         <View className="flex-row items-start gap-3">
-          <Text variant="title" allowFontScaling={false} className="flex-1">
+          <Text variant="title" allowFontScaling={false} className="min-w-0 flex-1">
             {data.project.title}
           </Text>
           {partCount > 1 && (

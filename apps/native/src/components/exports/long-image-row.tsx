@@ -15,6 +15,7 @@ import {
 import { formatDuration } from "@/lib/format/duration";
 import { formatFocalLength } from "@/lib/format/focal-length";
 import { cn } from "@/utils/cn";
+import { joinLabels } from "@/utils/join-labels";
 
 type LongImageRowProps = {
   shot: ExportShot;
@@ -75,7 +76,7 @@ export function LongImageRow({
           {shot.content || t("untitledShot")}
         </Text>
         <Text variant="mono" allowFontScaling={false} className="text-muted">
-          {cameraLabels.filter(Boolean).join(" · ")}
+          {joinLabels(cameraLabels)}
         </Text>
         {shot.dialogue ? (
           <Text

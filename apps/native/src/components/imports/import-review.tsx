@@ -1,9 +1,9 @@
-import IconCloudOff from "@tabler/icons-react-native/IconCloudOff";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { ColumnMapping } from "@/components/imports/column-mapping";
+import { ImportNotice } from "@/components/imports/import-notice";
 import { KeepNumbersRow } from "@/components/imports/keep-numbers-row";
 import { PreviewShotList } from "@/components/imports/preview-shot-list";
 import { Button } from "@/components/ui/button";
@@ -14,8 +14,8 @@ import { Text } from "@/components/ui/text";
 import { useIsOnline } from "@/hooks/use-connection";
 import { type ImportDraft, type ImportPreviewState, useConfirmImport } from "@/hooks/use-import";
 import { formatRuntime } from "@/lib/format/duration";
-import { getImportErrorMessage } from "@/lib/imports/import-api";
 import { calculateTotals } from "@/lib/shots/totals";
+import { joinLabels } from "@/utils/join-labels";
 
 type ImportReviewProps = {
   draft: ImportDraft;
@@ -45,7 +45,7 @@ export function ImportReview({ draft, previewState, onImported }: ImportReviewPr
           <Text variant="title" role="heading">
             {t("found", { count: shots.length })}
           </Text>
-          <Text variant="secondary">{summary.filter(Boolean).join(" · ")}</Text>
+          <Text variant="secondary">{joinLabels(summary)}</Text>
         </View>
         <Button
           label={t("changeSource")}
@@ -77,8 +77,7 @@ export function ImportReview({ draft, previewState, onImported }: ImportReviewPr
     <Screen maxWidth={READING_WIDTH}>
       <PreviewShotList preview={draft.preview} header={header} />
       <View className="border-border gap-2 border-t px-4 py-3">
-        {!isOnline && <Notice icon={IconCloudOff} message={t("offline")} />}
-        {isOnline && error && <Notice variant="error" message={getImportErrorMessage(error)} />}
+        <ImportNotice error={error} />
         <Button
           label={t("confirm", { count: shots.length })}
           loading={isBusy}

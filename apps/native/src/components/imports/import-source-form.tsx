@@ -1,16 +1,14 @@
-import IconCloudOff from "@tabler/icons-react-native/IconCloudOff";
 import IconFileSpreadsheet from "@tabler/icons-react-native/IconFileSpreadsheet";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { ImportNotice } from "@/components/imports/import-notice";
 import { Button } from "@/components/ui/button";
-import { Notice } from "@/components/ui/notice";
 import { ScrollScreen } from "@/components/ui/scroll-screen";
 import { Text } from "@/components/ui/text";
 import { TextField } from "@/components/ui/text-field";
 import { useIsOnline } from "@/hooks/use-connection";
 import type { ImportPreviewState } from "@/hooks/use-import";
-import { getImportErrorMessage } from "@/lib/imports/import-api";
 import { pickFile } from "@/lib/imports/pick-file";
 import { toast } from "@/lib/toast";
 
@@ -51,8 +49,7 @@ export function ImportSourceForm({ text, onChangeText, previewState }: ImportSou
         onChangeText={onChangeText}
         inputClassName="h-44 text-[15px]"
       />
-      {!isOnline && <Notice icon={IconCloudOff} message={t("offline")} />}
-      {isOnline && error && <Notice variant="error" message={getImportErrorMessage(error)} />}
+      <ImportNotice error={error} />
       <View className="gap-2">
         <Button
           label={t("preview")}

@@ -6,6 +6,7 @@ import { View } from "react-native";
 import { PreviewShotRow } from "@/components/imports/preview-shot-row";
 import { SegmentedControl } from "@/components/ui/segmented-control";
 import type { ImportPreview, ImportWarning } from "@/lib/imports/import-api";
+import { joinLabels } from "@/utils/join-labels";
 
 type PreviewShotListProps = { preview: ImportPreview; header: ReactNode };
 
@@ -23,7 +24,7 @@ export function PreviewShotList({ preview, header }: PreviewShotListProps) {
     if (sceneIndex === (rows[rowIndex - 1]?.shot.sceneIndex ?? null)) return null;
     if (sceneIndex === null) return t("film:noScene");
     const { number, name } = preview.scenes[sceneIndex];
-    return [number && t("film:sceneTitle", { number }), name].filter(Boolean).join(" · ");
+    return joinLabels([number && t("film:sceneTitle", { number }), name]);
   };
 
   return (

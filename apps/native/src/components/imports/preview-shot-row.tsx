@@ -9,6 +9,7 @@ import { formatFocalLength } from "@/lib/format/focal-length";
 import type { ImportShot, ImportWarning } from "@/lib/imports/import-api";
 import { colors } from "@/lib/theme";
 import { cn } from "@/utils/cn";
+import { joinLabels } from "@/utils/join-labels";
 
 type PreviewShotRowProps = {
   shot: ImportShot;
@@ -44,7 +45,7 @@ export function PreviewShotRow({ shot, sceneTitle, warnings }: PreviewShotRowPro
             {shot.content || t("film:untitledShot")}
           </Text>
           <Text variant="mono" className="text-muted">
-            {values.filter(Boolean).join(" · ")}
+            {joinLabels(values)}
           </Text>
           {shot.dialogue !== "" && (
             <Text
@@ -61,7 +62,7 @@ export function PreviewShotRow({ shot, sceneTitle, warnings }: PreviewShotRowPro
           {warnings.map(({ code, row, value }, index) => (
             <View key={index} className="flex-row gap-1.5 pt-1">
               <IconAlertTriangle size={15} color={colors.primary} />
-              <Text variant="caption" numberOfLines={4} className="text-primary flex-1">
+              <Text variant="caption" numberOfLines={4} className="text-primary min-w-0 flex-1">
                 {t(`warning.${code}`, { row, value })}
               </Text>
             </View>

@@ -21,7 +21,12 @@ export function PlayerHeader({ shot, onClose }: PlayerHeaderProps) {
       <Text className="font-mono-semibold text-primary" maxFontSizeMultiplier={1.4}>
         {shot.number}
       </Text>
-      <ShotContent shot={shot} numberOfLines={2} maxFontSizeMultiplier={1.4} className="flex-1" />
+      <ShotContent
+        shot={shot}
+        numberOfLines={2}
+        maxFontSizeMultiplier={1.4}
+        className="min-w-0 flex-1"
+      />
     </View>
   );
 }

@@ -2,6 +2,7 @@ import { StatusBar } from "expo-status-bar";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
+import { PlaybackTimes } from "@/components/playback/playback-times";
 import { PlayerHeader } from "@/components/playback/player-header";
 import { PlayerStage } from "@/components/playback/player-stage";
 import { SeekBar } from "@/components/playback/seek-bar";
@@ -64,7 +65,7 @@ export function Player({
         renderFrame={renderFrame}
         onPress={playback.togglePlayback}
       />
-      <View className="w-full max-w-[1100px] gap-3 self-center px-4 pt-4 pb-3">
+      <View className="w-full max-w-[1100px] gap-0.5 self-center px-4 pt-4 pb-3">
         <SeekBar
           clips={clips}
           clipIndex={clipIndex}
@@ -72,7 +73,8 @@ export function Player({
           renderThumbnail={renderThumbnail}
           onSkip={skipClips}
         />
-        <TransportControls playback={playback} runtimeMs={runtimeMs} onSkip={skipClips} />
+        <PlaybackTimes positionMs={playback.positionMs} runtimeMs={runtimeMs} />
+        <TransportControls playback={playback} onSkip={skipClips} />
       </View>
     </View>
   );

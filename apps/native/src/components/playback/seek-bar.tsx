@@ -41,6 +41,9 @@ export function SeekBar({ clips, clipIndex, playback, renderThumbnail, onSkip }:
         accessible
         accessibilityRole="adjustable"
         aria-label={t("playback.timeline")}
+        aria-valuemin={0}
+        aria-valuemax={clips.length}
+        aria-valuenow={clipIndex + 1}
         aria-valuetext={t("playback.position", { index: clipIndex + 1, total: clips.length })}
         accessibilityActions={ACCESSIBILITY_ACTIONS}
         onAccessibilityAction={(event) =>

@@ -8,9 +8,7 @@ import { View } from "react-native";
 
 import { IconButton } from "@/components/ui/icon-button";
 import { PressableScale } from "@/components/ui/pressable-scale";
-import { Text } from "@/components/ui/text";
 import type { Playback } from "@/hooks/use-playback";
-import { formatRuntime } from "@/lib/format/duration";
 import { colors } from "@/lib/theme";
 
 const ACTION_ICONS = {
@@ -26,24 +24,16 @@ function getToggleAction({ isPlaying, hasEnded }: Playback): keyof typeof ACTION
 
 interface TransportControlsProps {
   playback: Playback;
-  runtimeMs: number;
   onSkip: (clipCount: number) => void;
 }
 
-export function TransportControls({ playback, runtimeMs, onSkip }: TransportControlsProps) {
+export function TransportControls({ playback, onSkip }: TransportControlsProps) {
   const { t } = useTranslation("board");
   const action = getToggleAction(playback);
   const ActionIcon = ACTION_ICONS[action];
 
   return (
-    <View className="flex-row items-center gap-4">
-      <Text
-        testID="playback-position"
-        maxFontSizeMultiplier={1.2}
-        className="flex-1 font-mono-semibold"
-      >
-        {formatRuntime(Math.floor(playback.positionMs / 100) / 10)}
-      </Text>
+    <View className="flex-row items-center justify-center gap-4">
       <IconButton
         icon={IconPlayerSkipBackFilled}
         label={t("playback.previous")}
@@ -61,9 +51,6 @@ export function TransportControls({ playback, runtimeMs, onSkip }: TransportCont
         label={t("playback.next")}
         onPress={() => onSkip(1)}
       />
-      <Text maxFontSizeMultiplier={1.2} className="flex-1 text-right font-mono text-muted">
-        {formatRuntime(runtimeMs / 1000)}
-      </Text>
     </View>
   );
 }

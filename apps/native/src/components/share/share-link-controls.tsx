@@ -11,9 +11,9 @@ import { ListRow } from "@/components/ui/list-row";
 import { Notice } from "@/components/ui/notice";
 import { Skeleton } from "@/components/ui/skeleton";
 import { useIsOnline } from "@/hooks/use-connection";
+import { useErrorMessage } from "@/hooks/use-error-message";
 import { useShareLink, useShareLinkMutation } from "@/hooks/use-share-link";
 import { confirm } from "@/lib/confirm";
-import { getErrorMessage } from "@/lib/error-messages";
 import { toast } from "@/lib/toast";
 
 export function ShareLinkControls() {
@@ -21,6 +21,8 @@ export function ShareLinkControls() {
   const isOnline = useIsOnline();
   const shareLink = useShareLink();
   const mutation = useShareLinkMutation();
+  const loadErrorMessage = useErrorMessage(shareLink.isLoadingError && shareLink.error);
+  const mutationErrorMessage = useErrorMessage(mutation.error);
   const url = shareLink.data?.url;
 
   async function revokeLink() {
@@ -34,11 +36,11 @@ export function ShareLinkControls() {
   }
 
   if (isOnline && shareLink.isPending) return <Skeleton className="h-13 rounded-xl" />;
-  if (isOnline && shareLink.isLoadingError) {
+  if (isOnline && loadErrorMessage) {
     return (
       <Notice
         variant="error"
-        message={getErrorMessage(shareLink.error)}
+        message={loadErrorMessage}
         action={
           <Button
             size="sm"
@@ -54,7 +56,7 @@ export function ShareLinkControls() {
   return (
     <View className="gap-3">
       {!isOnline && <Notice icon={IconCloudOff} message={t("offline")} />}
-      {mutation.isError && <Notice variant="error" message={getErrorMessage(mutation.error)} />}
+      {mutationErrorMessage && <Notice variant="error" message={mutationErrorMessage} />}
       {url ? (
         <>
           <ActiveLink url={url} />

@@ -4,16 +4,17 @@ import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions, View } from "react-native";
 
-import { GridCell } from "@/components/board/grid-cell";
 import { SceneHeading } from "@/components/share/scene-heading";
 import { PageColumn } from "@/components/share/share-page-frame";
 import { SharedBoardHeader } from "@/components/share/shared-board-header";
 import { SharedCard } from "@/components/share/shared-card";
 import type { SharedStoryboardProps } from "@/components/share/shared-frame";
 import { EmptyState } from "@/components/ui/empty-state";
+import { GRID_GAP, GRID_GUTTER } from "@/lib/board/grid";
 import { buildPageRows, getPageColumnCount, type PageRow } from "@/lib/share/page-rows";
 
 const NARROW_COLUMN_WIDTH = 260;
+const ROW_STYLE = { gap: GRID_GAP, paddingHorizontal: GRID_GUTTER, paddingBottom: GRID_GAP };
 
 export function SharedBoard({ token, storyboard }: SharedStoryboardProps) {
   const { t } = useTranslation("share");
@@ -28,13 +29,15 @@ export function SharedBoard({ token, storyboard }: SharedStoryboardProps) {
 
   function renderRow(row: PageRow) {
     if (row.type === "heading") return <SceneHeading scene={row.scene} />;
+    // Empty cells keep the cards of a short row at their width.
+    const cells = Array.from({ length: columnCount }, (_, index) => row.shots.at(index));
     return (
-      <View className="flex-row">
-        {row.shots.map((shot, index) => (
-          <View key={index} style={{ width: `${100 / columnCount}%` }}>
-            <GridCell index={index} columnCount={columnCount}>
+      <View className="flex-row" style={ROW_STYLE}>
+        {cells.map((shot, index) => (
+          <View key={index} className="flex-1">
+            {shot && (
               <SharedCard token={token} shot={shot} aspectRatio={aspectRatio} isNarrow={isNarrow} />
-            </GridCell>
+            )}
           </View>
         ))}
       </View>

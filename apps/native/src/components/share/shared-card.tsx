@@ -37,7 +37,7 @@ export function SharedCard({ token, shot, aspectRatio, isNarrow }: SharedCardPro
         <Text variant="mono" className="font-mono-semibold text-[13px]">
           {shot.number}
         </Text>
-        {!isNarrow && <ShotContent shot={shot} className="flex-1" />}
+        {!isNarrow && <ShotContent shot={shot} className="min-w-0 flex-1" />}
         <Text variant="mono" className="ml-auto text-[13px]">
           {formatDuration(shot.durationSec)}
         </Text>

@@ -1,7 +1,5 @@
 import { api, ApiError, unwrapResponse } from "@/lib/api/client";
 import type { Schemas } from "@/lib/api/types";
-import { getErrorMessage } from "@/lib/error-messages";
-import { i18n } from "@/lib/i18n";
 import type importStrings from "@/locales/en/imports";
 
 const MAX_FILE_BYTES = 5 * 1024 * 1024;
@@ -56,7 +54,9 @@ export async function undoImport(projectId: string, id: string): Promise<void> {
   );
 }
 
-const ERROR_KEYS_BY_CODE: Record<string, keyof (typeof importStrings)["error"]> = {
+type ImportErrorKey = keyof (typeof importStrings)["error"];
+
+const ERROR_KEYS_BY_CODE: Record<string, ImportErrorKey> = {
   body_too_large: "tooLarge",
   import_empty: "empty",
   import_number_conflict: "numberConflict",
@@ -66,7 +66,7 @@ const ERROR_KEYS_BY_CODE: Record<string, keyof (typeof importStrings)["error"]> 
   import_unreadable: "unreadable",
 };
 
-export function getImportErrorMessage(error: unknown): string {
-  const key = error instanceof ApiError && ERROR_KEYS_BY_CODE[error.code];
-  return key ? i18n.t(`error.${key}`, { ns: "imports" }) : getErrorMessage(error);
+/** Returns undefined unless `error` is specific to importing. */
+export function getImportErrorKey(error: unknown): ImportErrorKey | undefined {
+  return error instanceof ApiError ? ERROR_KEYS_BY_CODE[error.code] : undefined;
 }
