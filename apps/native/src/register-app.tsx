@@ -2,6 +2,7 @@ import "@/global.css";
 import "@/lib/i18n";
 import { registerRootComponent } from "expo";
 import { ExpoRoot } from "expo-router";
+import { maybeCompleteAuthSession } from "expo-web-browser";
 import type { ReactElement } from "react";
 
 import { setApiUrl } from "@/lib/api/client";
@@ -13,6 +14,8 @@ import { preloadRoutes, routes } from "@/routes";
 
 export function registerApp(services: Services): void {
   startCrashReports(process.env.EXPO_PUBLIC_SENTRY_DSN);
+  // In the web popup that returns from Apple, this hands the URL to the window that opened it.
+  maybeCompleteAuthSession();
   setApiUrl(services.apiUrl);
   void loadFonts();
   registerServiceWorker();

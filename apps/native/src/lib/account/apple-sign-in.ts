@@ -1,6 +1,6 @@
 import { AuthRequest, makeRedirectUri } from "expo-auth-session";
 import { CryptoDigestAlgorithm, digestStringAsync, randomUUID } from "expo-crypto";
-import { maybeCompleteAuthSession, openAuthSessionAsync } from "expo-web-browser";
+import { openAuthSessionAsync } from "expo-web-browser";
 import { Platform } from "react-native";
 
 import { parseAppleName } from "@/lib/account/apple-name";
@@ -9,9 +9,6 @@ import { startSession } from "@/lib/session";
 
 const APPLE_DISCOVERY = { authorizationEndpoint: "https://appleid.apple.com/auth/authorize" };
 const CANCEL_ERROR = "user_cancelled_authorize";
-
-// In the web popup that returns from Apple, this hands the URL to the window that opened it.
-maybeCompleteAuthSession();
 
 /** Returns the fields of Apple's response, or null when the user cancels. */
 async function authorizeWithApple(clientId: string, nonce: string) {
