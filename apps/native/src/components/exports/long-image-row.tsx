@@ -32,7 +32,7 @@ export function LongImageRow({
   onImageLoad,
   onImageError,
 }: LongImageRowProps) {
-  const { t } = useTranslation("film");
+  const { t } = useTranslation(["film", "board"]);
   const cameraLabels = [
     t(`size.${shot.shotSize}`),
     t(`movement.${shot.movement}`),
@@ -79,11 +79,9 @@ export function LongImageRow({
           {joinLabels(cameraLabels)}
         </Text>
         {shot.dialogue ? (
-          <Text
-            allowFontScaling={false}
-            style={DIALOGUE_FONT}
-            className="text-muted"
-          >{`“${shot.dialogue}”`}</Text>
+          <Text allowFontScaling={false} style={DIALOGUE_FONT} className="text-muted">
+            {t("board:quotedDialogue", { dialogue: shot.dialogue })}
+          </Text>
         ) : null}
       </View>
     </View>

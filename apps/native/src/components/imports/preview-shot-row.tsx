@@ -2,6 +2,7 @@ import IconAlertTriangle from "@tabler/icons-react-native/IconAlertTriangle";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { ShotDialogue } from "@/components/board/shot-dialogue";
 import { Frame } from "@/components/frame/frame";
 import { Text } from "@/components/ui/text";
 import { formatDuration } from "@/lib/format/duration";
@@ -47,13 +48,7 @@ export function PreviewShotRow({ shot, sceneTitle, warnings }: PreviewShotRowPro
           <Text variant="mono" className="text-muted">
             {joinLabels(values)}
           </Text>
-          {shot.dialogue !== "" && (
-            <Text
-              variant="secondary"
-              numberOfLines={2}
-              className="font-sans-italic"
-            >{`“${shot.dialogue}”`}</Text>
-          )}
+          <ShotDialogue dialogue={shot.dialogue} variant="secondary" numberOfLines={2} />
           {shot.notes !== "" && (
             <Text variant="caption" numberOfLines={3}>
               {t("notes", { notes: shot.notes.replaceAll("\n", " · ") })}

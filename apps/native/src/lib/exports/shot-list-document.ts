@@ -86,7 +86,7 @@ function renderText(className: string, text: string): Html {
 function renderShotRow(shot: ExportShot, { aspectRatio, thumbnails, labels }: RowOptions): Html {
   const imageUri = thumbnails.get(shot.id) ?? null;
   const details = [
-    shot.dialogue && renderText("dialogue muted", `“${shot.dialogue}”`),
+    shot.dialogue && renderText("dialogue muted", labels.quoteDialogue(shot.dialogue)),
     shot.notes && renderText("notes muted", shot.notes),
   ];
   const hasLongDetails = shot.dialogue.length + shot.notes.length > MAX_INLINE_DETAILS_LENGTH;

@@ -8,6 +8,7 @@ export type ValueLabels = {
   status: Record<ShotStatus, string>;
   timeOfDay: Record<Scene["timeOfDay"], string>;
   untitledShot: string;
+  quoteDialogue: (dialogue: string) => string;
 };
 
 function mapToLabels<Value extends string>(
@@ -20,12 +21,13 @@ function mapToLabels<Value extends string>(
 
 /** Translates each enumerated value once, because a call to `t` costs more than the rest of a cell. */
 export function createValueLabels(language: string): ValueLabels {
-  const t = i18n.getFixedT(language, "film");
+  const t = i18n.getFixedT(language, ["film", "board"]);
   return {
     size: mapToLabels(SHOT_SIZES, (value) => t(`size.${value}`)),
     movement: mapToLabels(MOVEMENTS, (value) => t(`movement.${value}`)),
     status: mapToLabels(SHOT_STATUSES, (value) => t(`status.${value}`)),
     timeOfDay: mapToLabels(TIMES_OF_DAY, (value) => t(`timeOfDay.${value}`)),
     untitledShot: t("untitledShot"),
+    quoteDialogue: (dialogue) => t("board:quotedDialogue", { dialogue }),
   };
 }
