@@ -155,6 +155,16 @@ describe("Unsynced changes", () => {
     expect(screen.getByText("Everything is synced")).toBeOnTheScreen();
   });
 
+  test("names the shot of a pending take after a restart", async () => {
+    const { server, shotId, actions } = await openProject();
+    await setOnline(false);
+    await act(async () => void actions.addTakes(shotId, 1));
+
+    await renderApp({ server, route: "/unsynced-changes" });
+
+    expect(screen.getByText("Door opens · Night Ferry")).toBeOnTheScreen();
+  });
+
   test("a rejected edit is announced as not permitted", async () => {
     await openRejectedEdits("Door slams");
 
