@@ -12,7 +12,7 @@ import {
   parseShotNumber,
   type ShotTextField,
 } from "@/lib/shot-entry/text-fields";
-import { getAccountStorage } from "@/lib/storage";
+import { getAccountStorage, storeOptionalValue } from "@/lib/storage";
 import { toast } from "@/lib/toast";
 
 export type FieldEditor = {
@@ -32,10 +32,8 @@ export function useFieldEditor(
 ): FieldEditor {
   const { t } = useTranslation("shots");
   const { updateShot, getSnapshot } = useProjectActions();
-  const [invalidText, setInvalidText] = useMMKVString(
-    `shot-field.${shot.id}.${field}`,
-    getAccountStorage(),
-  );
+  const storageKey = `shot-field.${shot.id}.${field}`;
+  const [invalidText, setInvalidText] = useMMKVString(storageKey, getAccountStorage());
   const savedText = formatFieldText(shot, field);
 
   function parseText(text: string): ParsedField {
@@ -52,7 +50,8 @@ export function useFieldEditor(
     shouldCommitOnPause,
     onCommit: (text) => {
       const { values } = parseText(text);
-      setInvalidText(values ? undefined : text);
+      if (values) setInvalidText(undefined);
+      else storeOptionalValue(getAccountStorage(), storageKey, text);
       return values !== undefined && updateShot(shot.id, values);
     },
   });

@@ -1,6 +1,8 @@
 import { fireEvent, screen, within } from "@testing-library/react-native";
 import { setStringAsync } from "expo-clipboard";
 
+import { getAccountStorage } from "@/lib/storage";
+
 import {
   advanceTime,
   pressAlertButton,
@@ -144,6 +146,18 @@ describe("composer", () => {
     await renderApp(thread);
 
     expect(within(getComposer()).getByTestId("mention")).toHaveTextContent("@Theo Marsh");
+  });
+
+  test("accepts text although the device's storage is full", async () => {
+    await renderApp(createThread());
+    const set = jest.spyOn(getAccountStorage(), "set").mockImplementation(() => {
+      throw new Error("The disk is full.");
+    });
+
+    await typeComment("Going again");
+    set.mockRestore();
+
+    expect(within(getComposer()).getByText("Going again")).toBeOnTheScreen();
   });
 
   test("shows an offline comment at once with its mention, and sends it on reconnect", async () => {

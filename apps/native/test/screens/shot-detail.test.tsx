@@ -2,6 +2,8 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import * as ImagePicker from "expo-image-picker";
 import { Linking } from "react-native";
 
+import { getAccountStorage } from "@/lib/storage";
+
 import {
   advanceTime,
   HttpError,
@@ -84,6 +86,18 @@ describe("fields", () => {
     await renderApp({ server, route });
 
     expect(screen.getByLabelText("Frame content")).toHaveDisplayValue("x".repeat(501));
+  });
+
+  test("invalid text stays in its field although the device's storage is full", async () => {
+    await openShot();
+    const set = jest.spyOn(getAccountStorage(), "set").mockImplementation(() => {
+      throw new Error("The disk is full.");
+    });
+
+    await editField("Duration", "700");
+    set.mockRestore();
+
+    expect(screen.getByLabelText("Duration")).toHaveDisplayValue("700");
   });
 
   test("stepping to the next shot saves the typed text to the first", async () => {

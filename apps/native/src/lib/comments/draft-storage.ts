@@ -1,5 +1,5 @@
 import { type Draft, draftSchema, EMPTY_DRAFT } from "@/lib/comments/draft";
-import { getAccountStorage } from "@/lib/storage";
+import { getAccountStorage, storeOptionalValue } from "@/lib/storage";
 import { parseJson } from "@/utils/parse-json";
 
 // `threadId` is the shot's id, or the project's id for the project's thread.
@@ -11,5 +11,5 @@ export function loadDraft(threadId: string): Draft {
 
 export function saveDraft(threadId: string, draft: Draft): void {
   if (draft.text === "") getAccountStorage().remove(getKey(threadId));
-  else getAccountStorage().set(getKey(threadId), JSON.stringify(draft));
+  else storeOptionalValue(getAccountStorage(), getKey(threadId), JSON.stringify(draft));
 }
