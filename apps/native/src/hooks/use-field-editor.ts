@@ -37,11 +37,12 @@ export function useFieldEditor(
   const savedText = formatFieldText(shot, field);
 
   function parseText(text: string): ParsedField {
-    if (field !== "number") return parseFieldText(field, text);
+    if (field !== "number") return parseFieldText(field, text, t);
     const otherShots = getSnapshot().shots.filter(({ id }) => id !== shot.id);
     return parseShotNumber(
       text,
       otherShots.map(({ number }) => number),
+      t,
     );
   }
 

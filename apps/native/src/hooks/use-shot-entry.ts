@@ -1,5 +1,6 @@
 import { useSetAtom } from "jotai";
 import { useState } from "react";
+import { useTranslation } from "react-i18next";
 
 import { useEntryContent } from "@/hooks/use-entry-content";
 import { useEntryDraft } from "@/hooks/use-entry-draft";
@@ -38,6 +39,7 @@ export type ShotEntry = Omit<EntryImages, "moveImagesToShot"> & {
 
 /** The state and commands of the entry row, shared by its phone and table layouts. */
 export function useShotEntry(): ShotEntry {
+  const { t } = useTranslation("shots");
   const { createShot } = useProjectActions();
   const setActiveRow = useSetAtom(activeRowAtom);
   const lastShot = useShot(useShotIds().at(-1));
@@ -56,7 +58,7 @@ export function useShotEntry(): ShotEntry {
     const latestDraft = getLatestDraft();
     if (!isDraftTouched(latestDraft) && images.length === 0) return;
 
-    const { values, errors } = parseDraft(latestDraft);
+    const { values, errors } = parseDraft(latestDraft, t);
     setRejectedField(errors[0]?.field);
     if (errors.length > 0) return errors[0];
 
@@ -97,7 +99,7 @@ export function useShotEntry(): ShotEntry {
     previousShotId,
     savedShotId,
     // A half-typed number is not an error until Enter rejects it; over-long text is at once.
-    error: parseDraft(draft).errors.find(({ field }) =>
+    error: parseDraft(draft, t).errors.find(({ field }) =>
       [rejectedField, "content", "dialogue"].includes(field),
     ),
     updateDraft,

@@ -78,12 +78,12 @@ type EntryFieldTabsProps = {
 
 /** Shows the row's other values. Pressing one opens its panel. */
 export function EntryFieldTabs({ draft, openPanel, onToggle }: EntryFieldTabsProps) {
-  const { t } = useTranslation("film");
+  const { t } = useTranslation("shots");
   const scene = useScene(draft.sceneId);
-  const { values, errors } = parseDraft(draft);
+  const { values, errors } = parseDraft(draft, t);
   const tabs: [TabName, string][] = [
     ["sceneId", scene ? formatShortSceneTitle(scene) : ""],
-    ["movement", t(`movement.${values.movement}`)],
+    ["movement", t(`movement.${values.movement}`, { ns: "film" })],
     ["focalLengthMm", formatFocalLength(values.focalLengthMm)],
     ["durationSec", formatDuration(values.durationSec)],
     ["dialogue", values.dialogue],

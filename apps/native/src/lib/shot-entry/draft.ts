@@ -1,3 +1,4 @@
+import type { TFunction } from "i18next";
 import { z } from "zod";
 
 import { parseFieldText } from "@/lib/shot-entry/text-fields";
@@ -56,13 +57,16 @@ export function isDraftTouched(draft: EntryDraft): boolean {
 
 export type DraftError = { field: EntryTextField; message: string };
 
-export function parseDraft(draft: EntryDraft): { values: ShotValues; errors: DraftError[] } {
+export function parseDraft(
+  draft: EntryDraft,
+  t: TFunction<"shots">,
+): { values: ShotValues; errors: DraftError[] } {
   const { sceneId, shotSize, movement } = draft;
   const values = { ...DEFAULT_SHOT_VALUES, sceneId, shotSize, movement };
   const errors: DraftError[] = [];
 
   for (const field of getFilledFields(draft)) {
-    const parsedField = parseFieldText(field, draft[field]);
+    const parsedField = parseFieldText(field, draft[field], t);
     if (parsedField.values) Object.assign(values, parsedField.values);
     else errors.push({ field, message: parsedField.error });
   }
