@@ -1,7 +1,7 @@
 import { useRef, useState } from "react";
 import type { z } from "zod";
 
-import { getAccountStorage } from "@/lib/storage";
+import { getAccountStorage, storeOptionalValue } from "@/lib/storage";
 import { parseJson } from "@/utils/parse-json";
 
 type StoredState<T> = {
@@ -25,7 +25,7 @@ export function useStoredState<T>(
   function setValue(nextValue: T): void {
     latestValueRef.current = nextValue;
     setRenderedValue(nextValue);
-    getAccountStorage().set(key, JSON.stringify(nextValue));
+    storeOptionalValue(getAccountStorage(), key, JSON.stringify(nextValue));
   }
 
   return { value, getLatestValue: () => latestValueRef.current, setValue };
