@@ -33,8 +33,11 @@ function createProject(options = {}) {
 }
 
 async function openOnSet(context = createProject()) {
-  await renderApp({ server: context.server, route: `/projects/${context.project.id}/on-set` });
-  return context;
+  const app = await renderApp({
+    server: context.server,
+    route: `/projects/${context.project.id}/on-set`,
+  });
+  return { ...app, ...context };
 }
 
 /** Schedules "Ferry leaves" for today and "She turns" for another day. */
@@ -84,6 +87,14 @@ describe("opening", () => {
 
     expect(screen.getByText("You can’t track takes here")).toBeOnTheScreen();
     expect(screen.queryByRole("button", { name: "+ take" })).toBeNull();
+  });
+
+  test("an empty project links to the Shot List", async () => {
+    const { project, getPathname } = await openOnSet(createProject({ shots: [] }));
+
+    await pressButton("Open Shot List");
+
+    expect(getPathname()).toBe(`/projects/${project.id}/shot-list`);
   });
 
   test("an empty project opens its first shot when one arrives", async () => {

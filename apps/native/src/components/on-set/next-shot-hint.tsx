@@ -61,10 +61,21 @@ function NextShotButton({ shotId, isHighlighted, onPress }: NextShotButtonProps)
     >
       <ShotFrame shotId={shotId} size="thumbnail" isCropped className="h-9 w-16 rounded-md" />
       <View className="flex-1">
-        <Text variant="caption" numberOfLines={1} className="font-sans-medium" style={{ color }}>
+        <Text
+          variant="caption"
+          maxFontSizeMultiplier={1.2}
+          numberOfLines={1}
+          className="font-sans-medium"
+          style={{ color }}
+        >
           {summary.filter(Boolean).join(" · ")}
         </Text>
-        <ShotContent shot={shot} numberOfLines={1} className="font-sans-medium" />
+        <ShotContent
+          shot={shot}
+          maxFontSizeMultiplier={1.2}
+          numberOfLines={1}
+          className="font-sans-medium"
+        />
       </View>
       <IconChevronRight size={20} color={color} />
     </PressableScale>

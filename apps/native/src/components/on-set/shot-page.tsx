@@ -48,7 +48,7 @@ export function ShotPage({ shotId, nextShotId, layout, isDragged, onShowShot }: 
   const viewfinder = <Viewfinder shotId={shotId} layout={layout} isCompleted={isCompleted} />;
   const details = <ShotDetails shotId={shotId} isNarrow={kind === "split"} />;
   const controls = (
-    <View className={cn("px-4 pb-2", isCompact ? "gap-2" : "gap-2.5 pt-2")}>
+    <View className={cn("border-border mx-4 border-t pb-2", isCompact ? "gap-2" : "gap-2.5 pt-2")}>
       {hint}
       <TakeControls shotId={shotId} isCompact={isCompact} isDragged={isDragged} />
     </View>

@@ -8,6 +8,7 @@ import {
 
 import { PagerShortcuts } from "@/components/on-set/pager-shortcuts";
 import { ShotPage } from "@/components/on-set/shot-page";
+import { useFontScale } from "@/components/ui/text";
 import type { OnSetRun } from "@/hooks/use-on-set-run";
 import { useProject } from "@/hooks/use-project";
 import type { Size } from "@/lib/frame/aspect-ratio";
@@ -32,7 +33,7 @@ interface ShotPagerProps {
 export function ShotPager({ run, currentShotId, size, hasShortcuts }: ShotPagerProps) {
   const carouselRef = useRef<CarouselRef>(null);
   const isMotionReduced = useReducedMotion();
-  const layout = getPageLayout(size, useProject().aspectRatio);
+  const layout = getPageLayout(size, useProject().aspectRatio, useFontScale());
   const { pageIds, remainingIds } = run;
   const currentIndex = pageIds.indexOf(currentShotId);
 

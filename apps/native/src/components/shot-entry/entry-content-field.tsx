@@ -1,5 +1,5 @@
 import IconPlus from "@tabler/icons-react-native/IconPlus";
-import type { RefObject } from "react";
+import { type RefObject, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, type TextInputInstance } from "react-native";
 
@@ -31,6 +31,7 @@ export function EntryContentField({
 }: EntryContentFieldProps) {
   const { t } = useTranslation("shots");
   const number = useNextShotNumber(entry.afterShotId);
+  const [isFocused, setIsFocused] = useState(false);
 
   return (
     <Pressable
@@ -39,7 +40,8 @@ export function EntryContentField({
       onPress={() => inputRef.current?.focus()}
       className={cn(
         "web:cursor-text web:outline-none min-h-12 flex-1 flex-row items-center gap-2 rounded-xl border-[1.5px] px-3",
-        isOpen ? "border-primary bg-background" : "border-primary/60 bg-primary-subtle",
+        isOpen ? "border-input bg-background" : "border-primary/60 bg-primary-subtle",
+        isFocused && "border-primary",
         entry.error?.field === "content" && "border-destructive",
       )}
     >
@@ -61,7 +63,11 @@ export function EntryContentField({
         maxFontSizeMultiplier={isOpen ? MAX_CONTROL_FONT_SCALE : MAX_CLOSED_FONT_SCALE}
         value={entry.draft.content}
         onChangeText={entry.changeContent}
-        onFocus={onFocus}
+        onFocus={() => {
+          setIsFocused(true);
+          onFocus();
+        }}
+        onBlur={() => setIsFocused(false)}
         className={cn(
           "web:leading-[22px] my-2.5 flex-1",
           AUTO_HEIGHT_CLASS,

@@ -41,10 +41,10 @@ export function RowColumns({
 
   return (
     <View className="flex-row">
-      {renderColumn(shotSize, variant === "mono" ? "font-mono-semibold flex-54" : "flex-54")}
-      {renderColumn(movement, "text-muted flex-65")}
-      {renderColumn(focalLength, "text-muted flex-46 text-right")}
-      {renderColumn(duration, "flex-49 text-right")}
+      {renderColumn(shotSize, variant === "mono" ? "font-mono-semibold flex-53" : "flex-53")}
+      {renderColumn(movement, "text-muted flex-64")}
+      {renderColumn(focalLength, "text-muted flex-44 text-right")}
+      {renderColumn(duration, "flex-53 text-right")}
     </View>
   );
 }

@@ -1,10 +1,10 @@
 import { useAtomValue } from "jotai";
 import { type ReactElement, type Ref, useImperativeHandle } from "react";
-import { ScrollView, useWindowDimensions, View } from "react-native";
+import { ScrollView, View } from "react-native";
 
 import { RowContainer } from "@/components/shot-list/row-container";
 import { useListViewport } from "@/components/shot-list/use-list-viewport";
-import { MAX_FONT_SCALE } from "@/components/ui/text";
+import { useFontScale } from "@/components/ui/text";
 import { useListItems } from "@/hooks/use-list-items";
 import { activeRowAtom, dropIndexAtom } from "@/lib/shot-list/active-row";
 import { findShotIndex, getItemKey, type ShotListItem } from "@/lib/shot-list/list-items";
@@ -15,6 +15,9 @@ import {
   getShiftedOffset,
   getTotalLength,
 } from "@/lib/shot-list/list-layout";
+
+// The share of a row's height that grows with the text size. Padding and images do not.
+const TEXT_HEIGHT_FRACTION = 0.6;
 
 /** `top` is measured from the top of the list's viewport, as is each `y` of RowWindowHandle. */
 export type ShotRowFrame = { item: ShotListItem; top: number; height: number };
@@ -51,7 +54,7 @@ export function RowWindow({
   const items = useListItems({ hasSceneHeaders });
   const activeRow = useAtomValue(activeRowAtom);
   const dropIndex = useAtomValue(dropIndexAtom);
-  const heightScale = Math.min(Math.max(useWindowDimensions().fontScale, 1), MAX_FONT_SCALE);
+  const heightScale = 1 + (useFontScale() - 1) * TEXT_HEIGHT_FRACTION;
 
   const layouts = buildItemLayouts(
     items.map((item) => Math.round(getItemHeight(item) * heightScale)),

@@ -1,10 +1,19 @@
-import { Text as NativeText, type TextProps as NativeTextProps } from "react-native";
+import {
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+  useWindowDimensions,
+} from "react-native";
 
 import { cn } from "@/utils/cn";
 
 export const MAX_FONT_SCALE = 1.6;
 /** For a one-line control that shares its row, where larger text would truncate its neighbors. */
 export const MAX_CONTROL_FONT_SCALE = 1.3;
+
+/** Returns the scale by which text grows, from 1 to MAX_FONT_SCALE. */
+export function useFontScale(): number {
+  return Math.min(Math.max(useWindowDimensions().fontScale, 1), MAX_FONT_SCALE);
+}
 
 // The Latin display face has one heavy weight. The bold applies to its Chinese fallback only.
 const DISPLAY_CLASSES =

@@ -12,6 +12,14 @@ test("a small phone shrinks the frame to keep the details visible", () => {
   expect(layout).toMatchObject({ frame: { height: 164 }, isCompact: true });
 });
 
+test("large text shrinks the frame", () => {
+  const page = { width: 360, height: 540 };
+
+  expect(getPageLayout(page, "4:3", 1.6).frame.height).toBeLessThan(
+    getPageLayout(page, "4:3").frame.height,
+  );
+});
+
 test("a 9:16 frame sits beside the details", () => {
   const { kind, frame } = getPageLayout({ width: 360, height: 540 }, "9:16");
 

@@ -26,7 +26,7 @@ const CONTROLS_HEIGHT = { regular: 256, compact: 204 };
 const DETAILS_HEIGHT = { regular: 180, compact: 172 };
 
 /** Gives the frame the space of `page` that the details and the controls leave. */
-export function getPageLayout(page: Size, aspectRatio: AspectRatio): PageLayout {
+export function getPageLayout(page: Size, aspectRatio: AspectRatio, fontScale = 1): PageLayout {
   const isCompact = page.height < COMPACT_MAX_HEIGHT;
   const density = isCompact ? "compact" : "regular";
   const bodyHeight = page.height - CONTROLS_HEIGHT[density];
@@ -47,7 +47,7 @@ export function getPageLayout(page: Size, aspectRatio: AspectRatio): PageLayout 
   }
 
   // A frame spans the page or stays inside the gutters.
-  const height = bodyHeight - DETAILS_HEIGHT[density];
+  const height = bodyHeight - DETAILS_HEIGHT[density] * fontScale;
   const isFullBleed = height * parseAspectRatio(aspectRatio) >= page.width;
   return createLayout("stacked", page.width - (isFullBleed ? 0 : GUTTER * 2), height);
 }

@@ -27,6 +27,7 @@ export default {
   empty: {
     title: "Nothing to shoot yet",
     message: "Add shots in the Shot List, then come back to count takes.",
+    openShotList: "Open Shot List",
     filteredTitle: "No shots to shoot here",
     filteredMessage: "This day or scene has no shots, or all of them are dropped.",
     clearFilter: "Show all shots",

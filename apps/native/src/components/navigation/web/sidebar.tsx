@@ -27,13 +27,13 @@ export function Sidebar({ children }: { children: ReactNode }) {
           <Logo />
         </View>
       </View>
-      <ScrollView contentContainerClassName="gap-0.5 px-3">
+      <ScrollView contentContainerClassName="gap-0.5 px-2.5">
         <SidebarTab tab={projectsTab} count={projectsTab.badge} />
         <SidebarTab tab={inboxTab} count={inboxTab.badge} />
         {children}
       </ScrollView>
       {user && (
-        <SidebarLink href={meTab.href} label={meTab.label} className="mx-3 min-h-13 px-1.5">
+        <SidebarLink href={meTab.href} label={meTab.label} className="mx-2.5 min-h-13 px-1.5">
           <Avatar name={user.displayName} userId={user.id} size={32} />
           <View className="hidden flex-1 xl:flex">
             <Text

@@ -41,7 +41,7 @@ function CompactTitle({ options }: Pick<WebHeaderProps, "options">) {
         {typeof headerTitle === "function"
           ? headerTitle({ children: title })
           : headerTitle !== "" && (
-              <Text variant="heading" role="heading" numberOfLines={1}>
+              <Text variant="heading" role="heading" numberOfLines={1} maxFontSizeMultiplier={1}>
                 {headerTitle}
               </Text>
             )}
