@@ -48,6 +48,7 @@ MIDDLEWARE = [
     "django.middleware.common.CommonMiddleware",
     "takeboard.api.middleware.compress_json",
     "takeboard.api.middleware.disable_default_caching",
+    "takeboard.api.middleware.release_response_data",
     "takeboard.api.middleware.enforce_row_security",
 ]
 

@@ -5,12 +5,12 @@ and the renderer, which a write does while it holds the project's clock lock. a2
 a slow upload would hold that thread and its transaction.
 """
 
-import asyncio
 import sys
-from concurrent.futures import ThreadPoolExecutor
 from tempfile import SpooledTemporaryFile
 from typing import IO, Any
 from wsgiref.types import WSGIApplication, WSGIEnvironment
+
+from anyio import CapacityLimiter, to_thread
 
 from config.body_limit import AsgiApplication
 
@@ -24,7 +24,7 @@ type Message = dict[str, Any]
 
 def adapt_wsgi_application(application: WSGIApplication) -> AsgiApplication:
     """Buffer the request and the response of `application`, so that no thread waits for a client."""
-    executor = ThreadPoolExecutor(MAX_THREAD_COUNT, thread_name_prefix="request")
+    limiter = CapacityLimiter(MAX_THREAD_COUNT)
 
     async def handle_request(scope: dict[str, Any], receive: Any, send: Any) -> None:
         with SpooledTemporaryFile(MAX_IN_MEMORY_BODY_BYTES) as body:
@@ -37,7 +37,8 @@ def adapt_wsgi_application(application: WSGIApplication) -> AsgiApplication:
                 has_more_body = message.get("more_body", False)
             body.seek(0)
             environ = _build_environ(scope, body)
-            messages = await asyncio.wrap_future(executor.submit(_call_application, application, environ))
+            # AnyIO reuses the most recent thread. ThreadPoolExecutor rotates them, and each retains a malloc arena.
+            messages = await to_thread.run_sync(_call_application, application, environ, limiter=limiter)
         for message in messages:
             await send(message)
 

@@ -6,6 +6,7 @@ from contextlib import ExitStack
 from django.db import OperationalError, transaction
 from django.http import HttpRequest, HttpResponse, JsonResponse
 from django.utils.cache import patch_vary_headers
+from rest_framework.response import Response
 
 from takeboard.core.connections import release_connection
 from takeboard.core.row_security import run_as_user
@@ -62,6 +63,18 @@ def disable_default_caching(get_response: Handler) -> Handler:
     def handle_request(request: HttpRequest) -> HttpResponse:
         response = get_response(request)
         response.setdefault("Cache-Control", "no-store")
+        return response
+
+    return handle_request
+
+
+def release_response_data(get_response: Handler) -> Handler:
+    """Free a rendered response's data at once. DRF keeps it in a reference cycle, and a ChangeSet can take 10 MB."""
+
+    def handle_request(request: HttpRequest) -> HttpResponse:
+        response = get_response(request)
+        if isinstance(response, Response):
+            response.data = None
         return response
 
     return handle_request

@@ -44,6 +44,12 @@ def test_json_is_never_cached(user_client):
     assert user_client.get("/api/v1/projects")["Cache-Control"] == "no-store"
 
 
+def test_rendered_response_keeps_no_data(user_client):
+    response = user_client.get("/api/v1/projects")
+
+    assert (response.json(), response.data) == ([], None)
+
+
 def test_unreachable_database_answers_a_retryable_error(user_client):
     def fail_query(*arguments):
         raise OperationalError
