@@ -20,18 +20,21 @@ const lazyModules = new Map(
   lazyRoutes.keys().map((key) => [key, createLazyRoute(() => lazyRoutes(key))]),
 );
 
-export const routes = Object.assign((key: string) => lazyModules.get(key) ?? entryRoutes(key), {
+const splitRoutes = Object.assign((key: string) => lazyModules.get(key) ?? entryRoutes(key), {
   id: entryRoutes.id,
   resolve: entryRoutes.resolve,
   keys: () => [...entryRoutes.keys(), ...lazyModules.keys()].sort(),
 });
+
+// Metro's development server repeats shared modules in each chunk, about 50 MB in all.
+export const routes = __DEV__ ? require.context("./app") : splitRoutes;
 
 /**
  * Loads every route's chunk after the page, so that navigation does not wait for one and works
  * offline without a service worker. A client's storyboard leads to no other route.
  */
 export function preloadRoutes(): void {
-  if (window.location.pathname.startsWith("/share/")) return;
+  if (__DEV__ || window.location.pathname.startsWith("/share/")) return;
   window.addEventListener("load", () => {
     // A route whose chunk fails here requests it again when it opens.
     void Promise.allSettled(Array.from(lazyModules.values(), (route) => route.load()));
