@@ -8,6 +8,8 @@ from uuid import UUID
 import orjson
 from django.db import connection
 from django.utils import timezone
+from psycopg.abc import Buffer
+from psycopg.adapt import Loader
 from rest_framework import serializers
 
 from takeboard.api.comments.row_serializers import CommentSerializer
@@ -39,6 +41,13 @@ class ChangeSetSerializer(serializers.Serializer[Any]):
     shoot_days = ShootDaySerializer(many=True)
     call_sheets = CallSheetSerializer(many=True)
     crew_calls = CrewCallSerializer(many=True)
+
+
+class JsonFragmentLoader(Loader):
+    """Passes PostgreSQL's JSON to the renderer as bytes, without decoding it."""
+
+    def load(self, data: Buffer) -> orjson.Fragment:
+        return orjson.Fragment(bytes(data))
 
 
 @cache
@@ -76,9 +85,10 @@ def _build_query(*, is_incremental: bool) -> str:
 def _read_tables(project_id: UUID, updated_after: datetime | None) -> Tables:
     """PostgreSQL renders the JSON: one query instead of nine, and no per-row work that holds the GIL."""
     with connection.cursor() as cursor:
+        cursor.adapters.register_loader("json", JsonFragmentLoader)
         query = _build_query(is_incremental=updated_after is not None)
         cursor.execute(query, {"project_id": project_id, "updated_after": updated_after})
-        return {table.key: orjson.Fragment(rows) for table, rows in zip(get_tables(), cursor.fetchone(), strict=True)}
+        return {table.key: rows for table, rows in zip(get_tables(), cursor.fetchone(), strict=True)}
 
 
 def _build_change_set(

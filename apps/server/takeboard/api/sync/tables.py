@@ -53,7 +53,7 @@ class Table:
         if is_incremental:
             condition += " AND updated_at > %(updated_after)s"
         rows = f"SELECT {columns} FROM {self.model._meta.db_table} WHERE {condition}"
-        return f"(SELECT coalesce(json_agg(changed_row)::text, '[]') FROM ({rows}) AS changed_row)"
+        return f"(SELECT coalesce(json_agg(changed_row), '[]') FROM ({rows}) AS changed_row)"
 
     def convert_rows(self, rows: Iterable[SyncedModel]) -> list[dict[str, Any]]:
         table_rows = (row for row in rows if isinstance(row, self.model))
