@@ -1,6 +1,7 @@
 import {
   type ComponentRef,
   type RefObject,
+  startTransition,
   useDeferredValue,
   useEffectEvent,
   useLayoutEffect,
@@ -17,11 +18,12 @@ import {
 import type { ActiveRow } from "@/lib/shot-list/active-row";
 import { getRevealOffset, type ItemLayout, type Viewport } from "@/lib/shot-list/list-layout";
 
-// About one row, so that scrolling mounts rows one at a time.
-const SCROLL_STEP = 48;
-// In window heights. The headers and toolbars leave the rows about this much of a phone's window.
+// These three are in window heights.
+// The headers and toolbars leave the rows about this much of a phone's window.
 const INITIAL_AREA_HEIGHT = 0.7;
-const OVERSCAN = 0.6;
+// Rows mount in groups, because each change of the list is laid out and painted as a whole.
+const SCROLL_STEP = 0.7;
+const OVERSCAN = 0.75;
 
 /** Offsets are measured from the first row, so they are negative while the header is visible. */
 type ListViewport = {
@@ -44,6 +46,7 @@ export function useListViewport(
   const isAwaitingContentRef = useRef(false);
   const [steppedOffset, setSteppedOffset] = useState(0);
   const windowHeight = useWindowDimensions().height;
+  const overscan = OVERSCAN * windowHeight;
   const isFirstPaint = useDeferredValue(false, true);
 
   function getViewport(): Viewport {
@@ -53,6 +56,17 @@ export function useListViewport(
 
   function scrollBy(distance: number): void {
     scrollRef.current?.scrollTo({ y: metricsRef.current.scrollOffset + distance, animated: false });
+  }
+
+  function updateMountedArea(): void {
+    const { offset } = getViewport();
+    const step = SCROLL_STEP * windowHeight;
+    const nextOffset = Math.round(offset / step) * step;
+    if (nextOffset === steppedOffset) return;
+    // While the mounted rows still fill the viewport, the next ones render between frames.
+    if (Math.abs(offset - steppedOffset) < overscan)
+      startTransition(() => setSteppedOffset(nextOffset));
+    else setSteppedOffset(nextOffset);
   }
 
   function revealActiveRow(): void {
@@ -71,7 +85,6 @@ export function useListViewport(
   });
   useLayoutEffect(() => handleActiveRowChange(), [activeRow]);
 
-  const overscan = OVERSCAN * windowHeight;
   return {
     mountedArea: isFirstPaint
       ? { offset: 0, height: INITIAL_AREA_HEIGHT * windowHeight }
@@ -86,7 +99,7 @@ export function useListViewport(
       scrollEventThrottle: 16,
       onScroll: ({ nativeEvent }) => {
         metricsRef.current.scrollOffset = nativeEvent.contentOffset.y;
-        setSteppedOffset(Math.round(getViewport().offset / SCROLL_STEP) * SCROLL_STEP);
+        updateMountedArea();
       },
       onLayout: ({ nativeEvent }) => {
         metricsRef.current.height = nativeEvent.layout.height;
