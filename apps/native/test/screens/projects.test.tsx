@@ -1,5 +1,6 @@
 import { captureException } from "@sentry/react-native";
-import { fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { router } from "expo-router";
 import { Alert } from "react-native";
 
 import {
@@ -7,6 +8,7 @@ import {
   HttpError,
   pressButton,
   renderApp,
+  runOnServer,
   setOnline,
   TestServer,
 } from "../render-app";
@@ -23,6 +25,34 @@ async function enterTitle(title) {
 }
 
 describe("Projects", () => {
+  test("an edit in an open project does not refetch the list", async () => {
+    const server = new TestServer();
+    const project = server.addProject({ title: "Night Ferry" });
+    await renderApp({ server });
+    await pressButton(/^Night Ferry/);
+    const countListRequests = () =>
+      server.requests.filter(({ path }) => path === "/projects").length;
+    const expectedCount = countListRequests();
+
+    await runOnServer(() => project.addRow("shots", { content: "Door opens" }));
+    await advanceTime(5000);
+
+    expect(countListRequests()).toBe(expectedCount);
+  });
+
+  test("the list shows an open project's edit after Back", async () => {
+    const server = new TestServer();
+    const project = server.addProject({ title: "Night Ferry" });
+    await renderApp({ server });
+    await pressButton(/^Night Ferry/);
+    await runOnServer(() => project.addRow("shots", { content: "Door opens" }));
+
+    await act(() => router.back());
+    await advanceTime();
+
+    expect(screen.getByRole("button", { name: /^Night Ferry.*0\/1 shot/ })).toBeOnTheScreen();
+  });
+
   test("a card states the role and the progress without dropped shots", async () => {
     const server = new TestServer();
     const shots = [{ status: "shot", takes: 1 }, { status: "ready" }, { status: "dropped" }];

@@ -2,11 +2,8 @@ import IconPlus from "@tabler/icons-react-native/IconPlus";
 import { useTranslation } from "react-i18next";
 
 import { Button, type ButtonProps } from "@/components/ui/button";
-import { useOpenNewProject } from "@/hooks/use-open-new-project";
 
-export function NewProjectButton(props: Pick<ButtonProps, "size">) {
+export function NewProjectButton(props: Pick<ButtonProps, "size" | "onPress">) {
   const { t } = useTranslation("projects");
-  const openNewProject = useOpenNewProject();
-
-  return <Button label={t("newProject")} icon={IconPlus} onPress={openNewProject} {...props} />;
+  return <Button label={t("newProject")} icon={IconPlus} {...props} />;
 }

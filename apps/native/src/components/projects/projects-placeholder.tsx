@@ -8,6 +8,7 @@ import { EmptyState } from "@/components/ui/empty-state";
 import { ErrorState } from "@/components/ui/error-state";
 import { Text } from "@/components/ui/text";
 import { useIsOnline } from "@/hooks/use-connection";
+import { useOpenNewProject } from "@/hooks/use-open-new-project";
 import { useProjects } from "@/hooks/use-projects";
 
 /** What the list shows without cards: its offline, error, loading or empty state. */
@@ -15,6 +16,7 @@ export function ProjectsPlaceholder() {
   const { t } = useTranslation("projects");
   const { data, error, refetch } = useProjects();
   const isOnline = useIsOnline();
+  const openNewProject = useOpenNewProject();
 
   if (!data && !isOnline) {
     return (
@@ -37,7 +39,7 @@ export function ProjectsPlaceholder() {
       message={t("empty.message")}
       action={
         <>
-          <NewProjectButton />
+          <NewProjectButton onPress={openNewProject} />
           <Text variant="caption" className="text-center">
             {t("empty.footnote")}
           </Text>

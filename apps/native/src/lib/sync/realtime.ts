@@ -3,12 +3,12 @@ import { io } from "socket.io-client";
 
 import { getApiUrl } from "@/lib/api/client";
 import { getIsOnline, isOnlineAtom, setIsOnline } from "@/lib/connection-state";
-import { invalidatePersistedQueries } from "@/lib/query-client";
+import { invalidatePersistedQueries, queryClient } from "@/lib/query-client";
 import type { AccountData } from "@/lib/sync/account-data";
 import { probeServer } from "@/lib/sync/connection-monitor";
 import type { ProjectEvent } from "@/lib/sync/dependencies";
 import { projectEventSchema } from "@/lib/sync/http-transport";
-import { invalidateProjects } from "@/lib/sync/projects-query";
+import { invalidateProjects, projectsQueryOptions } from "@/lib/sync/projects-query";
 import {
   dispatchServerEvent,
   SERVER_EVENT_NAMES,
@@ -35,9 +35,13 @@ export function connectRealtime(account: AccountData, token: string): () => void
   function handleEvent(name: ServerEventName, payload: unknown): void {
     const isProjectEvent = projectEventSchema.safeParse(payload).success;
     if (isProjectEvent) account.engine.receiveEvent(payload as ProjectEvent);
-    if (name === "member:change") refetchProjectList();
-    else if (isProjectEvent)
+    if (name === "member:change") {
+      refetchProjectList();
+      // Also while the list is hidden, because its response clears a removed project from the device.
+      void queryClient.prefetchQuery(projectsQueryOptions);
+    } else if (isProjectEvent) {
       projectListTimer ??= setTimeout(refetchProjectList, PROJECT_LIST_DELAY_MS);
+    }
     dispatchServerEvent(name, payload);
   }
 
