@@ -9,7 +9,7 @@ from takeboard.core.errors import UnavailableError
 
 logger = logging.getLogger(__name__)
 
-# Half of a process's request threads, so that a hung mail server leaves the rest to other requests.
+# Well below a process's request threads, so that a hung mail server leaves the rest to other requests.
 MAX_CONCURRENT_SEND_COUNT = 32
 send_semaphore = BoundedSemaphore(MAX_CONCURRENT_SEND_COUNT)
 
