@@ -72,8 +72,8 @@ export function useShotDrag(
     const from = list ? findShotIndex(list.items, shotId) : -1;
     if (isCanceled || !list || from === -1) return;
     const to = findDropIndex(list, row);
-    if (to === from) store.set(activeRowAtom, { shotId, state: "selected" });
-    else moveShot(shotId, getDragTarget(list.items, from, to));
+    if (to !== from) moveShot(shotId, getDragTarget(list.items, from, to));
+    store.set(activeRowAtom, { shotId, state: to === from ? "selected" : "saved" });
   }
 
   const advanceDrag = useEffectEvent(() => {

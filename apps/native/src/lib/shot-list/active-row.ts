@@ -1,7 +1,7 @@
 import { atom } from "jotai";
 
 export type RowState =
-  /** Just saved from the entry row. */
+  /** Just saved from the entry row, or moved by a drag. */
   | "saved"
   /** The entry row inserts below it. */
   | "anchor"
