@@ -40,7 +40,7 @@ export function createAppConfig({
   return withAccentColor({
     name,
     slug: "takeboard",
-    version: "1.0.0",
+    version: "1.1.0",
     scheme: "takeboard",
     userInterfaceStyle: "dark",
     backgroundColor: colors.background,
