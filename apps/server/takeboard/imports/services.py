@@ -1,4 +1,4 @@
-from collections.abc import Mapping, Sequence
+from collections.abc import Collection, Mapping, Sequence
 from typing import Any
 from uuid import UUID
 
@@ -16,6 +16,8 @@ from takeboard.shots.services import check_shot_limit
 from takeboard.shots.status import apply_status_rules
 
 type Values = Mapping[str, Any]
+# A scene's number and case-folded name.
+type SceneLabel = tuple[str, str]
 
 
 def import_shots(
@@ -69,17 +71,28 @@ def _fill_missing_numbers(write: ProjectWrite, shots: Sequence[Shot]) -> None:
         shot.number = format_position_number(index)
 
 
-def _is_same_scene(scene: Scene, number: str, name: str) -> bool:
-    return number in {"", scene.number} and name.casefold() in {"", scene.name.casefold()}
+def _find_stored_scene(
+    label: SceneLabel, scenes_by_label: Mapping[SceneLabel, Scene], imported_labels: Collection[SceneLabel]
+) -> Scene | None:
+    """Return the scene with `label`. A number or a name alone also matches a scene outside `imported_labels`."""
+    if label in scenes_by_label:
+        return scenes_by_label[label]
+    for (number, name), scene in scenes_by_label.items():
+        if any(label) and label in {(number, ""), ("", name)} and (number, name) not in imported_labels:
+            return scene
+    return None
 
 
 def _resolve_scenes(write: ProjectWrite, scenes: Sequence[Values]) -> tuple[list[Scene], list[Scene]]:
     """Return the scene for each of `scenes`, reusing the project's own, and the ones that are new."""
     stored_scenes = list(Scene.objects.filter(project_id=write.project_id, deleted_at=None).order_by("sort_index"))
+    scenes_by_label: dict[SceneLabel, Scene] = {}
+    for stored_scene in stored_scenes:
+        scenes_by_label.setdefault((stored_scene.number, stored_scene.name.casefold()), stored_scene)
+    labels = [(values.get("number", ""), values.get("name", "").casefold()) for values in scenes]
     resolved_scenes, new_scenes = [], []
-    for values in scenes:
-        number, name = values.get("number", ""), values.get("name", "")
-        scene = next((scene for scene in stored_scenes if _is_same_scene(scene, number, name)), None)
+    for label, values in zip(labels, scenes, strict=True):
+        scene = _find_stored_scene(label, scenes_by_label, labels)
         if scene is None:
             scene = Scene(project_id=write.project_id, **values)
             scene.time_of_day = scene.time_of_day or TimeOfDay.DAY

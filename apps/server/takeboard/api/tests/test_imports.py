@@ -80,6 +80,38 @@ def test_import_reuses_a_scene_with_the_same_number_and_name(editor_client, proj
     assert get_shot_values(project, "scene_id")[0] == (scene.id,)
 
 
+def post_scenes(client, project, *scenes):
+    """Import `scenes`, each with one shot."""
+    shots = [{"sceneIndex": index} for index in range(len(scenes))]
+    post_import(client, project, {"id": str(uuid4()), "scenes": scenes, "shots": shots, "keepNumbers": False})
+
+
+@pytest.mark.parametrize("values", [{"number": "3"}, {"name": "Pier"}])
+def test_number_or_name_alone_reuses_a_scene(editor_client, project, values):
+    scene = SceneFactory(project=project, number="3", name="Pier")
+
+    post_scenes(editor_client, project, values)
+
+    assert get_shot_values(project, "scene_id") == [(scene.id,)]
+
+
+def test_import_prefers_the_scene_that_also_has_no_number(editor_client, project):
+    SceneFactory(project=project, number="3", name="Pier")
+    scene = SceneFactory(project=project, number="", name="Pier")
+
+    post_scenes(editor_client, project, {"name": "Pier"})
+
+    assert get_shot_values(project, "scene_id") == [(scene.id,)]
+
+
+def test_scenes_that_are_separate_in_the_preview_stay_separate(editor_client, project):
+    SceneFactory(project=project, number="3", name="Pier")
+
+    post_scenes(editor_client, project, {"name": "Pier"}, {"number": "3", "name": "Pier"}, {})
+
+    assert get_shot_values(project, "scene__number", "scene__name") == [("4", "Pier"), ("3", "Pier"), ("5", "")]
+
+
 def test_replayed_import_adds_its_shots_once(editor_client, project):
     body = create_import_body(editor_client, project)
 

@@ -52,7 +52,7 @@ def parse_shot_list(content: bytes, *, file_name: str = "", fields: Sequence[str
             for cell in table.get_column_cells(index)
         ]
     )
-    scene_tracker = SceneTracker()
+    scene_tracker = SceneTracker(columns)
     preview = ImportPreview(columns, scenes=scene_tracker.scenes, skipped_rows=table.skipped_rows)
 
     for shot_index, row in enumerate(table.rows):

@@ -6,6 +6,16 @@ from takeboard.imports.parsing.preview import parse_shot_list
 from takeboard.imports.parsing.types import ColumnField
 from takeboard.imports.tests.helpers import create_workbook, get_values, parse_text
 
+EXPORT_HEADER = (
+    "Shot number,Scene,Scene name,Location,Time of day,Frame content,Shot size,Movement,"
+    "Focal length (mm),Dialogue,Duration (s),Status,Takes,Notes"
+)
+EXPORT_HEADERS_BY_LANGUAGE = {
+    "en": EXPORT_HEADER,
+    "zh-Hans": "镜号,场次,场次名称,地点,时段,画面内容,景别,运镜,焦距（mm）,台词,时长（秒）,状态,条数,备注",
+    "zh-Hant": "鏡號,場次,場次名稱,地點,時段,畫面內容,景別,運鏡,焦距（mm）,台詞,時長（秒）,狀態,拍攝次數,備註",
+}
+
 
 def get_fields(preview):
     return [column.field for column in preview.columns]
@@ -47,6 +57,24 @@ def test_number_alone_continues_the_latest_scene_with_that_number():
     preview = parse_text("Scene,Scene name,Content\n3,Pier,First\n3,Deck,Second\n3,,Third")
 
     assert get_values(preview, "scene_index") == [(0,), (1,), (1,)]
+
+
+@pytest.mark.parametrize("language", EXPORT_HEADERS_BY_LANGUAGE)
+@pytest.mark.parametrize(("number", "name"), [("", "Pier"), ("3", ""), ("", ""), ("A1", "")])
+def test_exported_scene_without_a_number_or_name_stays_separate(number, name, language):
+    rows = ["01,3,Pier,,Day,Door", f"02,{number},{name},,Day,Keys"] * 2
+
+    preview = parse_text("\n".join([EXPORT_HEADERS_BY_LANGUAGE[language], *rows]))
+
+    assert [(scene.number, scene.name) for scene in preview.scenes] == [("3", "Pier"), (number, name)]
+    assert get_values(preview, "scene_index") == [(0,), (1,), (0,), (1,)]
+
+
+@pytest.mark.parametrize("scene_cells", ["3,", ",Pier", ","])
+def test_row_added_to_an_export_without_a_time_of_day_continues_its_scene(scene_cells):
+    preview = parse_text(f"{EXPORT_HEADER}\n01,3,Pier,,Day,Door\n02,{scene_cells},,,Keys")
+
+    assert get_values(preview, "scene_index") == [(0,), (0,)]
 
 
 def test_dash_is_no_location():
