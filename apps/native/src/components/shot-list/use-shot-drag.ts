@@ -102,7 +102,8 @@ export function useShotDrag(
   const dragGesture = usePanGesture({
     testID: "shot-drag",
     enabled: canEdit,
-    activateAfterLongPress: hasHandle ? 0 : DRAG_DELAY_MS,
+    // iOS treats 0 as a delay: it would activate on touch down and ignore `minDistance`.
+    activateAfterLongPress: hasHandle ? undefined : DRAG_DELAY_MS,
     hitSlop: hasHandle ? { left: 0, width: handleWidth } : undefined,
     // Below the distance at which the list starts to scroll.
     minDistance: hasHandle ? 2 : undefined,
