@@ -7,7 +7,7 @@ export default {
   roleDescription: {
     editor: "可编辑镜头、场次和通告单",
     status: "可标记已拍、记录条数和评论",
-    viewer: "可查看全部内容和评论",
+    viewer: "可查看全部内容，也可评论",
   },
   remove: {
     action: "移出项目",

@@ -7,7 +7,7 @@ export default {
   roleDescription: {
     editor: "可編輯鏡頭、場次和通告單",
     status: "可標記已拍、記錄拍攝次數和留言",
-    viewer: "可檢視所有內容和留言",
+    viewer: "可檢視所有內容，也可留言",
   },
   remove: {
     action: "移出專案",
