@@ -10,8 +10,8 @@ import {
 } from "./support/api";
 import { API_URL } from "./support/environment";
 import { expect, test } from "./support/fixtures";
+import { getButton } from "./support/locators";
 
-const getButton = (page: Page, name: string) => page.getByRole("button", { name, exact: true });
 const getPaywall = (page: Page) => page.getByRole("heading", { name: "Room for every film" });
 
 async function reachFreeLimit(owner: Account) {
@@ -23,7 +23,7 @@ async function startTrial(page: Page) {
   await getButton(page, "Pay").click();
 }
 
-/** Pay in the fake store without the app, as if it had died before the store answered. */
+/** Pay in the fake store without the app, as if its process had exited before the response. */
 async function payInStore(storeAccount: string, buyer: Account) {
   await fetch(`${API_URL}/dev/store/accounts/${storeAccount}/purchase`, {
     method: "POST",

@@ -43,7 +43,7 @@ test("the picker tells two members with one name apart", async ({
   projectId,
   openDevice,
 }) => {
-  const namesake = await addMember(owner, projectId, "editor", "李娜");
+  const sameNameMember = await addMember(owner, projectId, "editor", "李娜");
   const member = await addMember(owner, projectId, "editor", "李娜");
   const page = await openDevice(owner, getThreadPath(projectId));
 
@@ -54,7 +54,7 @@ test("the picker tells two members with one name apart", async ({
 
   await expect(page.getByTestId("comment")).toContainText("🎬@李娜 看一下");
   await expect.poll(() => getUnreadCount(member)).toBe(1);
-  expect(await getUnreadCount(namesake)).toBe(0);
+  expect(await getUnreadCount(sameNameMember)).toBe(0);
 });
 
 test("the keyboard picks a member in the middle of the text, then sends", async ({

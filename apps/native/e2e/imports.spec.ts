@@ -61,14 +61,14 @@ test("an unreadable file gets a message that names the cause", async ({
   await expect(page.getByRole("alert")).toContainText("This file can’t be read.");
 });
 
-test("60 rows pasted at a desk, remapped and edited by keyboard, reach a phone", async ({
+test("60 rows pasted on a desktop, remapped and edited by keyboard, reach a phone", async ({
   owner,
   projectId,
   openDevice,
 }) => {
   const route = `/projects/${projectId}/shot-list`;
   const phone = await openDevice(owner, route);
-  const desk = await openDevice(owner, route, {
+  const desktop = await openDevice(owner, route, {
     ...DESKTOP_OPTIONS,
     permissions: ["clipboard-read", "clipboard-write"],
   });
@@ -76,21 +76,21 @@ test("60 rows pasted at a desk, remapped and edited by keyboard, reach a phone",
     { length: 60 },
     (_, index) => `Frame ${index + 1}\tWide\tLine ${index + 1}`,
   );
-  await desk.getByLabel("New shot").focus();
-  await desk.evaluate(
+  await desktop.getByLabel("New shot").focus();
+  await desktop.evaluate(
     (text) => navigator.clipboard.writeText(text),
     ["Description\tSize\tAudio", ...rows].join("\n"),
   );
 
-  await desk.keyboard.press("ControlOrMeta+V");
-  await desk.getByRole("alertdialog").getByRole("button", { name: "Import" }).click();
-  await desk.getByRole("button", { name: "Audio: Keep in notes" }).click();
-  await desk.getByRole("menuitem", { name: "Dialogue" }).click();
-  await expect(desk.getByRole("button", { name: "Audio: Dialogue" })).toBeVisible();
-  await desk.getByRole("button", { name: "Add 60 shots" }).click();
-  await desk.getByTestId("cell-content").getByText("Frame 1", { exact: true }).click();
-  await desk.keyboard.press("Escape");
-  for (let number = 1; number <= 10; number++) await desk.keyboard.type(`Edited ${number}\n`);
+  await desktop.keyboard.press("ControlOrMeta+V");
+  await desktop.getByRole("alertdialog").getByRole("button", { name: "Import" }).click();
+  await desktop.getByRole("button", { name: "Audio: Keep in notes" }).click();
+  await desktop.getByRole("menuitem", { name: "Dialogue" }).click();
+  await expect(desktop.getByRole("button", { name: "Audio: Dialogue" })).toBeVisible();
+  await desktop.getByRole("button", { name: "Add 60 shots" }).click();
+  await desktop.getByTestId("cell-content").getByText("Frame 1", { exact: true }).click();
+  await desktop.keyboard.press("Escape");
+  for (let number = 1; number <= 10; number++) await desktop.keyboard.type(`Edited ${number}\n`);
 
   for (let number = 1; number <= 10; number++) {
     await expect(phone.getByTestId("shot-row").nth(number - 1)).toContainText(

@@ -8,51 +8,20 @@ import {
   createEmailAddress,
   createShots,
   getOutbox,
-  getSignInCode,
   uploadImage,
 } from "./support/api";
 import { expect, test } from "./support/fixtures";
-
-const getButton = (page: Page, name: string | RegExp) =>
-  page.getByRole("button", { name, exact: true });
+import { getButton } from "./support/locators";
+import { signInThroughForm } from "./support/sign-in";
+import { countStoredEntries } from "./support/stored-entries";
 
 function sendInvite(owner: Account, projectId: string, email: string) {
   return callApi(owner, "POST", `/projects/${projectId}/invites`, { email, role: "viewer" });
 }
 
-async function signInWithCode(page: Page, email: string) {
-  await page.getByRole("textbox", { name: "E-mail" }).fill(email);
-  await getButton(page, "Send me a code").click();
-  const codeField = page.getByRole("textbox", { name: "6-digit code" });
-  await codeField.waitFor();
-  await codeField.fill(await getSignInCode(email));
-}
-
 async function selectMenuItem(page: Page, trigger: RegExp, label: string) {
   await getButton(page, trigger).click();
   await page.getByRole("menu").getByText(label).click();
-}
-
-/** Count the rows and images that the browser stores for a project, by IndexedDB database. */
-function countStoredEntries(page: Page, projectId: string) {
-  return page.evaluate(async (id) => {
-    const getResult = <T>(request: IDBRequest<T>) =>
-      new Promise<T>((resolve) =>
-        request.addEventListener("success", () => resolve(request.result)),
-      );
-    const counts: Record<string, number> = {};
-    for (const { name = "" } of await indexedDB.databases()) {
-      const database = await getResult(indexedDB.open(name));
-      const [storeName] = database.objectStoreNames;
-      const keys = await getResult(
-        database.transaction(storeName).objectStore(storeName).getAllKeys(),
-      );
-      const count = keys.filter((key) => String(key).includes(id)).length;
-      if (count > 0) counts[name] = count;
-      database.close();
-    }
-    return counts;
-  }, projectId);
 }
 
 test("a new user joins through the e-mailed link, and appears in the open list", async ({
@@ -74,7 +43,7 @@ test("a new user joins through the e-mailed link, and appears in the open list",
   const [path] = emails.find((message) => message.to === email).body.match(/\/invite\/\S+/);
   const page = await openDevice(null, path);
   await getButton(page, "Sign in to join").click();
-  await signInWithCode(page, email);
+  await signInThroughForm(page, email);
   await page.getByRole("textbox", { name: "Your name" }).fill("Sam Reyes");
   await getButton(page, "Continue").click();
   await getButton(page, "Join project").click();
@@ -94,7 +63,7 @@ test("the wrong account switches to the invited one and joins", async ({
   const page = await openDevice(await createAccount("Other"), `/invite/${token}`);
 
   await getButton(page, "Switch account").click();
-  await signInWithCode(page, user.email);
+  await signInThroughForm(page, user.email);
   await getButton(page, "Join project").click();
 
   await expect(page).toHaveURL(`/projects/${projectId}/shot-list`);

@@ -6,11 +6,11 @@ import {
   createRow,
   createShots,
   getOutbox,
-  getSignInCode,
   signIn,
 } from "./support/api";
 import { getThreadPath, sendComment } from "./support/comments";
 import { expect, test as baseTest } from "./support/fixtures";
+import { signInThroughForm } from "./support/sign-in";
 
 const test = baseTest.extend<{ member; shotId; mentionMember; openRegisteredDevice }>({
   member: async ({ owner, projectId }, provide) =>
@@ -106,10 +106,7 @@ test("a tap while signed out opens the thread after signing in", async ({
   await expect(page.getByRole("button", { name: "Send me a code" })).toBeVisible();
 
   await getPush(page).click();
-  await page.getByRole("textbox", { name: "E-mail" }).fill(member.user.email);
-  await page.getByRole("button", { name: "Send me a code" }).click();
-  await page.waitForURL(/verify-code/);
-  await page.getByRole("textbox", { name: /code/i }).fill(await getSignInCode(member.user.email));
+  await signInThroughForm(page, member.user.email);
 
   await expect(page.getByTestId("linked-comment")).toContainText("@B check framing");
 });

@@ -2,8 +2,9 @@ import type { Page } from "@playwright/test";
 
 import { addMember, callApi, createShots, getShots, uploadImage } from "./support/api";
 import { expect, test } from "./support/fixtures";
-import { interceptServerLink } from "./support/server-link";
+import { interceptServerConnection } from "./support/server-connection";
 import { getContents, toShots } from "./support/shots";
+import { countStoredEntries } from "./support/stored-entries";
 
 function getBanner(page: Page) {
   return page.getByRole("button", { name: "Offline – changes will sync" });
@@ -19,14 +20,8 @@ async function editContent(page: Page, content: string, nextContent: string) {
   await page.getByRole("button", { name: "Back" }).tap();
 }
 
-function countStoredRecords(page: Page, databaseName: string): Promise<number> {
-  return page.evaluate(async (name) => {
-    const getResult = (request) =>
-      new Promise<never>((resolve) => (request.onsuccess = () => resolve(request.result)));
-    const database: IDBDatabase = await getResult(indexedDB.open(name));
-    const [storeName] = database.objectStoreNames;
-    return getResult(database.transaction(storeName).objectStore(storeName).count());
-  }, databaseName);
+async function countStoredRecords(page: Page, databaseName: string): Promise<number> {
+  return (await countStoredEntries(page))[databaseName] ?? 0;
 }
 
 test("acceptance 10: offline edits reach the other device after reconnecting", async ({
@@ -63,9 +58,9 @@ test("acceptance 10: pending edits survive a reload while the server is unreacha
   const route = `/projects/${projectId}/shot-list`;
   const otherPage = await openDevice(await addMember(owner, projectId, "editor"), route);
   const page = await openDevice(owner, route);
-  const link = await interceptServerLink(page);
+  const connection = await interceptServerConnection(page);
   await expect(page.getByTestId("shot-row")).toHaveCount(2);
-  await link.disconnect();
+  await connection.disconnect();
   await editContent(page, "Harbour", "Harbour at dusk");
   await editContent(page, "Pier", "Pier in the rain");
   await expect(getBanner(page)).toHaveAccessibleName(/2 changes/);
@@ -73,7 +68,7 @@ test("acceptance 10: pending edits survive a reload while the server is unreacha
   await page.reload();
   await expect(page.getByTestId("shot-row")).toHaveText([/Harbour at dusk/, /Pier in the rain/]);
   await expect(getBanner(page)).toHaveAccessibleName(/2 changes/);
-  link.reconnect();
+  connection.reconnect();
 
   await expect(otherPage.getByTestId("shot-row")).toHaveText([
     /Harbour at dusk/,
@@ -85,17 +80,17 @@ test("takes from two offline tabs count once each", async ({ owner, projectId, o
   await createShots(owner, projectId, toShots("Harbour"));
   const firstTab = await openDevice(owner, `/projects/${projectId}/shot-list`);
   await callApi(owner, "POST", `/projects/${projectId}/shot-numbers`, { action: "lock" });
-  const link = await interceptServerLink(firstTab);
+  const connection = await interceptServerConnection(firstTab);
   const tabs = [firstTab, await firstTab.context().newPage()];
   for (const tab of tabs) {
     await tab.goto(`/projects/${projectId}/on-set`);
     await expect(tab.getByLabel("Takes: 0")).toBeVisible();
   }
-  await link.disconnect();
+  await connection.disconnect();
 
   for (const tab of [...tabs, ...tabs]) await tab.getByRole("button", { name: "+ take" }).tap();
   for (const tab of tabs) await expect(tab.getByLabel("Takes: 4")).toBeVisible();
-  link.reconnect();
+  connection.reconnect();
 
   for (const tab of tabs) await expect(getBanner(tab)).toBeHidden();
   await expect.poll(() => getShots(owner, projectId)).toMatchObject([{ takes: 4 }]);
@@ -108,9 +103,9 @@ test("an image added offline survives a reload and uploads at 1600 px or less", 
   openDevice,
 }) => {
   const page = await openDevice(owner, `/projects/${projectId}/shot-list`);
-  const link = await interceptServerLink(page);
+  const connection = await interceptServerConnection(page);
   await page.getByLabel("New shot").fill("Door opens");
-  await link.disconnect();
+  await connection.disconnect();
   await page.getByRole("button", { name: "Add image" }).tap();
   const fileChooser = page.waitForEvent("filechooser");
   await page.getByRole("button", { name: "Choose photos" }).tap();
@@ -130,7 +125,7 @@ test("an image added offline survives a reload and uploads at 1600 px or less", 
 
   await page.reload();
   await expect(page.getByTestId("shot-row").locator("img")).toBeVisible();
-  link.reconnect();
+  connection.reconnect();
 
   await expect
     .poll(() => callApi(owner, "GET", `/projects/${projectId}/changes`))
@@ -148,10 +143,10 @@ test("another member's image is prefetched for offline use", async ({
     await addMember(owner, projectId, "viewer"),
     `/projects/${projectId}/members`,
   );
-  const link = await interceptServerLink(page);
+  const connection = await interceptServerConnection(page);
   await expect(page.getByRole("heading", { name: "Members" }).first()).toBeVisible();
   await expect.poll(() => countStoredRecords(page, "takeboard-images")).toBe(2);
-  await link.disconnect();
+  await connection.disconnect();
 
   await page.goto(`/projects/${projectId}/board`);
 

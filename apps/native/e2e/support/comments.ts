@@ -1,7 +1,6 @@
 import type { Page } from "@playwright/test";
 
-export const getThreadPath = (projectId: string, shotId?: string) =>
-  `/projects/${projectId}/comments${shotId ? `?shotId=${shotId}` : ""}`;
+export const getThreadPath = (projectId: string) => `/projects/${projectId}/comments`;
 
 export const getComposer = (page: Page) => page.getByRole("textbox", { name: "Comment" });
 

@@ -1,10 +1,10 @@
 import type { Page, WebSocketRoute } from "@playwright/test";
 
 /**
- * Lets a test cut the API and the socket for every tab of `page`'s device, while the network stays up
+ * Lets a test block the API and the socket for every tab of `page`'s device, while the network stays up
  * and the app itself still loads. Reloads `page`, because an open socket cannot be intercepted.
  */
-export async function interceptServerLink(page: Page) {
+export async function interceptServerConnection(page: Page) {
   const context = page.context();
   const sockets = new Set<WebSocketRoute>();
   let isReachable = true;
