@@ -17,7 +17,7 @@ const FORECAST = {
   fetchedAt: "2031-05-13T09:00:00Z",
 };
 
-/** Creates a project with one call sheet. Assign to `forecast` to change the server's answer. */
+/** Creates a project with one call sheet. Assign to `forecast` to change the server's response. */
 export function createSheetProject({ role = "editor", sheet = {}, crew = [] } = {}) {
   const server = new TestServer();
   const forecast = { ...FORECAST };
@@ -36,7 +36,7 @@ export function createSheetProject({ role = "editor", sheet = {}, crew = [] } = 
     dayId,
     forecast,
     getSheet: () => project.getRows("callSheets")[0],
-    open: (services = {}) =>
+    openSheet: (services = {}) =>
       renderApp({ server, services, route: `/projects/${project.id}/call-sheet/${dayId}` }),
   };
 }

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, userEvent } from "@testing-library/react-native";
 import { renderRouter } from "expo-router/testing-library";
 import type { ReactNode } from "react";
-import { Alert } from "react-native";
+import { Alert, AppState, type AppStateStatus } from "react-native";
 
 import type { User } from "@/lib/api/types";
 import { unavailableBilling } from "@/lib/billing/unavailable-billing";
@@ -78,6 +78,23 @@ export async function runOnServer(change: () => unknown): Promise<void> {
 
 export function setOnline(isOnline: boolean): Promise<void> {
   return runOnServer(() => setNetworkOnline(isOnline));
+}
+
+export function setAppState(state: AppStateStatus): Promise<void> {
+  const { calls } = jest.mocked(AppState.addEventListener).mock;
+  return runOnServer(() =>
+    calls.forEach(([type, listener]) => type === "change" && listener(state)),
+  );
+}
+
+export async function enterText(label: string, text: string): Promise<void> {
+  await fireEvent.changeText(screen.getByLabelText(label), text);
+  await advanceTime();
+}
+
+export async function selectRadio(name: string | RegExp): Promise<void> {
+  await fireEvent.press(screen.getByRole("radio", { name }));
+  await advanceTime();
 }
 
 export async function pressButton(name: string | RegExp): Promise<void> {

@@ -7,9 +7,11 @@ export function useCurrentMinute(): Date {
   const [now, setNow] = useState(() => new Date());
 
   useEffect(() => {
-    const timer = setInterval(() => setNow(new Date()), MINUTE_MS);
-    return () => clearInterval(timer);
-  }, []);
+    // A hidden tab has no effects, so the update can be overdue when the tab is shown again.
+    const delayMs = Math.max(now.getTime() + MINUTE_MS - Date.now(), 0);
+    const timer = setTimeout(() => setNow(new Date()), delayMs);
+    return () => clearTimeout(timer);
+  }, [now]);
 
   return now;
 }

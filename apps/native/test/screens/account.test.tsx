@@ -8,10 +8,12 @@ import { getSession } from "@/lib/session";
 
 import {
   advanceTime,
+  enterText,
   HttpError,
   pressAlertButton,
   pressButton,
   renderApp,
+  selectRadio,
   setOnline,
   TestServer,
 } from "../render-app";
@@ -49,11 +51,6 @@ async function openSignIn({ clientId = null, displayName = "Lena Okafor" } = {})
   return renderApp({ server, user: null });
 }
 
-async function enterText(label, text) {
-  await fireEvent.changeText(screen.getByLabelText(label), text);
-  await advanceTime();
-}
-
 async function requestCode(email = "lena@takeboard.test") {
   await enterText("E-mail", email);
   await pressButton("Send me a code");
@@ -63,11 +60,6 @@ function getPostedBodies(server, path) {
   return server.requests
     .filter((request) => request.method === "POST" && request.path === path)
     .map(({ body }) => body);
-}
-
-async function selectLanguage(name) {
-  await fireEvent.press(screen.getByRole("radio", { name }));
-  await advanceTime();
 }
 
 describe("e-mail sign-in", () => {
@@ -154,7 +146,7 @@ describe("e-mail sign-in", () => {
 });
 
 describe("Apple sign-in", () => {
-  function returnFromApple(fields) {
+  function mockAppleRedirect(fields) {
     jest.mocked(openAuthSessionAsync).mockImplementation(async (url) => {
       const state = new URL(url).searchParams.get("state");
       const fragment = new URLSearchParams({ state, ...fields });
@@ -170,7 +162,7 @@ describe("Apple sign-in", () => {
 
   test("sends Apple the hash of the nonce that it sends the server", async () => {
     const { server, getPathname } = await openSignIn({ clientId: "app.takeboard.web" });
-    returnFromApple({ id_token: "token" });
+    mockAppleRedirect({ id_token: "token" });
 
     await pressButton("Sign in with Apple");
 
@@ -184,7 +176,7 @@ describe("Apple sign-in", () => {
 
   test("asks Apple for an authorization code and sends it to the server", async () => {
     const { server } = await openSignIn({ clientId: "app.takeboard.web" });
-    returnFromApple({ id_token: "token", code: "code-1" });
+    mockAppleRedirect({ id_token: "token", code: "code-1" });
 
     await pressButton("Sign in with Apple");
 
@@ -195,7 +187,7 @@ describe("Apple sign-in", () => {
 
   test("refuses a response with another state", async () => {
     await openSignIn({ clientId: "app.takeboard.web" });
-    returnFromApple({ id_token: "token", state: "other" });
+    mockAppleRedirect({ id_token: "token", state: "other" });
 
     await pressButton("Sign in with Apple");
 
@@ -205,7 +197,7 @@ describe("Apple sign-in", () => {
 
   test("shows no error after a cancellation", async () => {
     await openSignIn({ clientId: "app.takeboard.web" });
-    returnFromApple({ error: "user_cancelled_authorize" });
+    mockAppleRedirect({ error: "user_cancelled_authorize" });
 
     await pressButton("Sign in with Apple");
 
@@ -218,7 +210,7 @@ describe("Me", () => {
   test("a language applies at once and is saved to the account", async () => {
     const { server } = await renderApp({ route: "/me" });
 
-    await selectLanguage("简体中文");
+    await selectRadio("简体中文");
 
     expect(screen.getByText("应用语言")).toBeOnTheScreen();
     expect(server.user.locale).toBe("zh-Hans");
@@ -227,7 +219,7 @@ describe("Me", () => {
   test("a language chosen offline is saved after reconnecting", async () => {
     const { server } = await renderApp({ route: "/me" });
     await setOnline(false);
-    await selectLanguage("繁體中文");
+    await selectRadio("繁體中文");
 
     await setOnline(true);
 

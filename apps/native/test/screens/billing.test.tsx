@@ -60,15 +60,15 @@ function createAccount({ entitlement = {}, projectCount = 0, store = {} } = {}) 
     });
   setEntitlement(entitlement);
   acceptReceipts();
-  const open = (route) => renderApp({ server, route, services: { billing } });
-  return { server, billing, purchase, setEntitlement, acceptReceipts, refuseReceipts, open };
+  const openRoute = (route) => renderApp({ server, route, services: { billing } });
+  return { server, billing, purchase, setEntitlement, acceptReceipts, refuseReceipts, openRoute };
 }
 
 describe("New project", () => {
   test("skips the paywall below the limit, which invited projects do not count toward", async () => {
-    const { server, open } = createAccount({ projectCount: 2 });
+    const { server, openRoute } = createAccount({ projectCount: 2 });
     server.addProject({ role: "editor" });
-    const app = await open("/");
+    const app = await openRoute("/");
     expect(screen.getByText("2 of 3 free projects")).toBeOnTheScreen();
 
     await pressButton("New project");
@@ -77,7 +77,7 @@ describe("New project", () => {
   });
 
   test("skips the paywall for Pro", async () => {
-    const app = await createAccount({ entitlement: PRO, projectCount: 3 }).open("/");
+    const app = await createAccount({ entitlement: PRO, projectCount: 3 }).openRoute("/");
 
     await pressButton("New project");
 
@@ -85,7 +85,7 @@ describe("New project", () => {
   });
 
   test("opens the paywall at the limit, and continues after the purchase", async () => {
-    const app = await createAccount({ projectCount: 3 }).open("/");
+    const app = await createAccount({ projectCount: 3 }).openRoute("/");
     await pressButton("New project");
     expect(screen.getByText("You’ve used your 3 free projects.")).toBeOnTheScreen();
 
@@ -98,8 +98,8 @@ describe("New project", () => {
 
 describe("paywall", () => {
   test("buys the selected plan and states its renewal terms", async () => {
-    const { server, billing, open } = createAccount();
-    await open("/paywall");
+    const { server, billing, openRoute } = createAccount();
+    await openRoute("/paywall");
 
     await fireEvent.press(screen.getByRole("radio", { name: /Yearly/ }));
     expect(screen.getByText("$39.99 a year, renewing until you cancel.")).toBeOnTheScreen();
@@ -111,8 +111,8 @@ describe("paywall", () => {
   });
 
   test("neither shows nor requests the trial for an ineligible account", async () => {
-    const { billing, open } = createAccount({ entitlement: LAPSED });
-    await open("/paywall");
+    const { billing, openRoute } = createAccount({ entitlement: LAPSED });
+    await openRoute("/paywall");
     expect(screen.queryByText(/trial/)).toBeNull();
 
     await pressButton("Subscribe for $4.99 a month");
@@ -121,15 +121,17 @@ describe("paywall", () => {
   });
 
   test("shows a placeholder while the offers load", async () => {
-    await createAccount({ store: { getOffers: () => new Promise(() => {}) } }).open("/paywall");
+    await createAccount({ store: { getOffers: () => new Promise(() => {}) } }).openRoute(
+      "/paywall",
+    );
 
     expect(screen.getByRole("progressbar", { name: "Loading plans" })).toBeOnTheScreen();
   });
 
   test("loads the offers again after a failure", async () => {
-    const { billing, open } = createAccount();
+    const { billing, openRoute } = createAccount();
     billing.getOffers.mockRejectedValueOnce(new Error("Store failure"));
-    await open("/paywall");
+    await openRoute("/paywall");
     expect(screen.getByText("Couldn’t load the plans")).toBeOnTheScreen();
 
     await pressButton("Try again");
@@ -138,7 +140,7 @@ describe("paywall", () => {
   });
 
   test("sells nothing offline", async () => {
-    await createAccount().open("/paywall");
+    await createAccount().openRoute("/paywall");
 
     await setOnline(false);
 
@@ -147,14 +149,14 @@ describe("paywall", () => {
   });
 
   test("says that purchases are unavailable with the production Billing", async () => {
-    await createAccount({ store: unavailableBilling }).open("/paywall");
+    await createAccount({ store: unavailableBilling }).openRoute("/paywall");
 
     expect(screen.getByText("Purchases aren’t available here")).toBeOnTheScreen();
     expect(screen.getByRole("button", { name: "Restore" })).toBeDisabled();
   });
 
   test("takes no second tap while purchasing", async () => {
-    await createAccount({ store: { purchase: () => new Promise(() => {}) } }).open("/paywall");
+    await createAccount({ store: { purchase: () => new Promise(() => {}) } }).openRoute("/paywall");
 
     await pressButton(TRIAL_BUTTON);
 
@@ -167,7 +169,7 @@ describe("paywall", () => {
     ["declined", /The payment was declined/],
     ["pending", /waiting for approval/],
   ])("explains a %s purchase", async (status, expectedText) => {
-    await createAccount({ store: { purchase: async () => ({ status }) } }).open("/paywall");
+    await createAccount({ store: { purchase: async () => ({ status }) } }).openRoute("/paywall");
 
     await pressButton(TRIAL_BUTTON);
 
@@ -175,9 +177,9 @@ describe("paywall", () => {
   });
 
   test("sends the receipt again, without a second payment, after a server failure", async () => {
-    const { billing, acceptReceipts, refuseReceipts, open } = createAccount();
+    const { billing, acceptReceipts, refuseReceipts, openRoute } = createAccount();
     refuseReceipts(503, "store_unavailable");
-    await open("/paywall");
+    await openRoute("/paywall");
     await pressButton(TRIAL_BUTTON);
     expect(screen.getByText(/Your purchase is safe/)).toBeOnTheScreen();
 
@@ -189,7 +191,7 @@ describe("paywall", () => {
   });
 
   test("restores a subscription", async () => {
-    await createAccount().open("/paywall");
+    await createAccount().openRoute("/paywall");
 
     await pressButton("Restore");
 
@@ -197,7 +199,7 @@ describe("paywall", () => {
   });
 
   test("says when there is nothing to restore", async () => {
-    await createAccount({ store: { restore: async () => null } }).open("/paywall");
+    await createAccount({ store: { restore: async () => null } }).openRoute("/paywall");
 
     await pressButton("Restore");
 
@@ -208,9 +210,9 @@ describe("paywall", () => {
     [409, "purchase_owned_by_other_account", /belongs to another Takeboard account/],
     [400, "receipt_invalid", /couldn’t verify this purchase/],
   ])("explains the refusal %d %s", async (status, code, expectedText) => {
-    const { refuseReceipts, open } = createAccount();
+    const { refuseReceipts, openRoute } = createAccount();
     refuseReceipts(status, code);
-    await open("/paywall");
+    await openRoute("/paywall");
 
     await pressButton("Restore");
 
@@ -218,8 +220,8 @@ describe("paywall", () => {
   });
 
   test("confirms Pro and returns to Me when another device buys Pro", async () => {
-    const { server, setEntitlement, open } = createAccount();
-    const app = await open("/me");
+    const { server, setEntitlement, openRoute } = createAccount();
+    const app = await openRoute("/me");
     await pressButton("Upgrade");
 
     setEntitlement(PRO);
@@ -230,9 +232,9 @@ describe("paywall", () => {
   });
 
   test("confirms a trial with the date of the first payment", async () => {
-    const { server, setEntitlement, open } = createAccount();
+    const { server, setEntitlement, openRoute } = createAccount();
     server.addRoute("POST", "/purchases", () => setEntitlement({ ...PRO, status: "trial" }));
-    await open("/paywall");
+    await openRoute("/paywall");
 
     await pressButton(TRIAL_BUTTON);
 
@@ -240,8 +242,8 @@ describe("paywall", () => {
   });
 
   test("keeps the confirmation when a later refetch fails", async () => {
-    const { server, open } = createAccount();
-    await open("/paywall");
+    const { server, openRoute } = createAccount();
+    await openRoute("/paywall");
     await pressButton(TRIAL_BUTTON);
 
     server.addRoute("GET", "/entitlement", () => {
@@ -253,8 +255,11 @@ describe("paywall", () => {
   });
 
   test("offers the plans when the cached Pro tier has lapsed on the server", async () => {
-    const { server, setEntitlement, open } = createAccount({ entitlement: PRO, projectCount: 3 });
-    const app = await open("/new-project");
+    const { server, setEntitlement, openRoute } = createAccount({
+      entitlement: PRO,
+      projectCount: 3,
+    });
+    const app = await openRoute("/new-project");
     setEntitlement(LAPSED);
     server.addRoute("POST", "/projects", () => {
       throw new HttpError(409, "project_limit_reached");
@@ -269,7 +274,7 @@ describe("paywall", () => {
 
   test("opens the configured terms", async () => {
     process.env.EXPO_PUBLIC_TERMS_URL = "https://takeboard.test/terms";
-    await createAccount().open("/paywall");
+    await createAccount().openRoute("/paywall");
 
     await fireEvent.press(screen.getByRole("link", { name: "Terms" }));
 
@@ -279,17 +284,17 @@ describe("paywall", () => {
 
 describe("a payment that the server missed", () => {
   test("is submitted at the next start", async () => {
-    const { billing, purchase, open } = createAccount();
+    const { billing, purchase, openRoute } = createAccount();
     billing.getEntitlement.mockResolvedValue(purchase);
 
-    await open("/me");
+    await openRoute("/me");
 
     expect(screen.getByText("Takeboard Pro")).toBeOnTheScreen();
   });
 
   test("is submitted when the connection returns", async () => {
-    const { billing, purchase, open } = createAccount();
-    await open("/me");
+    const { billing, purchase, openRoute } = createAccount();
+    await openRoute("/me");
     await setOnline(false);
     billing.getEntitlement.mockResolvedValue(purchase);
 
@@ -299,10 +304,10 @@ describe("a payment that the server missed", () => {
   });
 
   test("is left alone when another account made it", async () => {
-    const { billing, purchase, open } = createAccount();
+    const { billing, purchase, openRoute } = createAccount();
     billing.getEntitlement.mockResolvedValue({ ...purchase, accountId: "other-user" });
 
-    await open("/me");
+    await openRoute("/me");
 
     expect(screen.getByText("Free plan")).toBeOnTheScreen();
   });
@@ -315,7 +320,7 @@ describe("Me", () => {
     ["cancelled", { ...PRO, willRenew: false }, "Ends on May 14, 2099", "Manage"],
     ["lapsed", LAPSED, "Ended on May 14, 2020", "Upgrade"],
   ])("describes a %s plan", async (_, entitlement, expectedText, expectedAction) => {
-    await createAccount({ entitlement, projectCount: 2 }).open("/me");
+    await createAccount({ entitlement, projectCount: 2 }).openRoute("/me");
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
     expect(screen.getByRole("button", { name: expectedAction })).toBeOnTheScreen();
@@ -324,13 +329,13 @@ describe("Me", () => {
   test("counts the days left in a trial", async () => {
     const expiresAt = new Date(Date.now() + 3 * DAY_MS).toISOString();
 
-    await createAccount({ entitlement: { ...PRO, status: "trial", expiresAt } }).open("/me");
+    await createAccount({ entitlement: { ...PRO, status: "trial", expiresAt } }).openRoute("/me");
 
     expect(screen.getByText("3 days left")).toBeOnTheScreen();
   });
 
   test("opens the store's page with Manage", async () => {
-    await createAccount({ entitlement: PRO }).open("/me");
+    await createAccount({ entitlement: PRO }).openRoute("/me");
 
     await pressButton("Manage");
 
@@ -339,8 +344,8 @@ describe("Me", () => {
 
   test("notices an expiry that sends no event", async () => {
     const expiresAt = new Date(Date.now() + 60_000).toISOString();
-    const { setEntitlement, open } = createAccount({ entitlement: { ...PRO, expiresAt } });
-    await open("/me");
+    const { setEntitlement, openRoute } = createAccount({ entitlement: { ...PRO, expiresAt } });
+    await openRoute("/me");
 
     setEntitlement(LAPSED);
     await advanceTime(120_000);
@@ -349,12 +354,12 @@ describe("Me", () => {
   });
 
   test("shows the last known tier after an offline start", async () => {
-    const { open } = createAccount({ entitlement: PRO });
-    await open("/me");
+    const { openRoute } = createAccount({ entitlement: PRO });
+    await openRoute("/me");
     await advanceTime(2000);
     await setOnline(false);
 
-    await open("/me");
+    await openRoute("/me");
 
     expect(screen.getByText("Takeboard Pro")).toBeOnTheScreen();
   });

@@ -1,9 +1,15 @@
-import { act, fireEvent, screen, within } from "@testing-library/react-native";
-import { AppState } from "react-native";
+import { fireEvent, screen, within } from "@testing-library/react-native";
 
 import { colors } from "@/lib/theme";
 
-import { advanceTime, pressButton, renderApp, runOnServer, TestServer } from "../render-app";
+import {
+  advanceTime,
+  pressButton,
+  renderApp,
+  runOnServer,
+  setAppState,
+  TestServer,
+} from "../render-app";
 
 const SHOTS = [
   { content: "Door opens", durationSec: 4.5 },
@@ -99,12 +105,12 @@ describe("playback", () => {
 
   test("a stalled timer does not delay the position", async () => {
     await openProject("playback");
-    const stalledNow = jest.spyOn(performance, "now").mockReturnValue(performance.now() + 5000);
+    const nowSpy = jest.spyOn(performance, "now").mockReturnValue(performance.now() + 5000);
 
     await advanceTime(100);
 
     expect(screen.getByTestId("playback-position")).toHaveTextContent("0:05.0");
-    stalledNow.mockRestore();
+    nowSpy.mockRestore();
   });
 
   test("Pause holds the shot", async () => {
@@ -119,11 +125,7 @@ describe("playback", () => {
   test("pauses in the background", async () => {
     await openProject("playback");
 
-    await act(async () => {
-      for (const [, listener] of jest.mocked(AppState.addEventListener).mock.calls) {
-        listener("background");
-      }
-    });
+    await setAppState("background");
 
     expect(screen.getByRole("button", { name: "Play" })).toBeOnTheScreen();
   });

@@ -4,7 +4,7 @@ import { getCurrentPositionAsync, requestForegroundPermissionsAsync } from "expo
 import { GoogleMap } from "@/components/map/google-map";
 
 import { createSheetProject, DATE, pickDateTime, PIER } from "../call-sheet-fixture";
-import { advanceTime, pressButton, setOnline } from "../render-app";
+import { advanceTime, enterText, pressButton, setOnline } from "../render-app";
 
 jest.mock("expo-location", () => ({
   Accuracy: {},
@@ -40,18 +40,13 @@ const STORED_WEATHER = {
   weatherFetchedAt: "2031-05-11T09:00:00Z",
 };
 
-async function typeText(label, text) {
-  await fireEvent.changeText(screen.getByLabelText(label), text);
-  await advanceTime();
-}
-
 describe("location", () => {
   async function openLocation(MapPicker = GoogleMap) {
     const fixture = createSheetProject();
     fixture.server.addRoute("GET", "/places", ({ query }) =>
       query.query === "横店" ? [HENGDIAN] : [],
     );
-    await fixture.open({ MapPicker });
+    await fixture.openSheet({ MapPicker });
     await pressButton("Set location");
     return fixture;
   }
@@ -86,8 +81,8 @@ describe("location", () => {
   test("without a map, a search result sets the pin and keeps a typed address", async () => {
     const { getSheet } = await openLocation(null);
 
-    await typeText("Name or address", "秦王宫");
-    await typeText("Search for a town or city", "横店");
+    await enterText("Name or address", "秦王宫");
+    await enterText("Search for a town or city", "横店");
     await pressButton(/Near 义乌/);
     await pressButton("Save");
 
@@ -97,7 +92,7 @@ describe("location", () => {
   test("the map centers on a search result", async () => {
     await openLocation();
 
-    await typeText("Search for a town or city", "横店");
+    await enterText("Search for a town or city", "横店");
     await pressButton(/Near 义乌/);
 
     expect(mockAnimateCamera.mock.lastCall[0].center).toEqual({ latitude: 29.2, longitude: 120.3 });
@@ -107,7 +102,7 @@ describe("location", () => {
     const { server } = await openLocation();
     server.addRoute("GET", "/places", () => [HENGDIAN, { ...HENGDIAN, id: 2, lat: 30 }]);
 
-    await typeText("Search for a town or city", "横店");
+    await enterText("Search for a town or city", "横店");
 
     expect(screen.getByText(/30.0000, 120.3000/)).toBeOnTheScreen();
   });
@@ -115,7 +110,7 @@ describe("location", () => {
   test("a search without a match says what to do", async () => {
     await openLocation();
 
-    await typeText("Search for a town or city", "Atlantis");
+    await enterText("Search for a town or city", "Atlantis");
 
     expect(screen.getByText(/No town by that name/)).toBeOnTheScreen();
   });
@@ -132,18 +127,18 @@ describe("location", () => {
 
 describe("weather", () => {
   test("opening a stale sheet stores a new forecast", async () => {
-    const { getSheet, open } = createSheetProject({ sheet: STORED_WEATHER });
+    const { getSheet, openSheet } = createSheetProject({ sheet: STORED_WEATHER });
 
-    await open();
+    await openSheet();
 
     expect(screen.getByText("12–18°C")).toBeOnTheScreen();
     expect(getSheet()).toMatchObject({ weatherSummary: "partly_cloudy", sunrise: "05:16" });
   });
 
   test("a viewer sees the new forecast and writes nothing", async () => {
-    const { server, open } = createSheetProject({ role: "viewer", sheet: STORED_WEATHER });
+    const { server, openSheet } = createSheetProject({ role: "viewer", sheet: STORED_WEATHER });
 
-    await open();
+    await openSheet();
 
     expect(screen.getByText("12–18°C")).toBeOnTheScreen();
     expect(
@@ -154,10 +149,10 @@ describe("weather", () => {
   });
 
   test("a provider error keeps the last values until a retry succeeds", async () => {
-    const { forecast, open } = createSheetProject({ sheet: STORED_WEATHER });
+    const { forecast, openSheet } = createSheetProject({ sheet: STORED_WEATHER });
     const workingForecast = { ...forecast };
     Object.assign(forecast, { status: "failed", weather: null });
-    await open();
+    await openSheet();
     expect(screen.getByText("7–9°C")).toBeOnTheScreen();
 
     Object.assign(forecast, workingForecast);
@@ -167,7 +162,7 @@ describe("weather", () => {
   });
 
   test("a date changed offline hides the weather until the connection returns", async () => {
-    await createSheetProject({ sheet: PIER }).open();
+    await createSheetProject({ sheet: PIER }).openSheet();
     await setOnline(false);
 
     await pickDateTime("Date", "2031-05-15T12:00:00Z");
@@ -179,24 +174,24 @@ describe("weather", () => {
   });
 
   test("a polar day is stated in words", async () => {
-    const { forecast, open } = createSheetProject({ sheet: PIER });
+    const { forecast, openSheet } = createSheetProject({ sheet: PIER });
     Object.assign(forecast, { dayType: "polarDay", sunrise: null, sunset: null });
 
-    await open();
+    await openSheet();
 
     expect(screen.getByText("The sun doesn’t set")).toBeOnTheScreen();
   });
 
   test("typed weather survives a refresh", async () => {
-    const { forecast, open } = createSheetProject({ sheet: PIER });
-    await open();
+    const { forecast, openSheet } = createSheetProject({ sheet: PIER });
+    await openSheet();
     await pressButton("Edit weather");
-    await typeText("Conditions", "Sea mist");
-    await typeText("Min °C", "-2");
+    await enterText("Conditions", "Sea mist");
+    await enterText("Min °C", "-2");
     await pressButton("Save");
 
     forecast.fetchedAt = "2031-05-14T09:00:00Z";
-    await open();
+    await openSheet();
 
     expect(screen.getByText("Sea mist")).toBeOnTheScreen();
     expect(screen.getByText("−2 to 18°C")).toBeOnTheScreen();
@@ -204,7 +199,7 @@ describe("weather", () => {
 
   test("weather typed for another date is hidden until it is reviewed", async () => {
     const sheet = { ...STORED_WEATHER, isWeatherManual: true, weatherKey: "2031-05-01|50.8|-1.1" };
-    await createSheetProject({ sheet }).open();
+    await createSheetProject({ sheet }).openSheet();
     expect(screen.queryByText("7–9°C")).toBeNull();
 
     await pressButton("Review");
@@ -214,9 +209,9 @@ describe("weather", () => {
   });
 
   test("another time zone brings its own sun times", async () => {
-    const { server, forecast, getSheet, open } = createSheetProject({ sheet: PIER });
+    const { server, forecast, getSheet, openSheet } = createSheetProject({ sheet: PIER });
     server.addRoute("GET", "/time-zones", () => ({ timeZones: ["Europe/London", "Europe/Paris"] }));
-    await open();
+    await openSheet();
     forecast.sunrise = "06:16";
 
     await pressButton("Time zone Europe/London");

@@ -68,8 +68,8 @@ describe("list", () => {
 
 describe("editor", () => {
   test("the date picker sets the day's date", async () => {
-    const { project, open } = createSheetProject();
-    await open();
+    const { project, openSheet } = createSheetProject();
+    await openSheet();
 
     await pickDateTime("Date", "2031-06-02T12:00:00Z");
 
@@ -77,8 +77,8 @@ describe("editor", () => {
   });
 
   test("an offline edit is sent after reconnecting", async () => {
-    const { getSheet, open } = createSheetProject();
-    await open();
+    const { getSheet, openSheet } = createSheetProject();
+    await openSheet();
     await setOnline(false);
 
     await pickDateTime("General call", "2000-01-01T06:15:00Z");
@@ -89,9 +89,9 @@ describe("editor", () => {
   });
 
   test("scenes are chosen from the plan", async () => {
-    const { project, dayId, open } = createSheetProject();
+    const { project, dayId, openSheet } = createSheetProject();
     project.addRow("scenes", { number: "1", name: "The Pier" });
-    await open();
+    await openSheet();
 
     await pressButton("From plan");
     await fireEvent.press(screen.getByRole("checkbox", { name: /The Pier/ }));
@@ -102,7 +102,7 @@ describe("editor", () => {
 
   test.each(["editor", "viewer"])("the %s role opens directions in the map app", async (role) => {
     const openURL = jest.spyOn(Linking, "openURL").mockResolvedValue(true);
-    await createSheetProject({ role, sheet: PIER }).open();
+    await createSheetProject({ role, sheet: PIER }).openSheet();
 
     await pressButton("Directions");
 
@@ -115,15 +115,15 @@ describe("editor", () => {
   });
 
   test("a viewer is not asked to set the location", async () => {
-    await createSheetProject({ role: "viewer" }).open();
+    await createSheetProject({ role: "viewer" }).openSheet();
 
     expect(screen.getByText("No weather for this sheet")).toBeOnTheScreen();
     expect(screen.queryByText(/Set a date and a location/)).toBeNull();
   });
 
   test("the location editor loses its Save button when the sheet is deleted", async () => {
-    const { project, dayId, open } = createSheetProject();
-    await open();
+    const { project, dayId, openSheet } = createSheetProject();
+    await openSheet();
     await pressButton("Set location");
 
     await runOnServer(() => project.deleteRow("callSheets", dayId));
@@ -133,7 +133,11 @@ describe("editor", () => {
   });
 
   test.each(["status", "viewer"])("the %s role reads the sheet without controls", async (role) => {
-    await createSheetProject({ role, sheet: { ...PIER, notes: "North gate" }, crew: CREW }).open();
+    await createSheetProject({
+      role,
+      sheet: { ...PIER, notes: "North gate" },
+      crew: CREW,
+    }).openSheet();
 
     expect(screen.getByText("North gate")).toBeOnTheScreen();
     expect(screen.getByRole("button", { name: "Directions" })).toBeOnTheScreen();
@@ -144,8 +148,8 @@ describe("editor", () => {
 
 describe("crew", () => {
   test("a new person defaults to the general call", async () => {
-    const { project, open } = createSheetProject();
-    await open();
+    const { project, openSheet } = createSheetProject();
+    await openSheet();
 
     await selectMenuItem("Add crew", "Add a person");
     await fireEvent.changeText(screen.getByLabelText("Name"), "Sam");
@@ -155,9 +159,9 @@ describe("crew", () => {
   });
 
   test("members who are not on the sheet are added", async () => {
-    const { server, project, open } = createSheetProject({ role: "owner", crew: CREW });
+    const { server, project, openSheet } = createSheetProject({ role: "owner", crew: CREW });
     project.setRole(server.addUser({ displayName: "Lena" }), "viewer");
-    await open();
+    await openSheet();
 
     await selectMenuItem("Add crew", "Project members (1)");
 
@@ -181,8 +185,8 @@ describe("crew", () => {
     ["Move", ["17:45", "00:30"]],
     ["Keep the crew’s calls", ["17:00", "23:45"]],
   ])("after a later general call, %s gives %j", async (buttonName, expected) => {
-    const { project, open } = createSheetProject({ crew: CREW });
-    await open();
+    const { project, openSheet } = createSheetProject({ crew: CREW });
+    await openSheet();
 
     await pickDateTime("General call", "2000-01-01T18:15:00Z");
     await pressButton(buttonName);
@@ -191,8 +195,8 @@ describe("crew", () => {
   });
 
   test("Undo brings back a removed person", async () => {
-    const { project, open } = createSheetProject({ crew: [CREW[0]] });
-    await open();
+    const { project, openSheet } = createSheetProject({ crew: [CREW[0]] });
+    await openSheet();
 
     await pressButton(/^Lena/);
     await pressButton("Remove from sheet");
@@ -213,7 +217,7 @@ describe("export", () => {
   });
 
   test("one tap prints A4 and opens the share sheet with a named file", async () => {
-    await createSheetProject({ sheet: PIER }).open();
+    await createSheetProject({ sheet: PIER }).openSheet();
 
     await pressButton("Export PDF");
 
@@ -229,7 +233,7 @@ describe("export", () => {
   });
 
   test("the PDF has notes that are still being typed", async () => {
-    await createSheetProject().open();
+    await createSheetProject().openSheet();
 
     await fireEvent.changeText(screen.getByLabelText("Notes"), "Hot meal at 20:45");
     await pressButton("Export PDF");
@@ -239,7 +243,7 @@ describe("export", () => {
 
   test("a failure is reported", async () => {
     jest.mocked(printToFileAsync).mockRejectedValue(new Error("The disk is full."));
-    await createSheetProject().open();
+    await createSheetProject().openSheet();
 
     await pressButton("Export PDF");
 

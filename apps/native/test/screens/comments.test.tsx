@@ -150,12 +150,12 @@ describe("composer", () => {
 
   test("accepts text although the device's storage is full", async () => {
     await renderApp(createThread());
-    const set = jest.spyOn(getAccountStorage(), "set").mockImplementation(() => {
+    const setSpy = jest.spyOn(getAccountStorage(), "set").mockImplementation(() => {
       throw new Error("The disk is full.");
     });
 
     await typeComment("Going again");
-    set.mockRestore();
+    setSpy.mockRestore();
 
     expect(within(getComposer()).getByText("Going again")).toBeOnTheScreen();
   });

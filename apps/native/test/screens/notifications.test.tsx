@@ -1,7 +1,7 @@
 import { fireEvent, screen, within } from "@testing-library/react-native";
 import * as Notifications from "expo-notifications";
 import { router } from "expo-router";
-import { AppState, Linking, Platform } from "react-native";
+import { Linking, Platform } from "react-native";
 
 import { unavailablePush } from "@/lib/push/unavailable-push";
 import { signOut, startSession } from "@/lib/session";
@@ -16,6 +16,7 @@ import {
   pressButton,
   renderApp,
   runOnServer,
+  setAppState,
   setOnline,
 } from "../render-app";
 import { createInboxServer } from "../server/test-inbox";
@@ -32,20 +33,13 @@ function tapPush(data) {
   return runOnServer(() => listener(createResponse(data)));
 }
 
-function setAppState(state) {
-  const { calls } = jest.mocked(AppState.addEventListener).mock;
-  return runOnServer(() =>
-    calls.forEach(([type, listener]) => type === "change" && listener(state)),
-  );
-}
-
-/** A provider's Push. `answer` is the user's answer to the system prompt. */
-function createPush({ permission = "granted", answer = "granted" } = {}) {
+/** A provider's Push. `promptResult` is the permission after the system prompt. */
+function createPush({ permission = "granted", promptResult = "granted" } = {}) {
   const push = {
     ...unavailablePush,
     permission,
     getPermission: async () => push.permission,
-    requestPermission: jest.fn(async () => (push.permission = answer)),
+    requestPermission: jest.fn(async () => (push.permission = promptResult)),
     register: async () => "device-token",
     unregister: jest.fn(async () => {}),
   };
@@ -88,10 +82,10 @@ describe("Inbox", () => {
   });
 
   test("shows a new mention live, without a push provider", async () => {
-    const { server, mention } = createInboxServer();
+    const { server, addMention } = createInboxServer();
     await renderApp({ server, route: "/inbox" });
 
-    await runOnServer(mention);
+    await runOnServer(addMention);
 
     const name = "Unread, Theo Marsh, check framing, Night Ferry · Shot 01, Now";
     expect(screen.getByRole("button", { name })).toBeOnTheScreen();
@@ -102,17 +96,29 @@ describe("Inbox", () => {
     [{ shot: null }, "Night Ferry · Deleted shot"],
     [{ shot: null, shotId: null }, "Night Ferry · Comments"],
   ])("labels a mention with %j as %j", async (values, expectedLabel) => {
-    const { server, mention } = createInboxServer();
-    mention(values);
+    const { server, addMention } = createInboxServer();
+    addMention(values);
 
     await renderApp({ server, route: "/inbox" });
 
     expect(screen.getByRole("button", { name: new RegExp(expectedLabel) })).toBeOnTheScreen();
   });
 
+  test("shows a mention's current age after its tab was hidden", async () => {
+    const { server, addMention } = createInboxServer();
+    addMention();
+    await renderApp({ server, route: "/inbox" });
+    await runOnServer(() => router.navigate("/me"));
+    await advanceTime(10 * 60_000);
+
+    await runOnServer(() => router.navigate("/inbox"));
+
+    expect(screen.getByRole("button", { name: /^Unread.*10 min$/ })).toBeOnTheScreen();
+  });
+
   test("opens a mention at its comment and marks it read", async () => {
-    const { server, mention, notifications } = createInboxServer();
-    mention();
+    const { server, addMention, notifications } = createInboxServer();
+    addMention();
     await renderApp({ server, route: "/inbox" });
 
     await pressButton(/^Unread/);
@@ -122,8 +128,8 @@ describe("Inbox", () => {
   });
 
   test("clears the badge at once on Mark all read, also offline", async () => {
-    const { server, mention } = createInboxServer();
-    mention();
+    const { server, addMention } = createInboxServer();
+    addMention();
     await renderApp({ server, route: "/inbox" });
     await setOnline(false);
 
@@ -133,8 +139,8 @@ describe("Inbox", () => {
   });
 
   test("keeps an offline read across a restart, and sends it on reconnect", async () => {
-    const { server, mention, notifications } = createInboxServer();
-    mention();
+    const { server, addMention, notifications } = createInboxServer();
+    addMention();
     await renderApp({ server, route: "/inbox" });
     await setOnline(false);
     await pressButton("Mark all read");
@@ -149,8 +155,8 @@ describe("Inbox", () => {
   });
 
   test("opens and sends a read when the device's storage is full", async () => {
-    const { server, mention, notifications } = createInboxServer();
-    mention();
+    const { server, addMention, notifications } = createInboxServer();
+    addMention();
     jest.spyOn(getAccountStorage(server.user.id), "set").mockImplementation(() => {
       throw new Error("No space left on device");
     });
@@ -162,8 +168,8 @@ describe("Inbox", () => {
   });
 
   test("does not resend a read that the server has answered", async () => {
-    const { server, mention } = createInboxServer();
-    mention();
+    const { server, addMention } = createInboxServer();
+    addMention();
     await renderApp({ server, route: "/inbox" });
     await pressButton("Mark all read");
 
@@ -173,8 +179,8 @@ describe("Inbox", () => {
   });
 
   test("follows a read on another device", async () => {
-    const { server, mention, markRead } = createInboxServer();
-    mention();
+    const { server, addMention, markRead } = createInboxServer();
+    addMention();
     await renderApp({ server, route: "/inbox" });
 
     await runOnServer(markRead);
@@ -184,11 +190,11 @@ describe("Inbox", () => {
   });
 
   test("keeps a mention unread while its thread is open in the background", async () => {
-    const { server, project, shotId, mention, notifications } = createInboxServer();
+    const { server, project, shotId, addMention, notifications } = createInboxServer();
     await renderApp({ server, route: `/projects/${project.id}/comments?shotId=${shotId}` });
     await setAppState("background");
 
-    await runOnServer(mention);
+    await runOnServer(addMention);
     expect(notifications).toMatchObject([{ isRead: false }]);
     await setAppState("active");
 
@@ -201,30 +207,30 @@ describe("a tapped push", () => {
     expect(screen.getByTestId("linked-comment")).toHaveTextContent(/check framing/);
 
   test("opens its comment from the foreground", async () => {
-    const { server, mention } = createInboxServer();
+    const { server, addMention } = createInboxServer();
     await renderApp({ server });
 
-    await tapPush(mention());
+    await tapPush(addMention());
 
     expectLinkedComment();
   });
 
   test("opens a comment that the app missed in the background", async () => {
-    const { server, project, mention } = createInboxServer();
+    const { server, project, addMention } = createInboxServer();
     await renderApp({ server, route: `/projects/${project.id}/comments` });
     await setAppState("background");
     server.eventListeners.clear();
 
-    await tapPush(mention());
+    await tapPush(addMention());
 
     expectLinkedComment();
   });
 
   test("opens its comment from a cold start, once", async () => {
-    const { server, mention } = createInboxServer();
+    const { server, addMention } = createInboxServer();
     jest
       .mocked(Notifications.getLastNotificationResponse)
-      .mockReturnValueOnce(createResponse(mention()));
+      .mockReturnValueOnce(createResponse(addMention()));
 
     await renderApp({ server });
 
@@ -233,12 +239,12 @@ describe("a tapped push", () => {
   });
 
   test("closes another project's sheet first", async () => {
-    const { server, mention } = createInboxServer();
+    const { server, addMention } = createInboxServer();
     const otherProjectPath = `/projects/${server.addProject().id}`;
     const app = await renderApp({ server, route: `${otherProjectPath}/members` });
     await pressButton("Invite");
 
-    await tapPush(mention());
+    await tapPush(addMention());
     expectLinkedComment();
     await runOnServer(router.back);
 
@@ -246,11 +252,11 @@ describe("a tapped push", () => {
   });
 
   test("closes a sheet over a sheet first", async () => {
-    const { server, mention } = createInboxServer();
+    const { server, addMention } = createInboxServer();
     const app = await renderApp({ server, route: "/new-project" });
     await runOnServer(() => router.push("/paywall"));
 
-    await tapPush(mention());
+    await tapPush(addMention());
     expectLinkedComment();
     await runOnServer(router.back);
 
@@ -258,11 +264,11 @@ describe("a tapped push", () => {
   });
 
   test("asks before it closes a sheet with unsaved text", async () => {
-    const { server, mention } = createInboxServer();
+    const { server, addMention } = createInboxServer();
     const app = await renderApp({ server, route: "/new-project" });
     await fireEvent.changeText(screen.getByLabelText("Title"), "First Pour");
 
-    await tapPush(mention());
+    await tapPush(addMention());
     expect(app.getPathname()).toBe("/new-project");
     await pressAlertButton("Discard");
 
@@ -270,10 +276,10 @@ describe("a tapped push", () => {
   });
 
   test("waits for the sign-in", async () => {
-    const { server, mention } = createInboxServer();
+    const { server, addMention } = createInboxServer();
     const app = await renderApp({ server, user: null });
 
-    await tapPush(mention());
+    await tapPush(addMention());
     expect(app.getPathname()).toBe("/sign-in");
     await signIn(server.user);
     await advanceTime();
@@ -282,27 +288,27 @@ describe("a tapped push", () => {
   });
 
   test("says so when it is for another account", async () => {
-    const { server, mention } = createInboxServer();
+    const { server, addMention } = createInboxServer();
     const app = await renderApp({ server, user: server.addUser() });
 
-    await tapPush(mention());
+    await tapPush(addMention());
 
     expect(getToastTitles()).toEqual(["That notification is for another account."]);
     expect(app.getPathname()).toBe("/");
   });
 
   test("is ignored when its data is malformed", async () => {
-    const { server, mention } = createInboxServer();
+    const { server, addMention } = createInboxServer();
     const app = await renderApp({ server });
 
-    await tapPush({ ...mention(), projectId: "../me" });
+    await tapPush({ ...addMention(), projectId: "../me" });
 
     expect(app.getPathname()).toBe("/");
   });
 
   test("explains a deleted shot", async () => {
-    const { server, project, shotId, mention } = createInboxServer();
-    const data = mention();
+    const { server, project, shotId, addMention } = createInboxServer();
+    const data = addMention();
     project.deleteRow("shots", shotId);
     await renderApp({ server });
 
@@ -312,18 +318,18 @@ describe("a tapped push", () => {
   });
 
   test("does not call a shot deleted when it is only newer than the offline cache", async () => {
-    const { server, project, mention } = createInboxServer();
+    const { server, project, addMention } = createInboxServer();
     await renderApp({ server, route: `/projects/${project.id}/comments` });
     await setOnline(false);
 
-    await tapPush({ ...mention(), shotId: project.addRow("shots") });
+    await tapPush({ ...addMention(), shotId: project.addRow("shots") });
 
     expect(screen.getByText("This shot isn’t on this device")).toBeOnTheScreen();
   });
 
   test("explains a deleted comment", async () => {
-    const { server, project, mention } = createInboxServer();
-    const data = mention();
+    const { server, project, addMention } = createInboxServer();
+    const data = addMention();
     project.deleteRow("comments", data.commentId);
     await renderApp({ server });
 
@@ -333,8 +339,8 @@ describe("a tapped push", () => {
   });
 
   test("explains a lost membership", async () => {
-    const { server, project, mention } = createInboxServer();
-    const data = mention();
+    const { server, project, addMention } = createInboxServer();
+    const data = addMention();
     project.setRole(server.user, null);
     await renderApp({ server });
 
@@ -384,9 +390,9 @@ describe("device token", () => {
   });
 
   test("is invalidated at an offline sign-out, which also clears the badge", async () => {
-    const { server, mention } = createInboxServer();
+    const { server, addMention } = createInboxServer();
     const push = createPush();
-    mention();
+    addMention();
     await renderApp({ server, services: { push } });
     await setOnline(false);
 
@@ -438,7 +444,7 @@ describe("permission", () => {
 
   test("a refusal leads to the system settings", async () => {
     const openSettings = jest.spyOn(Linking, "openSettings").mockResolvedValue();
-    await renderWithPush(createPush({ permission: "undetermined", answer: "denied" }));
+    await renderWithPush(createPush({ permission: "undetermined", promptResult: "denied" }));
 
     await pressPromptButton("Turn on");
     await pressPromptButton("Open Settings");

@@ -9,6 +9,7 @@ import {
   pressButton,
   renderApp,
   runOnServer,
+  selectRadio,
   setOnline,
   TestServer,
 } from "../render-app";
@@ -61,11 +62,6 @@ function expectOpenShot(content) {
 
 function expectStatus(name) {
   expect(screen.getByRole("status", { name })).toBeOnTheScreen();
-}
-
-async function selectChip(name) {
-  await fireEvent.press(screen.getByRole("radio", { name }));
-  await advanceTime();
 }
 
 describe("opening", () => {
@@ -216,8 +212,8 @@ describe("navigation", () => {
     await openOnSet(createScheduledProject());
     await pressButton("Jump to shot");
 
-    await selectChip("All days");
-    await selectChip("2 Pier");
+    await selectRadio("All days");
+    await selectRadio("2 Pier");
     await pressButton("Close");
 
     expectOpenShot("She turns");

@@ -37,7 +37,7 @@ const STORYBOARD = {
   ],
 };
 
-function failWith(status) {
+function createFailingHandler(status) {
   return () => {
     throw new HttpError(status, "error");
   };
@@ -85,7 +85,7 @@ describe("share link sheet", () => {
 
   test("a failed revocation shows an error and keeps the link", async () => {
     const { server } = await openProject({ url: LINK_URL });
-    server.addRoute("DELETE", LINK_ROUTE, failWith(500));
+    server.addRoute("DELETE", LINK_ROUTE, createFailingHandler(500));
 
     await pressButton("Revoke link");
     await pressAlertButton("Revoke link");
@@ -152,13 +152,13 @@ describe("client page", () => {
   });
 
   test("a 404 says that the link is no longer available", async () => {
-    await openPage(failWith(404));
+    await openPage(createFailingHandler(404));
 
     expect(screen.getByText("This link is no longer available")).toBeOnTheScreen();
   });
 
   test("a server error can be retried", async () => {
-    const handler = jest.fn(failWith(500));
+    const handler = jest.fn(createFailingHandler(500));
     await openPage(handler);
     handler.mockReturnValue(STORYBOARD);
 

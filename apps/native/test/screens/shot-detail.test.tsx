@@ -90,12 +90,12 @@ describe("fields", () => {
 
   test("invalid text stays in its field although the device's storage is full", async () => {
     await openShot();
-    const set = jest.spyOn(getAccountStorage(), "set").mockImplementation(() => {
+    const setSpy = jest.spyOn(getAccountStorage(), "set").mockImplementation(() => {
       throw new Error("The disk is full.");
     });
 
     await editField("Duration", "700");
-    set.mockRestore();
+    setSpy.mockRestore();
 
     expect(screen.getByLabelText("Duration")).toHaveDisplayValue("700");
   });

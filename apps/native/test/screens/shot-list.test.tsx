@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, within } from "@testing-library/react-native";
 import { router } from "expo-router";
-import { Dimensions, Keyboard } from "react-native";
+import { Keyboard } from "react-native";
 
 import { PlanSceneRow } from "@/components/plan/plan-scene-row";
 import { ShotRow } from "@/components/shot-list/shot-row";
@@ -12,8 +12,8 @@ import {
   renderApp,
   runOnServer,
   setOnline,
-  TestServer,
 } from "../render-app";
+import { openShotList, PHONE_WINDOW } from "../shot-list-fixture";
 
 // The real components, wrapped so that their calls count their renders.
 jest.mock("@/components/shot-list/shot-row", () => ({
@@ -26,22 +26,6 @@ jest.mock("@/components/plan/plan-scene-row", () => ({
 jest.mock("expo-image-picker", () => ({
   launchImageLibraryAsync: jest.fn(async () => ({ assets: [{ uri: "file:///photo.jpg" }] })),
 }));
-
-const PHONE_WINDOW = { width: 390, height: 844, scale: 3, fontScale: 1 };
-
-async function openShotList({
-  role = "editor",
-  contents = ["Harbour", "Pier", "Ticket"],
-  window = PHONE_WINDOW,
-} = {}) {
-  await act(() => Dimensions.set({ window }));
-  const server = new TestServer();
-  const project = server.addProject({ role, shots: contents.map((content) => ({ content })) });
-  const route = `/projects/${project.id}/shot-list`;
-  const app = await renderApp({ server, route });
-  const getContents = () => project.getRows("shots").map(({ content }) => content);
-  return { ...app, project, route, getContents };
-}
 
 // The native tabs also mount the Board, which shows the same shots.
 const getListText = (text) => within(screen.getByTestId("shot-list")).getByText(text);

@@ -109,12 +109,12 @@ describe("project loading", () => {
 
   test("a project opens although the account's storage is full", async () => {
     const { server } = await renderApp();
-    const set = jest.spyOn(getAccountStorage(server.user.id), "set").mockImplementation(() => {
+    const setSpy = jest.spyOn(getAccountStorage(server.user.id), "set").mockImplementation(() => {
       throw new Error("The disk is full.");
     });
 
     await runOnServer(() => router.navigate(`/projects/${server.addProject().id}/settings`));
-    set.mockRestore();
+    setSpy.mockRestore();
 
     expect(screen.getByDisplayValue("Night Ferry")).toBeOnTheScreen();
   });

@@ -4,7 +4,7 @@ import type { Notification } from "@/lib/notifications/inbox";
 
 import { TestServer } from "./test-server";
 
-/** A server with one shared project, in which `mention` mentions the signed-in user. */
+/** A server with one shared project, in which `addMention` mentions the signed-in user. */
 export function createInboxServer() {
   const server = new TestServer();
   const project = server.addProject({ role: "viewer", shots: [{ content: "Door opens" }] });
@@ -24,7 +24,7 @@ export function createInboxServer() {
   server.addRoute("PUT", "/me/device-token", () => undefined);
 
   /** Returns the data of the mention's push. */
-  const mention = (values: Partial<Notification> = {}) => {
+  const addMention = (values: Partial<Notification> = {}) => {
     const comment = { shotId, body: "check framing", mentionRanges: [] };
     const ids = { projectId: project.id, shotId, commentId: project.addRow("comments", comment) };
     const id = randomUUID();
@@ -44,5 +44,5 @@ export function createInboxServer() {
     return { ...ids, notificationId: id, recipientId: server.user.id };
   };
 
-  return { server, project, shotId, notifications, mention, markRead };
+  return { server, project, shotId, notifications, addMention, markRead };
 }

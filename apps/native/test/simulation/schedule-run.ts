@@ -6,7 +6,7 @@ import type { SimulatedClient } from "./simulated-client";
 import { Simulation } from "./simulation";
 
 /** Client `n` is the only writer of field `n` of the shared shot. */
-export const OWN_FIELDS = ["content", "dialogue", "notes"] as const;
+const OWN_FIELDS = ["content", "dialogue", "notes"] as const;
 export const SHARED_SHOT_ID = `${RESERVED_ID_PREFIX}-shared`;
 
 /** Client `clientIndex` is the only one that adds takes to this shot. */
@@ -77,7 +77,7 @@ export class ScheduleRun {
       case "own-field":
         return this.editOwnField(step.client % OWN_FIELDS.length);
       case "packet":
-        return network.resolvePacket(step.packet, step.fate);
+        return network.resolvePacket(step.packet, step.outcome);
       case "event":
         return this.resolveEvent(client, step);
       case "reconnect":
@@ -132,12 +132,12 @@ export class ScheduleRun {
 
   private resolveEvent(
     client: SimulatedClient,
-    { event: index, fate }: Extract<Step, { kind: "event" }>,
+    { event: index, outcome }: Extract<Step, { kind: "event" }>,
   ): void {
     const event = client.events[index % client.events.length];
     if (!event) return;
-    if (fate !== "duplicate") client.events = client.events.filter((other) => other !== event);
-    if (fate === "miss") client.hasMissedEvent = true;
+    if (outcome !== "duplicate") client.events = client.events.filter((other) => other !== event);
+    if (outcome === "miss") client.hasMissedEvent = true;
     else client.engine.receiveEvent(event);
   }
 

@@ -18,9 +18,9 @@ function createStep<K extends string, T extends object>(
   };
 }
 
-export const clockOffset = fc.constantFrom(-HOUR_MS, 0, HOUR_MS);
+const clockOffset = fc.constantFrom(-HOUR_MS, 0, HOUR_MS);
 
-export const EDIT_KINDS = [
+const EDIT_KINDS = [
   "create",
   "content",
   "status",
@@ -38,14 +38,14 @@ const networkSteps = [
   createStep(10, "edit", { edit: fc.constantFrom(...EDIT_KINDS), row: index, anchor: index }),
   createStep(4, "own-take", {}),
   createStep(3, "own-field", {}),
-  createStep(22, "packet", { packet: index, fate: fc.constant("deliver" as const) }),
+  createStep(22, "packet", { packet: index, outcome: fc.constant("deliver" as const) }),
   createStep(6, "packet", {
     packet: index,
-    fate: fc.constantFrom("drop", "timeout", "server-error"),
+    outcome: fc.constantFrom("drop", "timeout", "server-error"),
   }),
   createStep(8, "event", {
     event: index,
-    fate: fc.constantFrom("deliver", "deliver", "duplicate", "miss"),
+    outcome: fc.constantFrom("deliver", "deliver", "duplicate", "miss"),
   }),
   createStep(5, "wait", { durationMs: fc.constantFrom(1, 1000, 30_000) }),
   createStep(2, "reconnect", {}),

@@ -6,7 +6,7 @@ import { HttpError } from "../server/http-error";
 import type { ServerRequest, TestServer } from "../server/test-server";
 
 /** "timeout" fails the client's call and leaves the request in transit, so the server still receives it later. */
-export type PacketFate = "deliver" | "drop" | "timeout" | "server-error";
+export type PacketOutcome = "deliver" | "drop" | "timeout" | "server-error";
 
 type Packet = { deliver(): void; fail(error: Error): void; owner: object };
 
@@ -14,7 +14,7 @@ export function copyJson<T>(value: T): T {
   return value === undefined ? value : JSON.parse(JSON.stringify(value));
 }
 
-/** Holds each request and each response until the test decides its fate. */
+/** Holds each request and each response until the test decides its outcome. */
 export class SimulatedNetwork {
   packets: Packet[] = [];
 
@@ -65,17 +65,17 @@ export class SimulatedNetwork {
   }
 
   /** `index` wraps around the packets in transit. */
-  resolvePacket(index: number, fate: PacketFate): void {
+  resolvePacket(index: number, outcome: PacketOutcome): void {
     const packet = this.packets[index % this.packets.length];
     if (!packet) return;
-    if (fate !== "timeout") this.packets = this.packets.filter((other) => other !== packet);
+    if (outcome !== "timeout") this.packets = this.packets.filter((other) => other !== packet);
 
-    if (fate === "deliver") packet.deliver();
+    if (outcome === "deliver") packet.deliver();
     else
       packet.fail(
-        fate === "server-error"
+        outcome === "server-error"
           ? new ApiError({ status: 500, code: "error" })
-          : new NetworkError(fate),
+          : new NetworkError(outcome),
       );
   }
 

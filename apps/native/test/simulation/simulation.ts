@@ -63,13 +63,13 @@ export class Simulation {
     await this.flush();
   }
 
-  /** Gives the packets in transit, one after another, the fates in `fates`. */
+  /** Resolves the oldest packet in transit with each of `outcomes`, in order. */
   async resolvePackets(
-    ...fates: Parameters<SimulatedNetwork["resolvePacket"]>[1][]
+    ...outcomes: Parameters<SimulatedNetwork["resolvePacket"]>[1][]
   ): Promise<void> {
-    for (const fate of fates) {
+    for (const outcome of outcomes) {
       await this.flush();
-      this.network.resolvePacket(0, fate);
+      this.network.resolvePacket(0, outcome);
     }
     await this.flush();
   }

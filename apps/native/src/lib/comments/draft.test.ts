@@ -2,9 +2,9 @@ import * as fc from "fast-check";
 
 import { applyTextChange, EMPTY_DRAFT, insertMention } from "@/lib/comments/draft";
 
-const caretAt = (index) => ({ start: index, end: index });
+const createCaret = (index) => ({ start: index, end: index });
 const draft = { text: "Hi @Ann ok", mentions: [{ userId: "ann", start: 3, end: 7 }] };
-const namesakes = {
+const sameNameDraft = {
   text: "@Li @Li ",
   mentions: [
     { userId: "first", start: 0, end: 3 },
@@ -31,7 +31,7 @@ describe("insertMention", () => {
   });
 
   test("keeps mentions in text order", () => {
-    const edit = insertMention(draft, caretAt(0), { userId: "bo", displayName: "Bo" });
+    const edit = insertMention(draft, createCaret(0), { userId: "bo", displayName: "Bo" });
 
     expect(edit.draft.mentions).toEqual([
       { userId: "bo", start: 0, end: 3 },
@@ -42,29 +42,29 @@ describe("insertMention", () => {
 
 describe("applyTextChange", () => {
   test("shifts a mention when text is typed before it", () => {
-    const edit = applyTextChange(draft, "Hi, @Ann ok", caretAt(2));
+    const edit = applyTextChange(draft, "Hi, @Ann ok", createCaret(2));
 
     expect(edit.draft.mentions).toEqual([{ userId: "ann", start: 4, end: 8 }]);
   });
 
   test("keeps a mention when text is typed directly after it", () => {
-    const edit = applyTextChange(draft, "Hi @Ann看 ok", caretAt(7));
+    const edit = applyTextChange(draft, "Hi @Ann看 ok", createCaret(7));
 
     expect(edit.draft.mentions).toEqual(draft.mentions);
   });
 
   test("turns a mention into plain text when its name is edited", () => {
-    expect(applyTextChange(draft, "Hi @An ok", caretAt(7)).draft.mentions).toEqual([]);
+    expect(applyTextChange(draft, "Hi @An ok", createCaret(7)).draft.mentions).toEqual([]);
   });
 
   test("keeps a mention when autocorrect replaces a word away from the caret", () => {
-    const edit = applyTextChange(draft, "Hey @Ann ok", caretAt(10));
+    const edit = applyTextChange(draft, "Hey @Ann ok", createCaret(10));
 
     expect(edit.draft.mentions).toEqual([{ userId: "ann", start: 4, end: 8 }]);
   });
 
   test("keeps a mention when the selection event arrives before the text event", () => {
-    const edit = applyTextChange(draft, "Hi dear @Ann ok", caretAt(8));
+    const edit = applyTextChange(draft, "Hi dear @Ann ok", createCaret(8));
 
     expect(edit.draft.mentions).toEqual([{ userId: "ann", start: 8, end: 12 }]);
   });
@@ -75,7 +75,7 @@ describe("applyTextChange", () => {
   ])(
     "deleting one of two equal names keeps the $expectedUserId",
     ({ selection, expectedUserId }) => {
-      const edit = applyTextChange(namesakes, "@Li ", selection);
+      const edit = applyTextChange(sameNameDraft, "@Li ", selection);
 
       expect(edit.draft.mentions).toEqual([{ userId: expectedUserId, start: 0, end: 3 }]);
     },
@@ -88,11 +88,11 @@ describe("applyTextChange", () => {
       fc.property(text, fc.nat(8), fc.nat(8), (insertedText, indexA, indexB) => {
         const selection = { start: Math.min(indexA, indexB), end: Math.max(indexA, indexB) };
         const nextText =
-          namesakes.text.slice(0, selection.start) +
+          sameNameDraft.text.slice(0, selection.start) +
           insertedText +
-          namesakes.text.slice(selection.end);
+          sameNameDraft.text.slice(selection.end);
 
-        const edited = applyTextChange(namesakes, nextText, selection).draft;
+        const edited = applyTextChange(sameNameDraft, nextText, selection).draft;
 
         expect(edited.text).toBe(nextText);
         for (const { start, end } of edited.mentions)

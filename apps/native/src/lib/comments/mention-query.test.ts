@@ -1,7 +1,7 @@
 import { findMentionQuery, matchMembers } from "@/lib/comments/mention-query";
 
 describe("findMentionQuery", () => {
-  const findAtEnd = (text) => findMentionQuery({ text, mentions: [] }, text.length);
+  const findQueryAtEnd = (text) => findMentionQuery({ text, mentions: [] }, text.length);
 
   test.each([
     ["@", ""],
@@ -12,11 +12,11 @@ describe("findMentionQuery", () => {
     ["85mm@王", "王"],
     ["@Ann and @B", "B"],
   ])("%j has the query %j", (text, expectedQuery) => {
-    expect(findAtEnd(text)?.text).toBe(expectedQuery);
+    expect(findQueryAtEnd(text)?.text).toBe(expectedQuery);
   });
 
   test.each(["no sign", "lena@ex", "meet @ 5", "@Ann\nnext line"])("%j has no query", (text) => {
-    expect(findAtEnd(text)).toBeNull();
+    expect(findQueryAtEnd(text)).toBeNull();
   });
 
   test("ends at the caret", () => {

@@ -50,4 +50,5 @@ test("rows list the unread notifications first, each group under its header", ()
 
 test("an empty group has no header", () => {
   expect(getInboxRows([])).toEqual([]);
+  expect(getInboxRows([results[0]]).map(({ key }) => key)).toEqual(["unread", "newest"]);
 });
