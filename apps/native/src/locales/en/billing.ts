@@ -26,7 +26,7 @@ export default {
     limitReached: "You’ve used your {{limit}} free projects.",
     unlimitedProjects: "Unlimited projects",
     noStorageQuota: "No cloud storage quota",
-    everyDevice: "Follows you to phone, web and desktop",
+    everyDevice: "Works on phone, web and desktop",
     restore: "Restore",
     loading: "Loading plans",
     plans: "Plans",

@@ -60,7 +60,7 @@ export default {
   },
   outcome: {
     cancelled: "已取消购买，没有扣费。",
-    declined: "付款被拒绝。请在商店中检查付款方式后重试。",
+    declined: "付款被拒绝。请在商店检查付款方式。",
     pending: "购买正在等待批准，通过后会立即开通 Pro。",
     nothingToRestore: "此商店账号下没有有效的订阅。",
     otherAccount: "此订阅属于另一个 Takeboard 账号。请登录该账号使用 Pro。",

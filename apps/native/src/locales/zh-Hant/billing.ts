@@ -60,7 +60,7 @@ export default {
   },
   outcome: {
     cancelled: "已取消購買，沒有扣款。",
-    declined: "付款遭拒。請到商店檢查付款方式後再試一次。",
+    declined: "付款遭拒。請到商店檢查付款方式。",
     pending: "購買正在等待核准，通過後會立即啟用 Pro。",
     nothingToRestore: "此商店帳號沒有有效的訂閱。",
     otherAccount: "此訂閱屬於另一個 Takeboard 帳號。請登入該帳號使用 Pro。",
