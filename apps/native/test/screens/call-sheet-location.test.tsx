@@ -89,6 +89,16 @@ describe("location", () => {
     expect(getSheet()).toMatchObject({ placeName: "秦王宫", lat: 29.2, lng: 120.3 });
   });
 
+  test("without a map, the editor confirms that a search result set the position", async () => {
+    await openLocation(null);
+    expect(screen.queryByText("Position set")).toBeNull();
+
+    await typeText("Search for a town or city", "横店");
+    await pressButton(/Near 义乌/);
+
+    expect(screen.getByText("Position set")).toBeOnTheScreen();
+  });
+
   test("the map centers on a search result", async () => {
     await openLocation();
 

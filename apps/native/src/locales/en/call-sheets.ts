@@ -68,6 +68,8 @@ export default {
     noPin: "No position yet",
     noMapTitle: "Where is the shoot?",
     noMap: "Search for the nearest town, or use your location, to get weather and sun times.",
+    pinSetTitle: "Position set",
+    pinSet: "Weather and sun times use this position. Search again to change it.",
     useCurrent: "Use my location",
     permissionDenied: "Location access is off. Search or set the pin instead.",
     positionFailed: "Your location couldn’t be found. Search or set the pin instead.",

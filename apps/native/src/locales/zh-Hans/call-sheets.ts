@@ -67,6 +67,8 @@ export default {
     noPin: "还没有位置",
     noMapTitle: "在哪里拍摄？",
     noMap: "搜索最近的城镇或使用当前位置，即可获取天气和日出日落时间。",
+    pinSetTitle: "已设置位置",
+    pinSet: "天气和日出日落时间以此位置为准。重新搜索即可更改。",
     useCurrent: "使用当前位置",
     permissionDenied: "定位权限已关闭。请改用搜索或标记位置。",
     positionFailed: "无法获取当前位置。请改用搜索或标记位置。",

@@ -67,6 +67,8 @@ export default {
     noPin: "還沒有位置",
     noMapTitle: "在哪裡拍攝？",
     noMap: "搜尋最近的城鎮或使用目前位置，即可取得天氣和日出日落時間。",
+    pinSetTitle: "已設定位置",
+    pinSet: "天氣和日出日落時間以此位置為準。重新搜尋即可變更。",
     useCurrent: "使用目前位置",
     permissionDenied: "定位權限已關閉。請改用搜尋或標記位置。",
     positionFailed: "無法取得目前位置。請改用搜尋或標記位置。",

@@ -1,3 +1,4 @@
+import IconMapCheck from "@tabler/icons-react-native/IconMapCheck";
 import IconMapSearch from "@tabler/icons-react-native/IconMapSearch";
 import IconSearch from "@tabler/icons-react-native/IconSearch";
 import { Stack } from "expo-router";
@@ -69,9 +70,9 @@ export function LocationEditor({ sheet }: SheetProps) {
                 <MapPicker pin={pin} center={center} onPick={setPin} />
               ) : (
                 <EmptyState
-                  icon={IconMapSearch}
-                  title={t("location.noMapTitle")}
-                  message={t("location.noMap")}
+                  icon={pin ? IconMapCheck : IconMapSearch}
+                  title={t(pin ? "location.pinSetTitle" : "location.noMapTitle")}
+                  message={t(pin ? "location.pinSet" : "location.noMap")}
                 />
               )}
               <View className="absolute inset-x-2.5 top-2.5" style={{ pointerEvents: "box-none" }}>
