@@ -4,7 +4,7 @@ import logging
 import pytest
 
 from config.log_format import JsonFormatter
-from takeboard.projects.tests.invite_factory import InviteFactory
+from takeboard.projects.tests.factories import InviteFactory
 from takeboard.sharing.models import generate_token
 
 

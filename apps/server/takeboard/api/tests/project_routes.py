@@ -6,8 +6,7 @@ from uuid import uuid4
 from takeboard.api.tests.helpers import create_client, get_project_url
 from takeboard.comments.tests.factories import CommentFactory
 from takeboard.projects.roles import EDITOR_ROLES, MEMBER_ROLES, OWNER_ROLES, TRACKER_ROLES
-from takeboard.projects.tests.factories import MembershipFactory
-from takeboard.projects.tests.invite_factory import InviteFactory
+from takeboard.projects.tests.factories import InviteFactory, MembershipFactory
 from takeboard.schedule.tests.factories import CallSheetFactory, CrewCallFactory, ShootDayFactory
 from takeboard.shots.tests.factories import ReferenceImageFactory, SceneFactory, ShotFactory
 from takeboard.shots.tests.images import create_image_file

@@ -3,7 +3,7 @@ from uuid import uuid4
 import pytest
 from django.utils import timezone
 
-from takeboard.api.tests.helpers import get_error_code, get_project_url
+from takeboard.api.tests.helpers import fetch_changes, get_error_code, get_project_url
 from takeboard.comments.models import Comment, Notification
 from takeboard.comments.tests.factories import CommentFactory
 from takeboard.comments.tests.helpers import create_named_client, post_comment
@@ -15,7 +15,7 @@ def get_recipient_ids():
     return list(Notification.objects.values_list("recipient_id", flat=True))
 
 
-def pick_member(user, start, end):
+def build_mention_range(user, start, end):
     return {"userId": str(user.id), "start": start, "end": end}
 
 
@@ -75,7 +75,7 @@ def test_invalid_body_is_refused(owner_client, project, body, expected_code):
 
 @pytest.mark.parametrize("offsets", [[(-1, 2)], [(0, 0)], [(0, 6)], [(1, 2)], [(0, 4), (3, 5)], [(3, 5), (0, 2)]])
 def test_malformed_mention_range_is_refused(owner_client, project, offsets):
-    ranges = [pick_member(project.owner, start, end) for start, end in offsets]
+    ranges = [build_mention_range(project.owner, start, end) for start, end in offsets]
 
     assert post_comment(owner_client, project, "@A @B", mentionRanges=ranges).status_code == 400
 
@@ -85,7 +85,7 @@ def test_typed_mention_is_stored_as_a_member_id(owner_client, project):
 
     [comment] = post_comment(owner_client, project, "@B check framing").json()["comments"]
 
-    assert (comment["mentions"], comment["mentionRanges"]) == ([str(member.id)], [pick_member(member, 0, 2)])
+    assert (comment["mentions"], comment["mentionRanges"]) == ([str(member.id)], [build_mention_range(member, 0, 2)])
 
 
 def test_only_the_longest_matching_name_is_notified(owner_client, project):
@@ -101,13 +101,13 @@ def test_picked_mention_notifies_one_of_two_members_with_one_name(owner_client, 
     create_named_client(project, "Li Na")
     member = create_named_client(project, "Li Na").user
 
-    post_comment(owner_client, project, "@Li Na look", mentionRanges=[pick_member(member, 0, 6)])
+    post_comment(owner_client, project, "@Li Na look", mentionRanges=[build_mention_range(member, 0, 6)])
 
     assert get_recipient_ids() == [member.id]
 
 
 def test_picked_id_of_a_non_member_is_saved_as_plain_text(owner_client, project, user):
-    response = post_comment(owner_client, project, "@Eve look", mentionRanges=[pick_member(user, 0, 4)])
+    response = post_comment(owner_client, project, "@Eve look", mentionRanges=[build_mention_range(user, 0, 4)])
 
     [comment] = response.json()["comments"]
     assert (comment["body"], comment["mentionRanges"], get_recipient_ids()) == ("@Eve look", [], [])
@@ -117,9 +117,9 @@ def test_removed_member_is_not_mentioned(owner_client, project):
     member = create_named_client(project, "B").user
     member.memberships.update(deleted_at=timezone.now())
 
-    post_comment(owner_client, project, "@B @B", mentionRanges=[pick_member(member, 0, 2)])
+    response = post_comment(owner_client, project, "@B @B", mentionRanges=[build_mention_range(member, 0, 2)])
 
-    assert get_recipient_ids() == []
+    assert (response.status_code, get_recipient_ids()) == (200, [])
 
 
 def test_repeated_mention_notifies_once_and_never_the_author(project):
@@ -147,7 +147,7 @@ def test_author_deletes_a_comment_and_its_text_leaves_the_change_set(viewer_clie
 
     viewer_client.delete(get_project_url(project, f"/comments/{comment.id}"))
 
-    changes = owner_client.get(get_project_url(project, "/changes"), {"updatedAfter": comment.updated_at}).json()
+    changes = fetch_changes(owner_client, project, comment.updated_at)
     [tombstone] = changes["comments"]
     assert (tombstone["deletedAt"] is not None, tombstone["body"]) == (True, "")
 

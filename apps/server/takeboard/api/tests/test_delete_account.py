@@ -7,15 +7,14 @@ from django.db import connection, transaction
 from django.utils import timezone
 
 from takeboard.accounts.models import User
-from takeboard.api.tests.helpers import get_project_url, run_concurrently
+from takeboard.api.tests.helpers import fetch_changes, get_project_url, run_concurrently
 from takeboard.api.tests.project_routes import ROUTES
 from takeboard.comments.models import Comment
-from takeboard.comments.tests.processes import wait_until
+from takeboard.core.tests.helpers import wait_until
 from takeboard.core.tests.sql import execute_sql
 from takeboard.projects.models import Membership, Project
 from takeboard.projects.received_invites import accept_invite
-from takeboard.projects.tests.factories import INITIAL_CURSOR
-from takeboard.projects.tests.invite_factory import InviteFactory
+from takeboard.projects.tests.factories import INITIAL_CURSOR, InviteFactory
 from takeboard.shots.models import ReferenceImage
 
 
@@ -52,14 +51,14 @@ def test_other_members_sync_the_comment_without_its_author(owner_client, editor_
 
     editor_client.delete("/api/v1/me")
 
-    changes = owner_client.get(get_project_url(project, "/changes"), {"updatedAfter": INITIAL_CURSOR}).json()
+    changes = fetch_changes(owner_client, project, INITIAL_CURSOR)
     assert [(comment["body"], comment["authorId"]) for comment in changes["comments"]] == [("Check framing", None)]
 
 
 def test_other_members_sync_the_removal(owner_client, editor_client, project):
     editor_client.delete("/api/v1/me")
 
-    changes = owner_client.get(get_project_url(project, "/changes"), {"updatedAfter": INITIAL_CURSOR}).json()
+    changes = fetch_changes(owner_client, project, INITIAL_CURSOR)
     assert [membership["deletedAt"] is not None for membership in changes["memberships"]] == [True]
 
 
@@ -79,7 +78,7 @@ def test_membership_keeps_no_name_or_email(editor_client, deleted_model):
 def test_account_that_has_used_every_feature_is_erased(owner_client, project):
     for route in ROUTES:
         if route.method == "POST":
-            route.prepare(project, project.owner)(owner_client)
+            assert route.prepare(project, project.owner)(owner_client).status_code < 400
 
     assert owner_client.delete("/api/v1/me").status_code == 204
     connection.check_constraints()

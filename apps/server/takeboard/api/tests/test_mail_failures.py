@@ -9,10 +9,10 @@ from django.core.mail.backends.locmem import EmailBackend
 from django.utils import timezone
 
 from takeboard.accounts.models import SignInCode
-from takeboard.api.tests.helpers import get_error_code, get_project_url
+from takeboard.api.tests.helpers import get_error_code, post_invite
 from takeboard.projects.models import Invite
 from takeboard.projects.received_invites import accept_invite
-from takeboard.projects.tests.invite_factory import InviteFactory
+from takeboard.projects.tests.factories import InviteFactory
 
 EMAIL = "sam@example.test"
 
@@ -34,10 +34,6 @@ def refuse_mail(monkeypatch, anonymous_client, owner_client):
 
 def request_code(client):
     return client.post("/api/v1/auth/request-code", {"email": EMAIL})
-
-
-def post_invite(client, project, email=EMAIL):
-    return client.post(get_project_url(project, "/invites"), {"email": email, "role": "editor"})
 
 
 def test_previous_code_works_after_a_failed_resend(anonymous_client, refuse_mail, mailoutbox):
@@ -73,7 +69,7 @@ def test_send_above_the_concurrency_limit_is_refused_at_once(anonymous_client, r
 def test_failed_send_is_reported_and_stores_no_invite(owner_client, project, refuse_mail):
     refuse_mail()
 
-    assert get_error_code(post_invite(owner_client, project)) == "email_unavailable"
+    assert get_error_code(post_invite(owner_client, project, EMAIL)) == "email_unavailable"
     assert not Invite.objects.exists()
 
 
@@ -81,7 +77,7 @@ def test_failed_renewal_keeps_the_previous_invite(owner_client, project, refuse_
     invite = InviteFactory(project=project, email=EMAIL, role="viewer", expires_at=timezone.now())
     refuse_mail()
 
-    post_invite(owner_client, project)
+    post_invite(owner_client, project, EMAIL)
 
     assert Invite.objects.values_list("role", "expires_at").get() == ("viewer", invite.expires_at)
 

@@ -2,11 +2,9 @@ from datetime import timedelta
 from uuid import uuid4
 
 import pytest
-from django.db import connection
-from django.test.utils import CaptureQueriesContext
 from django.utils import timezone
 
-from takeboard.api.tests.helpers import create_client, get_project_url
+from takeboard.api.tests.helpers import count_queries, create_client, get_project_url
 from takeboard.comments.inbox import PAGE_SIZE
 from takeboard.comments.tests.factories import NotificationFactory
 from takeboard.comments.tests.helpers import create_named_client, get_inbox, post_comment
@@ -118,20 +116,17 @@ def test_pages_list_every_notification_newest_first(create_notification, recipie
     assert (first_page["unreadCount"], second_page["nextCursor"]) == (PAGE_SIZE + 1, None)
 
 
-def test_query_count_does_not_grow_with_the_inbox(user_client, django_assert_num_queries):
+def test_query_count_does_not_grow_with_the_inbox(user_client):
     def add_notification():
         shot = ShotFactory(project=MembershipFactory(user=user_client.user).project)
         NotificationFactory(comment__project=shot.project, comment__shot=shot, recipient=user_client.user)
 
     add_notification()
-    with CaptureQueriesContext(connection) as initial_queries:
-        get_inbox(user_client)
-    expected_count = len(initial_queries)
+    expected_count = count_queries(lambda: user_client.get("/api/v1/notifications"))
     for _ in range(5):
         add_notification()
 
-    with django_assert_num_queries(expected_count):
-        get_inbox(user_client)
+    assert count_queries(lambda: user_client.get("/api/v1/notifications")) == expected_count
 
 
 def test_read_state_is_shared_by_the_accounts_devices(create_notification, recipient_client):

@@ -20,8 +20,7 @@ from schemathesis.specs.openapi.checks import (
 
 from takeboard.accounts.sessions import create_session
 from takeboard.api.tests.project_routes import ID_FACTORIES
-from takeboard.projects.tests.factories import ProjectFactory
-from takeboard.projects.tests.invite_factory import InviteFactory
+from takeboard.projects.tests.factories import InviteFactory, ProjectFactory
 from takeboard.sharing.tests.factories import ShareLinkFactory
 from takeboard.shots.tests.factories import ReferenceImageFactory
 

@@ -15,7 +15,7 @@ def cities():
 
 
 @pytest.fixture
-def search(user_client, cities):
+def search_places(user_client, cities):
     load_places(cities)
 
     def get_places(query, language="en"):
@@ -38,34 +38,34 @@ def search(user_client, cities):
         ("ＺＵＥＲＩＣＨ", "en", "Zürich"),
     ],
 )
-def test_place_is_found_by_any_spelling(search, query, language, expected):
-    assert search(query, language)[0]["name"] == expected
+def test_place_is_found_by_any_spelling(search_places, query, language, expected):
+    assert search_places(query, language)[0]["name"] == expected
 
 
-def test_towns_of_one_name_are_told_apart_by_their_nearest_city(search):
-    labels = {(place["name"], place["nearestCity"], place["country"]) for place in search("横店", "zh-Hans")}
+def test_towns_of_one_name_are_distinguished_by_their_nearest_city(search_places):
+    labels = {(place["name"], place["nearestCity"], place["country"]) for place in search_places("横店", "zh-Hans")}
 
     assert labels == {("横店", "义乌", "中国"), ("横店", "武汉", "中国")}
 
 
-def test_larger_place_ranks_first(search):
-    assert search("Paris")[0]["country"] == "France"
+def test_larger_place_ranks_first(search_places):
+    assert search_places("Paris")[0]["country"] == "France"
 
 
-def test_exact_match_ranks_above_a_larger_prefix_match(search):
-    assert search("Bath")[0]["country"] == "United Kingdom"
+def test_exact_match_ranks_above_a_larger_prefix_match(search_places):
+    assert search_places("Bath")[0]["country"] == "United Kingdom"
 
 
 @pytest.mark.parametrize("query", ["%", "_", "Atlantis"])
-def test_query_without_a_match_finds_nothing(search, query):
-    assert search(query) == []
+def test_query_without_a_match_finds_nothing(search_places, query):
+    assert search_places(query) == []
 
 
 def test_oversized_query_is_refused(user_client):
     assert user_client.get("/api/v1/places", {"query": "a" * 101}).status_code == 400
 
 
-def test_loader_leaves_loaded_places_alone(db, cities):
+def test_loader_skips_a_filled_table(db, cities):
     load_places(cities)
 
     call_command("load_places", stdout=StringIO())

@@ -1,17 +1,9 @@
 import pytest
-from django.db import connection
-from django.test.utils import CaptureQueriesContext
 
-from takeboard.api.tests.helpers import create_client, fetch_changes, get_shot_url
+from takeboard.api.tests.helpers import count_queries, create_client, fetch_changes, get_shot_url
 from takeboard.api.tests.project_routes import ID_FACTORIES, ROUTES
 from takeboard.projects.tests.factories import ProjectFactory
 from takeboard.shots.tests.factories import ReferenceImageFactory
-
-
-def count_queries(send_request):
-    with CaptureQueriesContext(connection) as queries:
-        assert send_request().status_code < 400
-    return len(queries)
 
 
 def create_filled_project(row_count):

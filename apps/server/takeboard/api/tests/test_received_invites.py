@@ -3,10 +3,9 @@ from datetime import UTC, datetime
 import pytest
 from django.utils import timezone
 
-from takeboard.api.tests.helpers import create_client, get_error_code, get_project_url, run_concurrently
+from takeboard.api.tests.helpers import create_client, fetch_changes, get_error_code, run_concurrently
 from takeboard.projects.models import Membership
-from takeboard.projects.tests.factories import MembershipFactory, ProjectFactory
-from takeboard.projects.tests.invite_factory import InviteFactory
+from takeboard.projects.tests.factories import InviteFactory, MembershipFactory, ProjectFactory
 
 PAST = datetime(2025, 1, 1, tzinfo=UTC)
 CLOSED_STATES = [("expired", "expires_at"), ("revoked", "revoked_at"), ("accepted", "accepted_at")]
@@ -31,13 +30,11 @@ def test_accepting_joins_with_the_invited_role(user_client, invite, project):
 
 
 def test_new_member_reaches_the_others_in_their_next_changes(user_client, owner_client, invite, project):
-    cursor = owner_client.get(get_project_url(project, "/changes")).json()["updatedAt"]
+    cursor = fetch_changes(owner_client, project)["updatedAt"]
 
     post_answer(user_client, invite)
 
-    [membership] = owner_client.get(get_project_url(project, "/changes"), {"updatedAfter": cursor}).json()[
-        "memberships"
-    ]
+    [membership] = fetch_changes(owner_client, project, cursor)["memberships"]
     assert membership["displayName"] == user_client.user.display_name
 
 

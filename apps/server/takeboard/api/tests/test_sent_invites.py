@@ -4,14 +4,9 @@ import pytest
 from django.utils import timezone
 
 from takeboard.accounts.tests.factories import UserFactory
-from takeboard.api.tests.helpers import create_client, get_error_code, get_project_url, run_concurrently
+from takeboard.api.tests.helpers import create_client, get_error_code, get_project_url, post_invite, run_concurrently
 from takeboard.projects.models import Invite, Membership
-from takeboard.projects.tests.factories import ProjectFactory
-from takeboard.projects.tests.invite_factory import InviteFactory
-
-
-def post_invite(client, project, email="sam@example.test", role="status"):
-    return client.post(get_project_url(project, "/invites"), {"email": email, "role": role})
+from takeboard.projects.tests.factories import InviteFactory, ProjectFactory
 
 
 def test_invite_mails_the_link_that_it_answers(owner_client, project, mailoutbox, settings):

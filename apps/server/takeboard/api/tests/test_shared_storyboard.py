@@ -1,8 +1,7 @@
 import pytest
-from django.db import connection
-from django.test.utils import CaptureQueriesContext
 from django.utils import timezone
 
+from takeboard.api.tests.helpers import count_queries
 from takeboard.projects.models import Project
 from takeboard.projects.tests.factories import MembershipFactory
 from takeboard.sharing.models import ShareLink
@@ -141,12 +140,9 @@ def test_image_that_the_page_does_not_show_returns_404(anonymous_client, project
     assert anonymous_client.get(f"{url}/images/{image.id}/full").status_code == 404
 
 
-def test_query_count_is_independent_of_the_shot_count(anonymous_client, project, url, django_assert_num_queries):
-    with CaptureQueriesContext(connection) as queries:
-        anonymous_client.get(url)
-    expected_count = len(queries)
+def test_query_count_is_independent_of_the_shot_count(anonymous_client, project, url):
+    expected_count = count_queries(lambda: anonymous_client.get(url))
     for _ in range(3):
         ReferenceImageFactory(shot=ShotFactory(project=project, scene=SceneFactory(project=project)))
 
-    with django_assert_num_queries(expected_count):
-        anonymous_client.get(url)
+    assert count_queries(lambda: anonymous_client.get(url)) == expected_count

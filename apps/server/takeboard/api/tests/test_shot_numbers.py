@@ -89,7 +89,7 @@ def test_shot_restored_after_a_renumber_gets_a_letter(editor_client, locked_shot
     assert list_numbers() == ["01", "01A", "02"]
 
 
-def test_restored_shot_gives_way_to_the_shot_that_took_its_number(editor_client, locked_shots):
+def test_restored_shot_gets_a_letter_when_its_number_is_taken(editor_client, locked_shots):
     editor_client.delete(get_shot_url(locked_shots[1]))
     editor_client.patch(get_shot_url(locked_shots[2]), {"number": "02"})
 

@@ -1,5 +1,4 @@
 import re
-import socket
 from email import message_from_bytes, policy
 
 import pytest
@@ -7,6 +6,7 @@ from aiosmtpd.controller import Controller
 
 from takeboard.accounts.models import SignInCode
 from takeboard.api.tests.helpers import get_error_code
+from takeboard.core.tests.helpers import find_free_port
 
 
 class RecordingHandler:
@@ -20,8 +20,7 @@ class RecordingHandler:
 
 @pytest.fixture
 def smtp_port(settings):
-    with socket.create_server(("127.0.0.1", 0)) as listener:
-        port = listener.getsockname()[1]
+    port = find_free_port()
     settings.MAILERS = {"default": {"OPTIONS": {"host": "127.0.0.1", "port": port}}}
     return port
 

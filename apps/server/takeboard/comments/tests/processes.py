@@ -4,28 +4,13 @@ import os
 import socket
 import subprocess
 import sys
-import time
 from contextlib import ExitStack
 from urllib.parse import urlsplit
 
 from django.conf import settings
 from django.db import connection
 
-TIMEOUT_SECONDS = 90
-
-
-def wait_until(get_value):
-    """Poll `get_value` until it returns a truthy value, and return that."""
-    deadline = time.monotonic() + TIMEOUT_SECONDS
-    while not (value := get_value()):
-        assert time.monotonic() < deadline, f"The condition was still false after {TIMEOUT_SECONDS} s"
-        time.sleep(0.05)
-    return value
-
-
-def find_free_port():
-    with socket.create_server(("127.0.0.1", 0)) as server:
-        return server.getsockname()[1]
+from takeboard.core.tests.helpers import find_free_port, wait_until
 
 
 def is_listening(port):

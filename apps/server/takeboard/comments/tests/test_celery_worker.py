@@ -8,7 +8,8 @@ from dev.outbox import read_push_messages
 from takeboard.api.tests.helpers import get_project_url
 from takeboard.comments.models import Comment, Notification
 from takeboard.comments.tests.helpers import create_named_client, register_device
-from takeboard.comments.tests.processes import Deployment, wait_until
+from takeboard.comments.tests.processes import Deployment
+from takeboard.core.tests.helpers import wait_until
 
 pytestmark = pytest.mark.django_db(transaction=True)
 

@@ -103,6 +103,7 @@ def test_ranges_start_at_a_sign_and_never_overlap(body):
     previous_end = 0
     for mention in resolve_mentions(body=body, picked_ranges=[], names_by_user_id=NAMES):
         assert previous_end <= mention["start"]
+        assert body[mention["start"]] in "@＠"
         assert body[mention["start"] : mention["end"]][1:] == NAMES[mention["userId"]]
         previous_end = mention["end"]
 

@@ -1,10 +1,12 @@
 from datetime import UTC, datetime
 
 import factory
+from django.utils import timezone
 
 from takeboard.accounts.tests.factories import UserFactory
-from takeboard.projects.models import Membership, Project, ProjectClock
+from takeboard.projects.models import Invite, Membership, Project, ProjectClock
 from takeboard.projects.roles import Role
+from takeboard.projects.sent_invites import INVITE_LIFETIME
 
 # Factory rows and their project's clock share this time, as if one write had created them all.
 INITIAL_CURSOR = datetime(2025, 1, 1, tzinfo=UTC)
@@ -20,7 +22,7 @@ class ProjectFactory(factory.django.DjangoModelFactory):
     updated_at = INITIAL_CURSOR
 
     @factory.post_generation
-    def clock_and_owner_membership(self, create, extracted):
+    def create_clock_and_owner_membership(self, create, extracted):
         ProjectClock.objects.create(project=self, updated_at=INITIAL_CURSOR)
         MembershipFactory(project=self, user=self.owner, role=Role.OWNER)
 
@@ -42,3 +44,15 @@ class MembershipFactory(ProjectRowFactory):
     role = Role.EDITOR
     display_name = factory.SelfAttribute("user.display_name")
     email = factory.SelfAttribute("user.email")
+
+
+class InviteFactory(factory.django.DjangoModelFactory):
+    class Meta:
+        model = Invite
+
+    project = factory.SubFactory(ProjectFactory)
+    invited_by = factory.SelfAttribute("project.owner")
+    email = factory.Sequence(lambda index: f"invitee{index}@example.test")
+    role = Role.STATUS
+    token = factory.Sequence(lambda index: f"token-{index}")
+    expires_at = factory.LazyFunction(lambda: timezone.now() + INVITE_LIFETIME)

@@ -117,7 +117,7 @@ def test_status_role_updates_status_and_takes(create_member):
 @pytest.mark.parametrize(
     "assignment", ["content = 'Changed'", "duration_sec = 9", "sort_index = -1", "number = '7'", "notes = 'x'"]
 )
-def test_acceptance_5_status_role_cannot_update_other_shot_columns(create_member, assignment):
+def test_status_role_cannot_update_other_shot_columns(create_member, assignment):
     with expect_denial():
         execute_as(create_member("status"), f"UPDATE shots_shot SET status = 'shot', {assignment}")
 

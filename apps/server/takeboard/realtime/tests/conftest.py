@@ -1,17 +1,15 @@
 import asyncio
 import socket
 import threading
-import time
 
 import pytest
 import socketio
 import uvicorn
 
 from config.asgi import create_application
+from takeboard.core.tests.helpers import TIMEOUT_SEC, wait_until
 from takeboard.core.tests.sql import execute_sql
 
-# A limit for a broken test, never a duration that is asserted.
-TIMEOUT_SEC = 60
 LIST_LISTENERS = """
     SELECT pid FROM pg_stat_activity
     WHERE datname = current_database() AND query LIKE 'LISTEN%%' AND state = 'idle'
@@ -33,13 +31,6 @@ class Socket:
 
     def receive(self):
         return self.run(self.events.get())
-
-
-def wait_until(predicate):
-    deadline = time.monotonic() + TIMEOUT_SEC
-    while not predicate():
-        assert time.monotonic() < deadline
-        time.sleep(0.02)
 
 
 @pytest.fixture

@@ -3,7 +3,7 @@ import pytest
 from takeboard.api.tests.helpers import create_client, get_project_url
 from takeboard.billing.tests.factories import VerifiedPurchaseFactory
 from takeboard.billing.tests.helpers import post_receipt
-from takeboard.realtime.tests.test_sockets import receive_pending_events
+from takeboard.realtime.tests.helpers import receive_pending_events
 
 pytestmark = pytest.mark.django_db(transaction=True)
 

@@ -15,16 +15,11 @@ from takeboard.projects.models import Membership
 from takeboard.projects.tests.factories import MembershipFactory
 from takeboard.projects.writes import write_project
 from takeboard.realtime.tests.conftest import LIST_LISTENERS
+from takeboard.realtime.tests.helpers import receive_pending_events
 
 pytestmark = pytest.mark.django_db(transaction=True)
 
 ENGINE_IO_CLOSE_PACKET = "1"
-
-
-def receive_pending_events(socket, user):
-    """Return every event published so far. Events keep their order, so a marker ends the list."""
-    publish_user_event(user.id, "marker", {})
-    return list(iter(socket.receive, ("marker", {})))
 
 
 def post_take(client, shot, **options):

@@ -16,7 +16,7 @@ def count_minutes(time):
     return time and time.hour * 60 + time.minute
 
 
-def approximate_minutes(text):
+def get_expected_minutes(text):
     return pytest.approx(count_minutes(dt.time.fromisoformat(text)), abs=2) if text else None
 
 
@@ -30,8 +30,8 @@ def test_sun_times_are_within_two_minutes_of_the_reference(row):
         time_zone=find_time_zone(**location),
     )
 
-    assert count_minutes(sun_times.sunrise) == approximate_minutes(row["sunrise_local"])
-    assert count_minutes(sun_times.sunset) == approximate_minutes(row["sunset_local"])
+    assert count_minutes(sun_times.sunrise) == get_expected_minutes(row["sunrise_local"])
+    assert count_minutes(sun_times.sunset) == get_expected_minutes(row["sunset_local"])
     assert sun_times.day_type == DayType[row["day_type"].upper()]
 
 
@@ -44,7 +44,7 @@ def test_every_day_of_the_year_has_both_times_outside_the_polar_circles(lat, lng
     time_zone = find_time_zone(lat=lat, lng=lng)
     dates = [dt.date(2028, 1, 1) + dt.timedelta(days=index) for index in range(366)]
 
-    results = [compute_sun_times(lat=lat, lng=lng, date=d, time_zone=time_zone) for d in dates]
+    results = [compute_sun_times(lat=lat, lng=lng, date=date, time_zone=time_zone) for date in dates]
 
     assert all(result.sunrise and result.sunset for result in results)
 

@@ -15,5 +15,5 @@ def test_time_zone_comes_from_the_location(lat, lng, expected):
     assert find_time_zone(lat=lat, lng=lng) == expected
 
 
-def test_xinjiang_works_by_beijing_time():
+def test_xinjiang_uses_beijing_time():
     assert find_time_zone(lat=43.8, lng=87.6) == "Asia/Shanghai"

@@ -17,7 +17,7 @@ def write(project):
 
 
 @parametrize_rule_cases("status.json", "edit")
-def test_edit(project, write, case):
+def test_edit_applies_the_status_rules(project, write, case):
     shot = ShotFactory(project=project, **case["shot"])
 
     update_shot(write, shot, case["values"], edited_at=None)
@@ -27,7 +27,7 @@ def test_edit(project, write, case):
 
 
 @parametrize_rule_cases("status.json", "takes")
-def test_takes(project, write, case):
+def test_take_delta_is_clamped(project, write, case):
     shot = ShotFactory(project=project, **case["shot"])
 
     add_takes(write, shot, case["delta"])

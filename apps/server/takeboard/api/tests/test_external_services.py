@@ -1,4 +1,4 @@
-"""A request holds no database connection while it waits for an outside service."""
+"""A request holds no database connection while it waits for an external service."""
 
 from datetime import date
 
