@@ -8,7 +8,6 @@ import {
   getSheetOptions,
   STACK_OPTIONS,
 } from "@/components/navigation/screen-options";
-import { useIsFullScreen } from "@/components/navigation/use-is-full-screen";
 
 const BACK_BUTTON_OPTIONS: NativeStackNavigationOptions = {
   headerLeft: () => <BackButton />,
@@ -24,10 +23,6 @@ function FirstScreenBackButton({ routeKey }: { routeKey: string }) {
 }
 
 export function ProjectStack() {
-  // The number of screens above the tabs that suspends their effects and subscriptions. The tabs
-  // stay live below other screens, because a sheet or the Back swipe shows them.
-  const suspendingScreenCount = useIsFullScreen() ? 1 : Infinity;
-
   return (
     <Stack
       screenOptions={STACK_OPTIONS}
@@ -38,7 +33,7 @@ export function ProjectStack() {
         </>
       )}
     >
-      <Stack.Screen name="(tabs)" activityEnabled={suspendingScreenCount} />
+      <Stack.Screen name="(tabs)" />
       <Stack.Screen name="shots/[shotId]" />
       <Stack.Screen name="comments" />
       <Stack.Screen name="call-sheet/[dayId]" />

@@ -1,4 +1,4 @@
-import { Stack, useSegments } from "expo-router";
+import { Stack } from "expo-router";
 
 import { renderScreenFrame } from "@/components/navigation/screen-frame";
 import {
@@ -22,17 +22,11 @@ function getEntryRoute(session: Session | null) {
 export function RootStack() {
   const entryRoute = getEntryRoute(useSession());
   useDeferredLink(entryRoute === "(tabs)");
-  // An open project suspends the tabs, which would otherwise refetch their list after its edits.
-  const suspendingScreenCount = useSegments()[0] === "projects" ? 1 : Infinity;
 
   return (
     <Stack screenLayout={renderScreenFrame} screenOptions={STACK_OPTIONS}>
       <Stack.Protected guard={entryRoute === "(tabs)"} redirectTo={entryRoute}>
-        <Stack.Screen
-          name="(tabs)"
-          activityEnabled={suspendingScreenCount}
-          options={HEADERLESS_OPTIONS}
-        />
+        <Stack.Screen name="(tabs)" options={HEADERLESS_OPTIONS} />
         <Stack.Screen name="projects/[projectId]" {...ABOVE_TABS} options={HEADERLESS_OPTIONS} />
         <Stack.Screen name="unsynced-changes" {...ABOVE_TABS} />
         <Stack.Screen name="new-project" {...ABOVE_TABS} options={getSheetOptions()} />

@@ -1,14 +1,16 @@
+import { usePathname } from "expo-router";
 import { View } from "react-native";
 
 import type { SidebarFrameProps } from "@/components/navigation/sidebar-frame";
-import { useIsFullScreen } from "@/components/navigation/use-is-full-screen";
 import { Sidebar } from "@/components/navigation/web/sidebar";
 import { SidebarProject } from "@/components/navigation/web/sidebar-project";
 import { useIsWide } from "@/hooks/use-is-wide";
 
+const FULL_SCREEN_PATH_PATTERN = /\/(on-set|playback)$/;
+
 export function SidebarFrame({ scope, children }: SidebarFrameProps) {
   const isWide = useIsWide();
-  const isFullScreen = useIsFullScreen();
+  const isFullScreen = FULL_SCREEN_PATH_PATTERN.test(usePathname());
 
   return (
     <View className="flex-1 flex-row">

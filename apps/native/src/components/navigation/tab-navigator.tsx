@@ -13,7 +13,7 @@ export function TabNavigator({ tabs }: { tabs: Tab[] }) {
     // content under the bar and gives each tab its own provider, whose inset includes the bar.
     <SafeAreaInsetsContext value={{ ...insets, bottom: 0 }}>
       <NativeTabs
-        // A hidden tab keeps its state and views, but has no effects and so no subscriptions.
+        // A hidden or covered tab keeps its state and views, but has no effects or subscriptions.
         activityEnabled
         backBehavior="initialRoute"
         backgroundColor={colors.surfaceNavigation}
