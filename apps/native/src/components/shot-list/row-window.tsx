@@ -64,7 +64,10 @@ export function RowWindow({
     activeRow,
     layouts[activeIndex],
   );
-  const move = { from: activeIndex, to: activeIndex === -1 ? -1 : (dropIndex ?? activeIndex) };
+  const move = {
+    from: activeIndex,
+    to: activeIndex === -1 ? -1 : Math.min(dropIndex ?? activeIndex, items.length - 1),
+  };
 
   useImperativeHandle(ref, () => {
     const findNearestIndex = (y: number) => findIndexAt(layouts, getViewport().offset + y);

@@ -38,11 +38,19 @@ export function useShotSwipe(listRef: RefObject<RowWindowHandle | null>): ShotSw
     if (shotId) setActiveRow({ shotId, state: "swiped" });
   }
 
-  function finishSwipe(shouldDelete: boolean): void {
-    if (!shotIdRef.current) return;
-    if (shouldDelete) deleteShot(shotIdRef.current);
+  function releaseRow(): void {
     shotIdRef.current = undefined;
     setActiveRow(null);
+  }
+
+  function finishSwipe(shouldDelete: boolean): void {
+    if (!shotIdRef.current) return;
+    if (shouldDelete && !deleteShot(shotIdRef.current)) {
+      // Reanimated keeps a detached style's last value, which would leave the row off the screen.
+      translateX.set(withTiming(0, SETTLE_TIMING, () => scheduleOnRN(releaseRow)));
+    } else {
+      releaseRow();
+    }
   }
 
   const swipeGesture = usePanGesture({

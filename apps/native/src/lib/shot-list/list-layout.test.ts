@@ -36,8 +36,8 @@ test("getMountedIndexes returns nothing for an empty list", () => {
 });
 
 test.each([
-  ["down", { from: 1, to: 3 }, [0, 40, 40, 120, 240]],
-  ["up", { from: 2, to: 0 }, [80, 120, 100, 180, 240]],
+  ["down", { from: 1, to: 3 }, [0, 180, 40, 120, 240]],
+  ["up", { from: 2, to: 0 }, [80, 120, 0, 180, 240]],
 ])("getShiftedOffset makes room for a row dragged %s", (_name, move, expected) => {
   expect(LAYOUTS.map((_layout, index) => getShiftedOffset(LAYOUTS, index, move))).toEqual(expected);
 });

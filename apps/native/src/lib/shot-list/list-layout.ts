@@ -44,6 +44,8 @@ export function getShiftedOffset(
   { from, to }: { from: number; to: number },
 ): number {
   const { offset } = layouts[index];
+  if (index === from)
+    return layouts[to].offset + (to > from ? layouts[to].length - layouts[from].length : 0);
   if (from < index && index <= to) return offset - layouts[from].length;
   if (to <= index && index < from) return offset + layouts[from].length;
   return offset;
