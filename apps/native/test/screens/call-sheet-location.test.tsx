@@ -93,7 +93,7 @@ describe("location", () => {
     await openLocation(null);
     expect(screen.queryByText("Position set")).toBeNull();
 
-    await typeText("Search for a town or city", "横店");
+    await enterText("Search for a town or city", "横店");
     await pressButton(/Near 义乌/);
 
     expect(screen.getByText("Position set")).toBeOnTheScreen();
